@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+/** The error catalogue: each stable code that clients translate, with its HTTP status. */
+export const ERROR_STATUS_BY_CODE = {
+  malformed_request: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  invalid_value: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  // Accounts
+  sign_in_link_invalid: 422,
+  sign_in_code_invalid: 422,
+  apple_token_invalid: 422,
+  mail_unavailable: 503,
+
+  // Venues
+  feature_disabled: 409,
+  hours_required: 422,
+
+  // Reservations
+  slot_unavailable: 422,
+  reservation_overlap: 409,
+  reservation_status_conflict: 409,
+  cancellation_too_late: 409,
+
+  // Reviews, photos and location verification
+  review_too_soon: 409,
+  photo_invalid: 422,
+  location_inaccurate: 422,
+  location_mocked: 422,
+  location_too_far: 422,
+
+  // Campaigns and codes
+  campaign_not_active: 409,
+  insufficient_points: 409,
+  code_already_active: 409,
+  code_unknown: 404,
+  code_used: 409,
+  code_expired: 409,
+  code_cancelled: 409,
+  code_wrong_venue: 409,
+  quota_full: 409,
+  own_code: 403,
+
+  // Routes
+  route_invalid: 422,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
+
+/** Values that a client inserts into its own translation of the code, such as `distanceMeters`. */
+const errorDetailsSchema = z.record(z.string(), z.union([z.string(), z.number()]));
+export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
+
+export const errorResponseSchema = z
+  .object({
+    // `code` is any string, so that an installed app can read the codes of a newer server.
+    error: z.object({ code: z.string(), message: z.string(), details: errorDetailsSchema.optional() }),
+  })
+  .meta({ id: 'Error' });
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -1,0 +1,4 @@
+export * from './menu-schemas';
+export * from './occupancy';
+export * from './opening-hours';
+export * from './place-schemas';
