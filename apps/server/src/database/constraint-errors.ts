@@ -1,0 +1,10 @@
+import type { ErrorCode } from '@semt/domain';
+
+/** The API error for each constraint that a well-formed request can violate. */
+export const CONSTRAINT_ERRORS: Record<string, { code: ErrorCode; message: string }> = {
+  places_reservation_requires_hours: {
+    code: 'hours_required',
+    message: 'features.reservation=true requires at least one period in hours',
+  },
+  user_places_place_id_fkey: { code: 'not_found', message: 'placeId does not identify a place' },
+};

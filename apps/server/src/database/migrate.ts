@@ -1,0 +1,24 @@
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+
+import { MIGRATIONS_DIRECTORY } from '../paths';
+
+/** Applies the pending migrations in one transaction and returns their names. Concurrent callers wait for each other. */
+export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5_000 });
+  await client.connect();
+  try {
+    const migrations = await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      migrationsTable: 'migrations',
+      direction: 'up',
+      singleTransaction: true,
+      advisoryLockMode: 'wait',
+      log: () => undefined,
+    });
+    return migrations.map(({ name }) => name);
+  } finally {
+    await client.end();
+  }
+}

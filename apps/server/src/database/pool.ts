@@ -1,0 +1,29 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const { builtins, getTypeParser, setTypeParser } = pg.types;
+const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+// Rows carry instants, dates and numbers in the API's own representation.
+setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+setTypeParser(builtins.DATE, (text) => text);
+setTypeParser(builtins.INT8, Number);
+setTypeParser(builtins.NUMERIC, Number);
+
+export function createPool(databaseUrl: string, logger: Logger, overrides: pg.PoolConfig = {}): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5_000,
+    statement_timeout: 10_000,
+    idle_in_transaction_session_timeout: 30_000,
+    // A connection holds its prepared statements, so it is worth keeping through short idle periods.
+    idleTimeoutMillis: 300_000,
+    ...overrides,
+  });
+
+  // Without a listener a lost connection ends the process. The pool reports only idle clients, so each client needs one.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'PostgreSQL connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}

@@ -1,0 +1,21 @@
+import { expect, it } from 'vitest';
+
+import { startTestServer } from '../../test/test-server';
+
+const { pool } = await startTestServer();
+
+it('indexes every foreign key', async () => {
+  const { rows: unindexedForeignKeys } = await pool.query(`
+    select conname
+    from pg_constraint
+    where contype = 'f'
+      and connamespace = 'public'::regnamespace
+      and not exists (
+        select
+        from pg_index
+        where indrelid = conrelid
+          and (indkey::smallint[])[0:cardinality(conkey) - 1] @> conkey
+      )`);
+
+  expect(unindexedForeignKeys).toEqual([]);
+});

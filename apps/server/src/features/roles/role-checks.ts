@@ -1,0 +1,18 @@
+import type { Database } from '../../database/query';
+import { ApiError } from '../../http/api-error';
+import type { SessionUser } from '../sessions/sessions.queries';
+import { canManagePlace, isOperator } from './roles.queries';
+
+// Roles are read on every request, so that a removed role ends at once.
+
+export async function assertOperator(database: Database, user: SessionUser): Promise<void> {
+  if (!(await isOperator(database, user.email))) {
+    throw new ApiError('forbidden', `userId=${user.id} is not an operator`);
+  }
+}
+
+export async function assertPlaceStaff(database: Database, user: SessionUser, placeId: string): Promise<void> {
+  if (!(await canManagePlace(database, user.email, placeId))) {
+    throw new ApiError('forbidden', `userId=${user.id} is not staff of placeId=${placeId}`);
+  }
+}

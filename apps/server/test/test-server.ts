@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+
+import { afterAll, beforeEach, inject } from 'vitest';
+
+import { createTemporaryDatabase, dropDatabase } from '../../../dev/database/dev-database';
+import { createDevLogger } from '../../../dev/server/dev-logger';
+import { FakeMailer } from '../../../dev/server/fake-mailer';
+import { createApp } from '../src/app';
+import { createPool } from '../src/database/pool';
+import { createTestClient } from './test-client';
+import { TEST_START_TIME, TestClock } from './test-clock';
+import { createRecordFactories } from './test-records';
+
+/** Deletes every row in one statement, so that foreign keys are checked only once all tables are empty. */
+async function deleteAllRows(pool) {
+  const { rows } = await pool.query(
+    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'migrations'`,
+  );
+  const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
+  await pool.query(`with ${deletions.join(', ')} select`);
+}
+
+/**
+ * Serves the app on a database of its own until the test file ends. Await it at the top of the file.
+ * Each test starts with empty tables and with the clock at TEST_START_TIME.
+ */
+export async function startTestServer(dependencyOverrides = {}) {
+  const databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
+  const logger = createDevLogger(process.env.TEST_LOG_LEVEL ?? 'silent');
+  const dependencies = {
+    configuration: { publicUrl: 'https://semt.test', supportEmail: 'destek@semt.test', trustedProxyCount: 0 },
+    pool: createPool(databaseUrl, logger),
+    clock: new TestClock(),
+    logger,
+    mailer: new FakeMailer(),
+    ...dependencyOverrides,
+  };
+  const server = createApp(dependencies).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  beforeEach(async () => {
+    dependencies.clock.setTime(TEST_START_TIME);
+    await deleteAllRows(dependencies.pool);
+  });
+  afterAll(async () => {
+    server.close();
+    await dependencies.pool.end();
+    await dropDatabase(databaseUrl);
+  });
+
+  return {
+    ...dependencies,
+    ...createRecordFactories(dependencies, server),
+    dependencies,
+    databaseUrl,
+    server,
+    guest: createTestClient(server),
+  };
+}
