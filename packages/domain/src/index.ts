@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './common-schemas';
 export * from './errors';
 export * from './geography';

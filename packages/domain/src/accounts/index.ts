@@ -1,0 +1,2 @@
+export * from './disliked-tags';
+export * from './user-schemas';
