@@ -1,0 +1,23 @@
+import escapeHtml from 'escape-html';
+
+/** Markup that `html` inserts unescaped. Never construct it from input. */
+export class Html {
+  constructor(readonly markup: string) {}
+}
+
+type HtmlValue = Html | string | number | false | null | undefined | HtmlValue[];
+
+function renderValue(value: HtmlValue): string {
+  if (value instanceof Html) {
+    return value.markup;
+  }
+  if (Array.isArray(value)) {
+    return value.map(renderValue).join('');
+  }
+  return value === false ? '' : escapeHtml(String(value ?? ''));
+}
+
+/** A template tag that escapes every value except nested `Html`. False, null and undefined render nothing. */
+export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
+  return new Html(String.raw({ raw: strings }, ...values.map(renderValue)));
+}
