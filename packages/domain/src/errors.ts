@@ -49,6 +49,10 @@ export const ERROR_STATUS_BY_CODE = {
 
   // Routes
   route_invalid: 422,
+  route_area_unknown: 422,
+  route_too_few_places: 422,
+  route_places_closed: 422,
+  route_crosses_water: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;

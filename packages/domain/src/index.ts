@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './assistant';
 export * from './common-schemas';
 export * from './errors';
 export * from './geography';
@@ -6,6 +7,7 @@ export * from './home-schemas';
 export * from './istanbul-time';
 export * from './places';
 export * from './rewards';
+export * from './routes';
 export * from './text';
 export * from './vocabulary';
 export * from './vocabulary-labels';

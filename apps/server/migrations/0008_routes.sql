@@ -1,0 +1,18 @@
+create table routes (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users on delete cascade,
+  date date not null,
+  created_at timestamptz not null
+);
+create index on routes (user_id, date, id);
+
+create table route_stops (
+  route_id uuid not null references routes on delete cascade,
+  sort_index integer not null,
+  place_id uuid not null references places,
+  -- Istanbul time. A start before the previous stop's start falls after midnight.
+  start_time time not null,
+  minutes integer not null check (minutes > 0),
+  primary key (route_id, sort_index)
+);
+create index on route_stops (place_id);

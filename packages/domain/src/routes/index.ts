@@ -1,0 +1,3 @@
+export * from './route-schedule';
+export * from './route-schemas';
+export * from './route-validation';
