@@ -8,6 +8,7 @@ export * from './istanbul-time';
 export * from './places';
 export * from './rewards';
 export * from './routes';
+export * from './short-code';
 export * from './text';
 export * from './vocabulary';
 export * from './vocabulary-labels';

@@ -51,6 +51,7 @@ export const campaignSchema = campaignFieldsSchema
 export type Campaign = z.infer<typeof campaignSchema>;
 
 export const campaignListQuerySchema = z.object({ ...positionQuerySchema.shape, ...pageQuerySchema.shape });
+export type CampaignListQuery = z.infer<typeof campaignListQuerySchema>;
 
 const redemptionCountSchema = z.object({
   date: dateSchema,
