@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 
+import { createPhotoStore, photoStoreEnvironmentSchema } from '@semt/server/adapters/photo-store';
 import { createApp } from '@semt/server/app';
 import { migrateDatabase } from '@semt/server/database/migrate';
 import { createPool } from '@semt/server/database/pool';
+import { loadEnvironment } from '@semt/server/environment';
 import { createErrorHandler } from '@semt/server/http/error-handler';
 import { exitWithError } from '@semt/server/setup-error';
 import express from 'express';
@@ -27,6 +29,7 @@ async function startDevServer(): Promise<void> {
     pool: createPool(databaseUrl, logger),
     logger,
     clock: new FakeClock(),
+    photoStore: await createPhotoStore(loadEnvironment(photoStoreEnvironmentSchema)),
     mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`)),
   };
 

@@ -2,6 +2,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies';
+import { createPhotoFileHandler } from './features/photos/photo-file-handler';
 import { createErrorHandler, handleUnknownRoute } from './http/error-handler';
 import { createOpenApiDocument } from './http/openapi';
 import { createRequestLog } from './http/request-log';
@@ -20,6 +21,7 @@ export function createApp(dependencies: Dependencies): Express {
   for (const route of API_ROUTES) {
     app[route.method](route.path, createRouteHandler(dependencies, route));
   }
+  app.get('/photos/:fileName', createPhotoFileHandler(dependencies));
   const openApiDocument = createOpenApiDocument(API_ROUTES);
   app.get('/openapi.json', (_request, response) => response.json(openApiDocument));
 

@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { Mailer } from './adapters/mailer';
+import type { PhotoStore } from './adapters/photo-store';
 import type { Clock } from './clock';
 
 /** The settings that request handlers read. Addresses and credentials of services go to their adapters instead. */
@@ -18,4 +19,5 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  photoStore: PhotoStore;
 }

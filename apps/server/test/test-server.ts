@@ -7,6 +7,7 @@ import { createDevLogger } from '../../../dev/server/dev-logger';
 import { FakeMailer } from '../../../dev/server/fake-mailer';
 import { createApp } from '../src/app';
 import { createPool } from '../src/database/pool';
+import { FakePhotoStore } from './fake-photo-store';
 import { createTestClient } from './test-client';
 import { TEST_START_TIME, TestClock } from './test-clock';
 import { createRecordFactories } from './test-records';
@@ -27,12 +28,14 @@ async function deleteAllRows(pool) {
 export async function startTestServer(dependencyOverrides = {}) {
   const databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
   const logger = createDevLogger(process.env.TEST_LOG_LEVEL ?? 'silent');
+  const photoStore = new FakePhotoStore();
   const dependencies = {
     configuration: { publicUrl: 'https://semt.test', supportEmail: 'destek@semt.test', trustedProxyCount: 0 },
     pool: createPool(databaseUrl, logger),
     clock: new TestClock(),
     logger,
     mailer: new FakeMailer(),
+    photoStore,
     ...dependencyOverrides,
   };
   const server = createApp(dependencies).listen(0, '127.0.0.1');
@@ -40,6 +43,7 @@ export async function startTestServer(dependencyOverrides = {}) {
 
   beforeEach(async () => {
     dependencies.clock.setTime(TEST_START_TIME);
+    photoStore.resetState();
     await deleteAllRows(dependencies.pool);
   });
   afterAll(async () => {
