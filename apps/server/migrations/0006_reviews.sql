@@ -12,7 +12,7 @@ create table reviews (
   is_verified boolean not null default false,
   -- True for the user's latest visible review of the place, the only one that counts in the rating.
   is_counted boolean not null default false,
-  created_at timestamptz not null,
+  created_at timestamptz(3) not null,
   constraint reviews_text_length check (
     case when status = 'deleted' then text = '' else char_length(text) between 20 and 1000 end
   )
@@ -28,7 +28,7 @@ create table review_reports (
   review_id uuid not null references reviews on delete cascade,
   user_id uuid not null references users on delete cascade,
   reason text not null,
-  created_at timestamptz not null,
+  created_at timestamptz(3) not null,
   primary key (user_id, review_id)
 );
 create index on review_reports (review_id, created_at);
@@ -36,11 +36,12 @@ create index on review_reports (review_id, created_at);
 create table user_blocks (
   user_id uuid not null references users on delete cascade,
   blocked_user_id uuid not null references users on delete cascade,
-  created_at timestamptz not null,
+  created_at timestamptz(3) not null,
   primary key (user_id, blocked_user_id),
   constraint user_blocks_distinct_users check (user_id <> blocked_user_id)
 );
 create index on user_blocks (blocked_user_id);
+create index on user_blocks (user_id, created_at, blocked_user_id);
 
 -- The user's latest passed location check at the place. Coordinates are never stored.
 create table verifications (

@@ -6,6 +6,7 @@ export * from './geography';
 export * from './home-schemas';
 export * from './istanbul-time';
 export * from './places';
+export * from './reviews';
 export * from './rewards';
 export * from './routes';
 export * from './short-code';

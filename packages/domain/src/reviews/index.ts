@@ -1,0 +1,3 @@
+export * from './location-check';
+export * from './review-limits';
+export * from './review-schemas';
