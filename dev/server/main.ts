@@ -11,6 +11,7 @@ import express from 'express';
 
 import { createDatabaseIfMissing, getDevDatabaseUrl } from '../database/dev-database';
 import { allowBrowserPreview } from './browser-preview-cors';
+import { createDevConfiguration } from './dev-configuration';
 import { createDevLogger } from './dev-logger';
 import { createDevRouter } from './dev-routes';
 import { FakeClock } from './fake-clock';
@@ -25,7 +26,7 @@ async function startDevServer(): Promise<void> {
 
   const logger = createDevLogger('warn');
   const dependencies = {
-    configuration: { publicUrl, supportEmail: 'destek@semt.test', trustedProxyCount: 0 },
+    configuration: createDevConfiguration(publicUrl),
     pool: createPool(databaseUrl, logger),
     logger,
     clock: new FakeClock(),

@@ -18,6 +18,33 @@ create table sessions (
   last_used_at timestamptz not null
 );
 create index on sessions (user_id);
+create index on sessions (last_used_at);
+
+-- One row per mail that asks its reader to prove control of the address, by the link's token or by the typed code.
+create table email_challenges (
+  token_hash bytea primary key,
+  code_hash bytea not null,
+  email text not null,
+  purpose text not null check (purpose in ('signIn', 'accountDeletion')),
+  attempt_count integer not null default 0,
+  expires_at timestamptz not null
+);
+create index on email_challenges (email);
+create index on email_challenges (expires_at);
+
+create table apple_nonces (
+  nonce_hash bytea primary key,
+  expires_at timestamptz not null
+);
+create index on apple_nonces (expires_at);
+
+create table apple_identities (
+  subject text primary key,
+  user_id uuid not null references users on delete cascade,
+  -- Not hashed, because revocation sends it back. Apple accepts it only with a secret signed by the server's key.
+  refresh_token text not null
+);
+create index on apple_identities (user_id);
 
 create table user_places (
   user_id uuid not null references users on delete cascade,
@@ -27,6 +54,7 @@ create table user_places (
   primary key (user_id, relation, place_id)
 );
 create index on user_places (place_id);
+create index on user_places (user_id, relation, created_at, place_id);
 
 -- Roles are keyed by address, so that they can be granted before the account exists.
 create table operators (email text primary key);

@@ -1,9 +1,10 @@
 import { emailSchema } from '@semt/domain';
 import { z } from 'zod';
 
-import { databaseUrlSchema, portSchema } from './environment';
-
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+import { appleEnvironmentSchema } from './adapters/apple-environment';
+import { smtpEnvironmentSchema } from './adapters/smtp-mailer';
+import { databaseUrlSchema, LOOPBACK_HOSTS, portSchema } from './environment';
+import { appAssociationEnvironmentSchema } from './web-pages/app-associations';
 
 // Sign-in links and session tokens travel over this origin.
 const publicUrlSchema = z
@@ -19,10 +20,14 @@ export const configurationSchema = z.object({
   PORT: portSchema.default(3000),
   PUBLIC_URL: publicUrlSchema,
   SUPPORT_EMAIL: emailSchema,
+  DATA_CONTROLLER: z.string(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
+  ...smtpEnvironmentSchema.shape,
+  ...appleEnvironmentSchema.shape,
+  ...appAssociationEnvironmentSchema.shape,
 });
 
 export type Configuration = z.infer<typeof configurationSchema>;

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import type { AppleClient } from './adapters/apple-client';
 import type { Mailer } from './adapters/mailer';
 import type { PhotoStore } from './adapters/photo-store';
 import type { Clock } from './clock';
@@ -9,6 +10,12 @@ import type { Clock } from './clock';
 export interface AppConfiguration {
   /** Origin at which phones and browsers reach the server, without a trailing slash. */
   publicUrl: string;
+  /** Prefix of a link that opens the app, such as `semt://`. */
+  appLinkBase: string;
+  /** The JSON documents under /.well-known, by file name. */
+  appAssociations: Record<string, object>;
+  /** Legal name and postal address of the company that runs the service. */
+  dataController: string;
   supportEmail: string;
   trustedProxyCount: number;
 }
@@ -19,5 +26,7 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  /** Absent when Apple sign-in is not configured. */
+  appleClient?: AppleClient;
   photoStore: PhotoStore;
 }

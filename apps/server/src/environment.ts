@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 import { SetupError } from './setup-error';
 
+export const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
 export const databaseUrlSchema = z.url({
   protocol: /^postgres(ql)?$/,
   error: 'must have the form postgres://USER:PASSWORD@HOST:PORT/DATABASE',
@@ -33,4 +35,19 @@ export function loadEnvironment<Environment>(schema: z.ZodType<Environment>): En
     process.loadEnvFile();
   }
   return parseEnvironment(schema, process.env);
+}
+
+type WithVariables<Environment, Name extends keyof Environment> = { [Key in Name]-?: NonNullable<Environment[Key]> };
+
+/** For an optional feature whose variables belong together. The error names those of `names` that are not set. */
+export function requireVariables<Environment, Name extends keyof Environment>(
+  featureName: string,
+  environment: Environment,
+  names: Name[],
+): WithVariables<Environment, Name> {
+  const missingNames = names.filter((name) => environment[name] === undefined);
+  if (missingNames.length > 0) {
+    throw new SetupError(`${featureName} also needs ${missingNames.join(', ')} (see .env.example).`);
+  }
+  return environment as WithVariables<Environment, Name>;
 }

@@ -1,8 +1,11 @@
+import { createAppleClient } from './adapters/apple-environment';
+import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './clock';
 import type { Configuration } from './configuration';
 import { createPool } from './database/pool';
 import type { Dependencies } from './dependencies';
 import { createLogger } from './logger';
+import { createAppAssociations } from './web-pages/app-associations';
 
 export async function createProductionDependencies(configuration: Configuration): Promise<Dependencies> {
   const logger = createLogger(configuration.LOG_LEVEL);
@@ -10,11 +13,19 @@ export async function createProductionDependencies(configuration: Configuration)
   return {
     configuration: {
       publicUrl: configuration.PUBLIC_URL,
+      appLinkBase: 'semt://',
+      appAssociations: createAppAssociations(configuration),
+      dataController: configuration.DATA_CONTROLLER,
       supportEmail: configuration.SUPPORT_EMAIL,
       trustedProxyCount: configuration.TRUSTED_PROXY_COUNT,
     },
     pool,
     clock: systemClock,
     logger,
+    mailer: createSmtpMailer(
+      configuration.SMTP_URL,
+      configuration.MAIL_FROM ?? `Semt <${configuration.SUPPORT_EMAIL}>`,
+    ),
+    appleClient: createAppleClient(configuration),
   };
 }

@@ -1,5 +1,8 @@
+import { appleSignInRoutes } from './features/apple-sign-in/apple-sign-in.routes';
 import { healthRoutes } from './features/health/health.routes';
+import { signInRoutes } from './features/sign-in/sign-in.routes';
+import { userRoutes } from './features/users/users.routes';
 import type { Route } from './http/route';
 
 /** Every endpoint of the JSON API. */
-export const API_ROUTES: Route[] = [...healthRoutes];
+export const API_ROUTES: Route[] = [...healthRoutes, ...signInRoutes, ...appleSignInRoutes, ...userRoutes];

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { afterAll, beforeEach, inject } from 'vitest';
 
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/database/dev-database';
+import { createDevConfiguration } from '../../../dev/server/dev-configuration';
 import { createDevLogger } from '../../../dev/server/dev-logger';
 import { FakeMailer } from '../../../dev/server/fake-mailer';
 import { createApp } from '../src/app';
@@ -30,7 +31,7 @@ export async function startTestServer(dependencyOverrides = {}) {
   const logger = createDevLogger(process.env.TEST_LOG_LEVEL ?? 'silent');
   const photoStore = new FakePhotoStore();
   const dependencies = {
-    configuration: { publicUrl: 'https://semt.test', supportEmail: 'destek@semt.test', trustedProxyCount: 0 },
+    configuration: { ...createDevConfiguration('https://semt.test'), appLinkBase: 'semt://' },
     pool: createPool(databaseUrl, logger),
     clock: new TestClock(),
     logger,

@@ -6,5 +6,6 @@ export const CONSTRAINT_ERRORS: Record<string, { code: ErrorCode; message: strin
     code: 'hours_required',
     message: 'features.reservation=true requires at least one period in hours',
   },
+  user_places_user_id_fkey: { code: 'unauthenticated', message: 'The user of sessionToken was deleted' },
   user_places_place_id_fkey: { code: 'not_found', message: 'placeId does not identify a place' },
 };

@@ -1,2 +1,3 @@
 export * from './disliked-tags';
+export * from './sign-in-schemas';
 export * from './user-schemas';

@@ -16,7 +16,7 @@ export const verifyCodeBodySchema = z.object({ email: emailSchema, verificationC
 export type VerifyCodeBody = z.infer<typeof verifyCodeBodySchema>;
 
 export const verifySignInBodySchema = z.union([z.object({ token: z.string() }), verifyCodeBodySchema], {
-  error: 'must have a token, or an email and an 8-character verificationCode',
+  error: 'must have a token, or an email and a verificationCode',
 });
 export type VerifySignInBody = z.infer<typeof verifySignInBodySchema>;
 

@@ -21,6 +21,8 @@ export const userSchema = z
     email: z.string(),
     displayName: z.string().describe('Empty until the user chooses one.'),
     tasteTags: z.array(z.enum(VIBE_TAGS)),
+    favouritePlaceIds: z.array(idSchema),
+    visitedPlaceIds: z.array(idSchema),
     dislikedPlaceIds: z.array(idSchema),
     dislikedTags: z.array(z.string()),
     locale: z.enum(LOCALES),

@@ -10,6 +10,7 @@ import { ApiError } from '../../http/api-error';
 const RATE_LIMITS = {
   signInMailsPerAddress: { limit: 10, window: 'hour' },
   signInMailsPerIpAddress: { limit: 300, window: 'hour' },
+  appleNoncesPerIpAddress: { limit: 1000, window: 'hour' },
   assistantRequests: { limit: 60, window: 'minute' },
   reviews: { limit: 30, window: 'day' },
   reviewReports: { limit: 100, window: 'day' },

@@ -44,3 +44,11 @@ export async function updateSessionLastUse(database: Database, sessionId: string
     [sessionId, now],
   );
 }
+
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await executeStatement(database, 'delete from sessions where id = $1', [sessionId]);
+}
+
+export async function deleteSessionsUnusedSince(database: Database, instant: Date): Promise<void> {
+  await executeStatement(database, 'delete from sessions where last_used_at <= $1', [instant]);
+}

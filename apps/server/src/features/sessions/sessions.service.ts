@@ -4,7 +4,13 @@ import type { Database } from '../../database/query';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { createSecretToken, hashSecretToken } from '../../secret-token';
-import { findSessionUser, insertSession, updateSessionLastUse, type SessionUser } from './sessions.queries';
+import {
+  deleteSessionsUnusedSince,
+  findSessionUser,
+  insertSession,
+  updateSessionLastUse,
+  type SessionUser,
+} from './sessions.queries';
 
 const SESSION_IDLE_TIMEOUT_HOURS = 180 * 24;
 
@@ -26,4 +32,8 @@ export async function authenticateSession({ pool, clock }: Dependencies, session
     await updateSessionLastUse(pool, user.sessionId, now);
   }
   return user;
+}
+
+export function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
+  return deleteSessionsUnusedSince(database, subHours(now, SESSION_IDLE_TIMEOUT_HOURS));
 }

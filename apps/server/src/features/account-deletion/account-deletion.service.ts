@@ -1,0 +1,43 @@
+import type { VerifyCodeBody } from '@semt/domain';
+import type { PoolClient } from 'pg';
+
+import { runInTransaction } from '../../database/transaction';
+import { lockUser } from '../../database/user-lock';
+import type { Dependencies } from '../../dependencies';
+import { listAppleRefreshTokens } from '../apple-sign-in/apple-sign-in.queries';
+import { revokeAppleToken } from '../apple-sign-in/apple-sign-in.service';
+import { deleteChallengesByEmail } from '../email-challenges/email-challenges.queries';
+import { consumeChallengeCode } from '../email-challenges/email-challenges.service';
+import { findAccountByEmail, type Account } from '../users/users.queries';
+import { deleteAccountRows } from './account-deletion.queries';
+
+/** The account's data outside the database, which is removed only after the commit. */
+interface ExternalResources {
+  appleRefreshTokens: string[];
+}
+
+async function deleteAccountRecords(client: PoolClient, account: Account): Promise<ExternalResources> {
+  // A sign-in locks its challenge and then the user, so the same order here prevents a deadlock.
+  await deleteChallengesByEmail(client, account.email);
+  await lockUser(client, account.id);
+
+  const appleRefreshTokens = await listAppleRefreshTokens(client, account.id);
+  await deleteAccountRows(client, account);
+  return { appleRefreshTokens };
+}
+
+export async function deleteAccount(dependencies: Dependencies, account: Account): Promise<void> {
+  const { appleRefreshTokens } = await runInTransaction(dependencies.pool, (client) =>
+    deleteAccountRecords(client, account),
+  );
+  await Promise.all(appleRefreshTokens.map((refreshToken) => revokeAppleToken(dependencies, refreshToken)));
+}
+
+/** Returns false when the code is right but its address has no account. */
+export async function deleteAccountWithCode(dependencies: Dependencies, body: VerifyCodeBody): Promise<boolean> {
+  const account = await consumeChallengeCode(dependencies, { purpose: 'accountDeletion', ...body }, findAccountByEmail);
+  if (account) {
+    await deleteAccount(dependencies, account);
+  }
+  return account !== undefined;
+}
