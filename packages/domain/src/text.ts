@@ -14,3 +14,8 @@ export function normalizeSearchText(text: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
+
+/** Folds a name and removes its spaces, so that "Sultan Ahmet" and "sultanahmet" compare equal. */
+export function createNameKey(name: string): string {
+  return normalizeSearchText(name).replace(/ /g, '');
+}

@@ -1,0 +1,21 @@
+import { getCurrentOccupancy, getPlaceKind, type PlaceSummary, type Position } from '@semt/domain';
+
+import type { SqlParameters } from '../../database/sql-parameters';
+
+/** The value of the `places.summary` column. Its `occupancy` may be stale. */
+export type StoredPlaceSummary = Omit<PlaceSummary, 'kind'>;
+
+export function createPlaceSummary(summary: StoredPlaceSummary, now: Date): PlaceSummary {
+  return { ...summary, kind: getPlaceKind(summary.category), occupancy: getCurrentOccupancy(summary.occupancy, now) };
+}
+
+/** Returns the SQL for `position` in the plane of `places.projected_position`, where `<->` gives metres. */
+export function buildPositionSql(parameters: SqlParameters, { lat, lng }: Position): string {
+  return `(select project_position(${parameters.add(lat, 'float8')}, ${parameters.add(lng, 'float8')}))`;
+}
+
+/** Returns an indexed condition on `places`. */
+export function buildWithinDistanceSql(parameters: SqlParameters, position: Position, distanceMeters: number): string {
+  const radius = parameters.add(distanceMeters, 'float8');
+  return `places.projected_position <@ circle(${buildPositionSql(parameters, position)}, ${radius})`;
+}

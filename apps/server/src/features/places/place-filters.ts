@@ -1,0 +1,49 @@
+import {
+  createNameKey,
+  getMinuteOfWeek,
+  getOccupancyCutoff,
+  OCCUPANCY_LEVELS,
+  resolvePosition,
+  type OccupancyLevel,
+  type PlaceListQuery,
+} from '@semt/domain';
+
+import type { SqlParameters } from '../../database/sql-parameters';
+import { buildWithinDistanceSql } from './place-columns';
+
+/** Returns a condition on `places` that is false when the hours are unknown. */
+export function buildIsOpenSql(parameters: SqlParameters, instant: Date): string {
+  return `places.open_minutes @> ${parameters.add(getMinuteOfWeek(instant), 'integer')}`;
+}
+
+function buildMaxOccupancySql(parameters: SqlParameters, maxOccupancy: OccupancyLevel, now: Date): string {
+  const levels = OCCUPANCY_LEVELS.slice(0, OCCUPANCY_LEVELS.indexOf(maxOccupancy) + 1);
+  return `places.is_occupancy_enabled
+    and places.occupancy_level = any(${parameters.add(levels, 'text[]')})
+    and places.occupancy_updated_at >= ${parameters.add(getOccupancyCutoff(now), 'timestamptz')}`;
+}
+
+/** Returns one condition on `places` for each filter that `query` sets. A distance needs a position. */
+export function buildFilterConditions(parameters: SqlParameters, query: PlaceListQuery, now: Date): string[] {
+  const position = resolvePosition(query);
+  const conditions: string[] = [];
+  if (query.categories?.length) {
+    conditions.push(`places.category = any(${parameters.add(query.categories, 'text[]')})`);
+  }
+  if (query.amenities?.length) {
+    conditions.push(`places.amenities @> ${parameters.add(query.amenities, 'text[]')}`);
+  }
+  if (query.district) {
+    conditions.push(`places.district_key = ${parameters.add(createNameKey(query.district), 'text')}`);
+  }
+  if (query.openNow) {
+    conditions.push(buildIsOpenSql(parameters, now));
+  }
+  if (query.maxOccupancy) {
+    conditions.push(buildMaxOccupancySql(parameters, query.maxOccupancy, now));
+  }
+  if (query.maxDistanceMeters && position) {
+    conditions.push(buildWithinDistanceSql(parameters, position, query.maxDistanceMeters));
+  }
+  return conditions;
+}
