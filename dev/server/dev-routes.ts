@@ -1,4 +1,4 @@
-import { emailSchema, instantSchema } from '@semt/domain';
+import { emailSchema, instantSchema, pushTokenParamsSchema } from '@semt/domain';
 import { ApiError } from '@semt/server/http/api-error';
 import { parseInput } from '@semt/server/http/validation';
 import express, { Router, type RequestHandler } from 'express';
@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import type { FakeClock } from './fake-clock';
 import type { FakeMailer } from './fake-mailer';
+import type { FakePushSender } from './fake-push-sender';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
@@ -20,9 +21,10 @@ const requireLoopbackClient: RequestHandler = ({ socket: { remoteAddress = '' } 
 interface Fakes {
   clock: FakeClock;
   mailer: FakeMailer;
+  pushSender: FakePushSender;
 }
 
-export function createDevRouter({ clock, mailer }: Fakes): Router {
+export function createDevRouter({ clock, mailer, pushSender }: Fakes): Router {
   const router = Router();
 
   router.put('/clock', requireLoopbackClient, express.json(), (request, response) => {
@@ -34,6 +36,12 @@ export function createDevRouter({ clock, mailer }: Fakes): Router {
   router.get('/mail', requireLoopbackClient, (request, response) => {
     const mails = mailer.listMails(parseInput(emailSchema, request.query.to, 'to'));
     response.json({ items: mails.map(({ to, subject, text }) => ({ to, subject, text })) });
+  });
+
+  // The app on a phone polls this route, so it also answers the local network.
+  router.get('/push', (request, response) => {
+    const { token } = parseInput(pushTokenParamsSchema, request.query, 'query');
+    response.json({ items: pushSender.listPushes(token) });
   });
 
   return router;

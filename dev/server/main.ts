@@ -6,6 +6,8 @@ import { migrateDatabase } from '@semt/server/database/migrate';
 import { createPool } from '@semt/server/database/pool';
 import { loadEnvironment } from '@semt/server/environment';
 import { createErrorHandler } from '@semt/server/http/error-handler';
+import { createJobQueue } from '@semt/server/jobs/job-queue';
+import { startJobWorkers } from '@semt/server/jobs/job-workers';
 import { exitWithError } from '@semt/server/setup-error';
 import express from 'express';
 
@@ -16,6 +18,7 @@ import { createDevLogger } from './dev-logger';
 import { createDevRouter } from './dev-routes';
 import { FakeClock } from './fake-clock';
 import { FakeMailer } from './fake-mailer';
+import { FakePushSender } from './fake-push-sender';
 import { getDevServerAddress } from './network-address';
 
 async function startDevServer(): Promise<void> {
@@ -25,10 +28,14 @@ async function startDevServer(): Promise<void> {
   await migrateDatabase(databaseUrl);
 
   const logger = createDevLogger('warn');
+  const pool = createPool(databaseUrl, logger);
+  const pushSender = new FakePushSender(({ title, body }) => console.log(`\nPush: ${title}\n${body}\n`));
   const dependencies = {
     configuration: createDevConfiguration(publicUrl),
-    pool: createPool(databaseUrl, logger),
+    pool,
     logger,
+    jobQueue: createJobQueue(pool, logger),
+    pushSenders: { ios: pushSender, android: pushSender },
     clock: new FakeClock(),
     photoStore: await createPhotoStore(loadEnvironment(photoStoreEnvironmentSchema)),
     mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`)),
@@ -36,8 +43,9 @@ async function startDevServer(): Promise<void> {
 
   const app = express();
   app.use(allowBrowserPreview);
-  app.use('/dev', createDevRouter(dependencies), createErrorHandler(logger));
+  app.use('/dev', createDevRouter({ ...dependencies, pushSender }), createErrorHandler(logger));
   app.use(createApp(dependencies));
+  await startJobWorkers(dependencies);
   await once(app.listen(port), 'listening');
   console.log(`Semt API: ${publicUrl}`);
 }

@@ -4,7 +4,9 @@ import type { Logger } from 'pino';
 import type { AppleClient } from './adapters/apple-client';
 import type { Mailer } from './adapters/mailer';
 import type { PhotoStore } from './adapters/photo-store';
+import type { PushSenders } from './adapters/push-sender';
 import type { Clock } from './clock';
+import type { JobQueue } from './jobs/job-queue';
 
 /** The settings that request handlers read. Addresses and credentials of services go to their adapters instead. */
 export interface AppConfiguration {
@@ -25,7 +27,9 @@ export interface Dependencies {
   pool: Pool;
   clock: Clock;
   logger: Logger;
+  jobQueue: JobQueue;
   mailer: Mailer;
+  pushSenders: PushSenders;
   /** Absent when Apple sign-in is not configured. */
   appleClient?: AppleClient;
   photoStore: PhotoStore;

@@ -6,6 +6,7 @@ import { configurationSchema } from './configuration';
 import { assertDatabaseReachable } from './database/connection-check';
 import { migrateDatabase } from './database/migrate';
 import { loadEnvironment } from './environment';
+import { startJobWorkers } from './jobs/job-workers';
 import { createProductionDependencies } from './production-dependencies';
 import { exitWithError } from './setup-error';
 
@@ -15,6 +16,7 @@ async function startServer(): Promise<void> {
   await migrateDatabase(configuration.DATABASE_URL);
 
   const dependencies = await createProductionDependencies(configuration);
+  await startJobWorkers(dependencies);
   const server = createServer(createApp(dependencies));
   await once(server.listen(configuration.PORT), 'listening');
   dependencies.logger.info({ port: configuration.PORT }, 'Server listening');

@@ -4,6 +4,7 @@ import { systemClock } from './clock';
 import type { Configuration } from './configuration';
 import { createPool } from './database/pool';
 import type { Dependencies } from './dependencies';
+import { createJobQueue } from './jobs/job-queue';
 import { createLogger } from './logger';
 import { createAppAssociations } from './web-pages/app-associations';
 
@@ -20,6 +21,8 @@ export async function createProductionDependencies(configuration: Configuration)
       trustedProxyCount: configuration.TRUSTED_PROXY_COUNT,
     },
     pool,
+    jobQueue: createJobQueue(pool, logger),
+    pushSenders: {},
     clock: systemClock,
     logger,
     mailer: createSmtpMailer(

@@ -3,6 +3,7 @@ import { healthRoutes } from './features/health/health.routes';
 import { signInRoutes } from './features/sign-in/sign-in.routes';
 import { userRoutes } from './features/users/users.routes';
 import { placeRoutes } from './features/places/places.routes';
+import { pushRoutes } from './features/push/push.routes';
 import type { Route } from './http/route';
 
 /** Every endpoint of the JSON API. */
@@ -12,4 +13,5 @@ export const API_ROUTES: Route[] = [
   ...signInRoutes,
   ...appleSignInRoutes,
   ...userRoutes,
+  ...pushRoutes,
 ];

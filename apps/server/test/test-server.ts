@@ -6,11 +6,14 @@ import { createTemporaryDatabase, dropDatabase } from '../../../dev/database/dev
 import { createDevConfiguration } from '../../../dev/server/dev-configuration';
 import { createDevLogger } from '../../../dev/server/dev-logger';
 import { FakeMailer } from '../../../dev/server/fake-mailer';
+import { FakePushSender } from '../../../dev/server/fake-push-sender';
 import { createApp } from '../src/app';
 import { createPool } from '../src/database/pool';
+import { createJobQueue } from '../src/jobs/job-queue';
 import { FakePhotoStore } from './fake-photo-store';
 import { createTestClient } from './test-client';
 import { TEST_START_TIME, TestClock } from './test-clock';
+import { createJobHelpers } from './test-jobs';
 import { createRecordFactories } from './test-records';
 
 /** Deletes every row in one statement, so that foreign keys are checked only once all tables are empty. */
@@ -19,7 +22,7 @@ async function deleteAllRows(pool) {
     `select tablename from pg_tables where schemaname = 'public' and tablename <> 'migrations'`,
   );
   const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
-  await pool.query(`with ${deletions.join(', ')} select`);
+  await pool.query(`with ${deletions.join(', ')} delete from pgboss.job`);
 }
 
 /**
@@ -30,12 +33,15 @@ export async function startTestServer(dependencyOverrides = {}) {
   const databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
   const logger = createDevLogger(process.env.TEST_LOG_LEVEL ?? 'silent');
   const photoStore = new FakePhotoStore();
+  const pool = createPool(databaseUrl, logger);
   const dependencies = {
     configuration: { ...createDevConfiguration('https://semt.test'), appLinkBase: 'semt://' },
-    pool: createPool(databaseUrl, logger),
+    pool,
     clock: new TestClock(),
     logger,
+    jobQueue: createJobQueue(pool, logger),
     mailer: new FakeMailer(),
+    pushSenders: { ios: new FakePushSender(), android: new FakePushSender() },
     photoStore,
     ...dependencyOverrides,
   };
@@ -56,6 +62,7 @@ export async function startTestServer(dependencyOverrides = {}) {
   return {
     ...dependencies,
     ...createRecordFactories(dependencies, server),
+    ...createJobHelpers(dependencies),
     dependencies,
     databaseUrl,
     server,

@@ -21,12 +21,16 @@ export const ERROR_STATUS_BY_CODE = {
   // Venues
   feature_disabled: 409,
   hours_required: 422,
+  position_outside_city: 422,
 
   // Reservations
   slot_unavailable: 422,
   reservation_overlap: 409,
   reservation_status_conflict: 409,
   cancellation_too_late: 409,
+  no_show_too_early: 409,
+  reason_required: 422,
+  own_reservation: 403,
 
   // Reviews, photos and location verification
   review_too_soon: 409,

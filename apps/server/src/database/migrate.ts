@@ -1,6 +1,7 @@
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 
+import { installJobQueue } from '../jobs/job-queue';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 
 /** Applies the pending migrations in one transaction and returns their names. Concurrent callers wait for each other. */
@@ -17,6 +18,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
       advisoryLockMode: 'wait',
       log: () => undefined,
     });
+    await installJobQueue(client);
     return migrations.map(({ name }) => name);
   } finally {
     await client.end();

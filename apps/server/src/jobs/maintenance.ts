@@ -1,0 +1,20 @@
+import type { Dependencies } from '../dependencies';
+import { deleteExpiredPhotos } from '../features/photos/photos.service';
+import { deleteExpiredRateLimits } from '../features/rate-limits/rate-limits.queries';
+
+/** A step can run on two instances at once, so each must be safe to repeat. */
+const MAINTENANCE_STEPS: Record<string, (dependencies: Dependencies) => Promise<void>> = {
+  deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
+  deleteExpiredPhotos,
+};
+
+/** Runs every step. A step that fails is logged, and does not block the rest. */
+export async function runMaintenance(dependencies: Dependencies): Promise<void> {
+  for (const [stepName, runStep] of Object.entries(MAINTENANCE_STEPS)) {
+    try {
+      await runStep(dependencies);
+    } catch (error) {
+      dependencies.logger.error({ error, stepName }, 'Maintenance step failed');
+    }
+  }
+}

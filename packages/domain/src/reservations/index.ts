@@ -1,0 +1,3 @@
+export * from './reservation-schemas';
+export * from './reservation-status';
+export * from './slots';

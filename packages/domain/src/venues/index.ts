@@ -1,0 +1,2 @@
+export * from './menu-update-schemas';
+export * from './venue-schemas';
