@@ -1,0 +1,67 @@
+import type { Category } from '@semt/domain';
+import type { ComponentType } from 'react';
+
+import { SCENE_PALETTES } from '@/theme/artwork-palettes';
+
+import { LANDMARKS, type SceneProps } from './scene-props';
+import { AntiquitiesScene } from './scenes/antiquities-scene';
+import { BaklavaScene } from './scenes/baklava-scene';
+import { BazaarScene } from './scenes/bazaar-scene';
+import { BeachScene } from './scenes/beach-scene';
+import { CoffeeTerraceScene } from './scenes/coffee-terrace-scene';
+import { CopperDishScene } from './scenes/copper-dish-scene';
+import { DinnerTerraceScene } from './scenes/dinner-terrace-scene';
+import { DomesScene } from './scenes/domes-scene';
+import { FerryScene } from './scenes/ferry-scene';
+import { FortressScene } from './scenes/fortress-scene';
+import { GalleryScene } from './scenes/gallery-scene';
+import { IceCreamScene } from './scenes/ice-cream-scene';
+import { MezeTableScene } from './scenes/meze-table-scene';
+import { MuseumScene } from './scenes/museum-scene';
+import { PlaneTreesScene } from './scenes/plane-trees-scene';
+import { RooftopBarScene } from './scenes/rooftop-bar-scene';
+import { StreetCafeScene } from './scenes/street-cafe-scene';
+import { TeaWindowScene } from './scenes/tea-window-scene';
+
+interface SceneVariant extends SceneProps {
+  Scene: ComponentType<SceneProps>;
+  isMirrored: boolean;
+}
+
+type Options<Option> = readonly [Option, ...Option[]];
+
+const SCENES: Record<Category, Options<ComponentType<SceneProps>>> = {
+  cafe: [TeaWindowScene, CoffeeTerraceScene, StreetCafeScene],
+  restaurant: [DinnerTerraceScene, MezeTableScene, CopperDishScene],
+  bar: [RooftopBarScene],
+  dessert: [BaklavaScene, IceCreamScene],
+  museum: [MuseumScene, AntiquitiesScene],
+  gallery: [GalleryScene],
+  historic: [DomesScene, FortressScene],
+  park: [PlaneTreesScene],
+  beach: [BeachScene],
+  viewpoint: [FerryScene],
+  bazaar: [BazaarScene],
+};
+
+const { dawn, mist, noon, afternoon, sunset, night } = SCENE_PALETTES;
+const PALETTES = [dawn, mist, noon, afternoon, sunset, night] as const;
+
+/** Selects by the 32-bit FNV-1a hash of `key`. Its high bits are used, because its low bits are poorly mixed. */
+function selectOption<Option>(options: Options<Option>, key: string): Option {
+  const hash = Array.from(key).reduce(
+    (value, character) => Math.imul(value ^ character.charCodeAt(0), 0x01000193),
+    0x811c9dc5,
+  );
+  return options[(hash >>> 16) % options.length] ?? options[0];
+}
+
+/** Deterministic, so that a place has the same cover on every screen and device. */
+export function selectSceneVariant(category: Category, placeId: string): SceneVariant {
+  return {
+    Scene: selectOption(SCENES[category], `scene:${placeId}`),
+    palette: selectOption<SceneProps['palette']>(PALETTES, `palette:${placeId}`),
+    landmark: selectOption(LANDMARKS, `landmark:${placeId}`),
+    isMirrored: selectOption([false, true], `mirror:${placeId}`),
+  };
+}
