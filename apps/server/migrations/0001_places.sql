@@ -62,7 +62,6 @@ create table places (
   hours jsonb not null,
   transit jsonb not null default '[]',
   cover_photo jsonb,
-  gallery jsonb not null default '[]',
   menu_updated_at timestamptz,
   -- Names of the PlaceRecord fields that a person edited; an import leaves them unchanged.
   edited_fields text[] not null default '{}',

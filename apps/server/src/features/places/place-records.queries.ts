@@ -2,6 +2,7 @@ import { calculateOpenRanges, createNameKey, type OpeningPeriod, type Place } fr
 import type { PoolClient } from 'pg';
 
 import { executeStatement, queryRows, type Database } from '../../database/query';
+import { saveSearchDocuments, saveSpellings } from '../search/search-index.queries';
 
 /** The fields of a place that an import or a person sets. `tags` excludes the tags that come from reviewers. */
 export type PlaceRecord = Pick<
@@ -81,6 +82,8 @@ export async function savePlaces(database: Database, places: PlaceRecord[]): Pro
          is_archived = excluded.is_archived, district_key = excluded.district_key, area_keys = excluded.area_keys`,
     [JSON.stringify(rows)],
   );
+  await saveSearchDocuments(database, places);
+  await saveSpellings(database, places);
 }
 
 /**

@@ -2,6 +2,7 @@ import type { Place, PlaceSummary } from '@semt/domain';
 
 import { queryOptionalRow, queryRows, type Database } from '../../database/query';
 import { requireRecord } from '../../http/api-error';
+import { GALLERY_SQL } from '../photos/gallery.queries';
 import { createPlaceSummary, type StoredPlaceSummary } from './place-columns';
 
 type PlaceRow = Omit<Place, keyof PlaceSummary | 'photos'> & { summary: StoredPlaceSummary };
@@ -11,7 +12,7 @@ export async function getPlace(database: Database, placeId: string, now: Date): 
   const row = await queryOptionalRow<PlaceRow>(
     database,
     `select summary, aliases, description, english_description as "englishDescription", address, phone, website,
-            radius_meters as "radiusMeters", gallery, transit, is_archived as "isArchived"
+            radius_meters as "radiusMeters", ${GALLERY_SQL} as gallery, transit, is_archived as "isArchived"
      from places
      where id = $1`,
     [placeId],

@@ -1,0 +1,96 @@
+import type { Position } from '@semt/domain';
+
+import { queryRow, type Database } from '../../database/query';
+import { SqlParameters } from '../../database/sql-parameters';
+import { buildNotDislikedSql, buildRankScoreSql } from '../personalisation/rank-score';
+import type { TasteProfile } from '../personalisation/taste-profile.queries';
+import { buildPositionSql, type StoredPlaceSummary } from '../places/place-columns';
+import { buildIsOpenSql } from '../places/place-filters';
+
+/** More than a carousel shows, so that the variety rule has a choice. */
+const CANDIDATE_COUNT = 24;
+const MAX_CANDIDATES_PER_CATEGORY = 10;
+const NEARBY_PLACE_COUNT = 40;
+
+export type HomeCandidates = Record<'popular' | 'recommended' | 'nearby', StoredPlaceSummary[]>;
+
+/** Places without any signal follow by prominence; PostgreSQL reads them only when the first branch runs short. */
+function buildPopularSql(notDisliked: string): string {
+  return `(
+    select places.summary
+    from place_popularity
+    join places on places.id = place_id
+    where signal_count > 0 and not is_archived and ${notDisliked}
+    order by signal_count desc, prominence_score desc, id
+    limit ${CANDIDATE_COUNT}
+  ) union all (
+    select summary
+    from places
+    where not is_archived and ${notDisliked}
+      and coalesce((select signal_count from place_popularity where place_id = places.id), 0) = 0
+    order by prominence_score desc, id
+    limit ${CANDIDATE_COUNT}
+  )
+  limit ${CANDIDATE_COUNT}`;
+}
+
+function buildRecommendedSql(notDisliked: string, rankScore: string): string {
+  return `select (select summary from places where id = ranked.id)
+    from (
+      select id, score, prominence_score,
+             row_number() over (partition by category order by score desc, prominence_score desc, id) as category_rank
+      from (select category, tags, ${rankScore} as score from place_profiles as places) as profiles
+      cross join lateral (
+        select id, prominence_score
+        from places
+        where category = profiles.category and tags = profiles.tags and not is_archived and ${notDisliked}
+        order by prominence_score desc, id
+        limit ${MAX_CANDIDATES_PER_CATEGORY}
+      ) as best
+      where score > 0
+    ) as ranked
+    where category_rank <= ${MAX_CANDIDATES_PER_CATEGORY}
+    order by score desc, prominence_score desc, id
+    limit ${CANDIDATE_COUNT}`;
+}
+
+function buildNearbySql(conditions: string, rankScore: string, position: string): string {
+  return `select summary
+    from (
+      select id, category, tags, summary, projected_position <-> ${position} as distance_meters
+      from places
+      where not is_archived and ${conditions}
+      order by distance_meters
+      fetch first ${NEARBY_PLACE_COUNT} rows with ties
+    ) as places
+    order by ${rankScore} desc, distance_meters, id
+    limit ${CANDIDATE_COUNT}`;
+}
+
+export function getHomeCandidates(
+  database: Database,
+  profile: TasteProfile,
+  position: Position | null,
+  now: Date,
+): Promise<HomeCandidates> {
+  const parameters = new SqlParameters();
+  const notDisliked = buildNotDislikedSql(parameters, profile);
+  const hasTaste = profile.tasteTags.length > 0 || Object.keys(profile.categoryAffinities).length > 0;
+  const noRows = 'select null::json where false';
+
+  const recommended = hasTaste ? buildRecommendedSql(notDisliked, buildRankScoreSql(parameters, profile)) : noRows;
+  const nearby = position
+    ? buildNearbySql(
+        `${notDisliked} and (isempty(open_minutes) or ${buildIsOpenSql(parameters, now)})`,
+        buildRankScoreSql(parameters, profile),
+        buildPositionSql(parameters, position),
+      )
+    : noRows;
+  return queryRow<HomeCandidates>(
+    database,
+    `select to_json(array(${buildPopularSql(notDisliked)})) as popular,
+            to_json(array(${recommended})) as recommended,
+            to_json(array(${nearby})) as nearby`,
+    parameters.values,
+  );
+}

@@ -1,0 +1,58 @@
+import { executeStatement, queryRows, type Database } from '../../database/query';
+import { SqlParameters } from '../../database/sql-parameters';
+import type { Corrections } from './match-tiers';
+import { listPlaceLexemes, listPlaceNames, splitSearchWords, type SearchablePlace } from './search-lexemes';
+import { isOneTypoApart, listSpellingVariants } from './spelling';
+
+/** Indexes places that are already saved, and removes the archived ones from the index. */
+export async function saveSearchDocuments(database: Database, places: SearchablePlace[]): Promise<void> {
+  const documents = places.map((place) => ({ id: place.id, lexemes: listPlaceLexemes(place) }));
+  await executeStatement(
+    database,
+    `with documents as (
+       select id, projected_position, prominence_score, array_to_tsvector(lexemes) as lexemes, is_archived
+       from json_to_recordset($1) as document (id uuid, lexemes text[])
+       join places using (id)
+     ), archived as (
+       delete from search_documents
+       where place_id = any(array(select id from documents where is_archived))
+     )
+     insert into search_documents (place_id, projected_position, prominence_score, lexemes)
+     select id, projected_position, prominence_score, lexemes
+     from documents
+     where not is_archived
+     on conflict (place_id) do update
+     set projected_position = excluded.projected_position, prominence_score = excluded.prominence_score,
+         lexemes = excluded.lexemes`,
+    [JSON.stringify(documents)],
+  );
+}
+
+/** A word that no place uses any longer stays in the dictionary, where it matches nothing. */
+export async function saveSpellings(database: Database, places: SearchablePlace[]): Promise<void> {
+  const names = new Set(places.flatMap((place) => [...listPlaceNames(place), ...place.areaNames]));
+  const words = new Set([...names].flatMap(splitSearchWords));
+  const spellings = [...words].map((word) => ({ word, variants: listSpellingVariants(word) }));
+  await executeStatement(
+    database,
+    `insert into search_spellings (variant, word)
+     select unnest(variants) collate "C" as variant, word collate "C"
+     from json_to_recordset($1) as spelling (word text, variants text[])
+     order by variant, word
+     on conflict do nothing`,
+    [JSON.stringify(spellings)],
+  );
+}
+
+export async function findCorrections(database: Database, words: string[]): Promise<Corrections> {
+  const parameters = new SqlParameters();
+  const rows = await queryRows<{ word: string }>(
+    database,
+    `select word
+     from search_spellings
+     where variant = any(${parameters.add(words.flatMap(listSpellingVariants), 'text[]')})`,
+    parameters.values,
+  );
+  const candidates = [...new Set(rows.map(({ word }) => word))];
+  return words.map((word) => candidates.filter((candidate) => isOneTypoApart(word, candidate)));
+}
