@@ -1,10 +1,14 @@
 import { appleSignInRoutes } from './features/apple-sign-in/apple-sign-in.routes';
+import { campaignRoutes } from './features/campaigns/campaigns.routes';
+import { codeRoutes } from './features/codes/codes.routes';
 import { healthRoutes } from './features/health/health.routes';
 import { homeRoutes } from './features/home/home.routes';
-import { signInRoutes } from './features/sign-in/sign-in.routes';
-import { userRoutes } from './features/users/users.routes';
 import { placeRoutes } from './features/places/places.routes';
 import { pushRoutes } from './features/push/push.routes';
+import { redemptionRoutes } from './features/redemptions/redemptions.routes';
+import { rewardRoutes } from './features/rewards/rewards.routes';
+import { signInRoutes } from './features/sign-in/sign-in.routes';
+import { userRoutes } from './features/users/users.routes';
 import type { Route } from './http/route';
 
 /** Every endpoint of the JSON API. */
@@ -16,4 +20,8 @@ export const API_ROUTES: Route[] = [
   ...appleSignInRoutes,
   ...userRoutes,
   ...pushRoutes,
+  ...campaignRoutes,
+  ...codeRoutes,
+  ...redemptionRoutes,
+  ...rewardRoutes,
 ];

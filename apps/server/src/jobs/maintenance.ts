@@ -1,9 +1,12 @@
 import type { Dependencies } from '../dependencies';
+import { expireAllOverdueCodes, sendCodeReminders } from '../features/codes/code-expiry.service';
 import { deleteExpiredPhotos } from '../features/photos/photos.service';
 import { deleteExpiredRateLimits } from '../features/rate-limits/rate-limits.queries';
 
 /** A step can run on two instances at once, so each must be safe to repeat. */
 const MAINTENANCE_STEPS: Record<string, (dependencies: Dependencies) => Promise<void>> = {
+  sendCodeReminders,
+  expireAllOverdueCodes,
   deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
   deleteExpiredPhotos,
 };
