@@ -8,6 +8,7 @@ import { createOpenApiDocument } from './http/openapi';
 import { createRequestLog } from './http/request-log';
 import { createRouteHandler } from './http/route-handler';
 import { API_ROUTES } from './routes';
+import { createWebPageRouter } from './web-pages/web-pages.router';
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
@@ -24,6 +25,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.get('/photos/:fileName', createPhotoFileHandler(dependencies));
   const openApiDocument = createOpenApiDocument(API_ROUTES);
   app.get('/openapi.json', (_request, response) => response.json(openApiDocument));
+  app.use(createWebPageRouter(dependencies));
 
   app.use(handleUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));

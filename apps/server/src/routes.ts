@@ -8,6 +8,7 @@ import { pushRoutes } from './features/push/push.routes';
 import { redemptionRoutes } from './features/redemptions/redemptions.routes';
 import { rewardRoutes } from './features/rewards/rewards.routes';
 import { signInRoutes } from './features/sign-in/sign-in.routes';
+import { userPlaceRoutes } from './features/user-places/user-places.routes';
 import { userRoutes } from './features/users/users.routes';
 import type { Route } from './http/route';
 
@@ -19,6 +20,7 @@ export const API_ROUTES: Route[] = [
   ...signInRoutes,
   ...appleSignInRoutes,
   ...userRoutes,
+  ...userPlaceRoutes,
   ...pushRoutes,
   ...campaignRoutes,
   ...codeRoutes,

@@ -2,7 +2,6 @@
 export const LIGHT_COLORS = {
   background: '#ffffff',
   card: '#f5f0ea',
-  border: '#e3dad0',
   text: '#1c1917',
   mutedText: '#655d57',
   accent: '#e1a566',
@@ -15,7 +14,6 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   ...LIGHT_COLORS,
   background: '#0c0a09',
   card: '#1c1917',
-  border: '#35302c',
   text: '#faf7f2',
   mutedText: '#b0a8a1',
   accentText: '#e1a566',

@@ -2,6 +2,7 @@ import type { Dependencies } from '../dependencies';
 import { expireAllOverdueCodes, sendCodeReminders } from '../features/codes/code-expiry.service';
 import { deleteExpiredPhotos } from '../features/photos/photos.service';
 import { deleteExpiredRateLimits } from '../features/rate-limits/rate-limits.queries';
+import { deleteExpiredCredentials } from '../features/sign-in/credential-cleanup';
 
 /** A step can run on two instances at once, so each must be safe to repeat. */
 const MAINTENANCE_STEPS: Record<string, (dependencies: Dependencies) => Promise<void>> = {
@@ -9,6 +10,7 @@ const MAINTENANCE_STEPS: Record<string, (dependencies: Dependencies) => Promise<
   expireAllOverdueCodes,
   deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
   deleteExpiredPhotos,
+  deleteExpiredCredentials,
 };
 
 /** Runs every step. A step that fails is logged, and does not block the rest. */

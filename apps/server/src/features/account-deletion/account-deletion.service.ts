@@ -1,4 +1,4 @@
-import type { VerifyCodeBody } from '@semt/domain';
+import type { Locale, VerifyCodeBody } from '@semt/domain';
 import type { PoolClient } from 'pg';
 
 import { runInTransaction } from '../../database/transaction';
@@ -7,9 +7,10 @@ import type { Dependencies } from '../../dependencies';
 import { listAppleRefreshTokens } from '../apple-sign-in/apple-sign-in.queries';
 import { revokeAppleToken } from '../apple-sign-in/apple-sign-in.service';
 import { deleteChallengesByEmail } from '../email-challenges/email-challenges.queries';
-import { consumeChallengeCode } from '../email-challenges/email-challenges.service';
+import { consumeChallengeCode, sendChallenge } from '../email-challenges/email-challenges.service';
 import { findAccountByEmail, type Account } from '../users/users.queries';
 import { deleteAccountRows } from './account-deletion.queries';
+import { createDeletionMail } from './deletion-mail';
 
 /** The account's data outside the database, which is removed only after the commit. */
 interface ExternalResources {
@@ -31,6 +32,21 @@ export async function deleteAccount(dependencies: Dependencies, account: Account
     deleteAccountRecords(client, account),
   );
   await Promise.all(appleRefreshTokens.map((refreshToken) => revokeAppleToken(dependencies, refreshToken)));
+}
+
+/** Mails a code whether or not the address has an account, so that the response reveals nothing. */
+export function sendDeletionMail(
+  dependencies: Dependencies,
+  email: string,
+  locale: Locale,
+  ipAddress: string,
+): Promise<void> {
+  return sendChallenge(dependencies, {
+    purpose: 'accountDeletion',
+    email,
+    ipAddress,
+    createMailContent: ({ code }) => createDeletionMail(locale, code),
+  });
 }
 
 /** Returns false when the code is right but its address has no account. */

@@ -1,4 +1,8 @@
-import { executeStatement, type Database } from '../../database/query';
+import type { Page, PlaceSummary } from '@semt/domain';
+
+import { executeStatement, queryRows, type Database } from '../../database/query';
+import { createPage, decodeCursor, instantCursorSchema, PAGE_QUERY_LIMIT } from '../../http/paging';
+import { createPlaceSummary, type StoredPlaceSummary } from '../places/place-columns';
 
 export type PlaceRelation = 'favourite' | 'visited' | 'disliked';
 
@@ -30,4 +34,25 @@ export async function deleteUserPlace(database: Database, { userId, relation, pl
      where user_id = $1 and relation = $2 and place_id = $3`,
     [userId, relation, placeId],
   );
+}
+
+export async function listUserPlaces(
+  database: Database,
+  { userId, relation }: Omit<UserPlace, 'placeId'>,
+  cursor: string | undefined,
+  now: Date,
+): Promise<Page<PlaceSummary>> {
+  const [beforeInstant = 'infinity', beforePlaceId] = decodeCursor(instantCursorSchema, cursor) ?? [];
+  const rows = await queryRows<{ summary: StoredPlaceSummary; createdAt: string }>(
+    database,
+    `select places.summary, user_places.created_at as "createdAt"
+     from user_places
+     join places on places.id = place_id
+     where user_id = $1 and relation = $2 and (user_places.created_at, place_id) < ($3, $4)
+     order by user_places.created_at desc, place_id desc
+     limit ${PAGE_QUERY_LIMIT}`,
+    [userId, relation, beforeInstant, beforePlaceId],
+  );
+  const { items, nextCursor } = createPage(rows, ({ createdAt, summary }) => [createdAt, summary.id]);
+  return { items: items.map(({ summary }) => createPlaceSummary(summary, now)), nextCursor };
 }
