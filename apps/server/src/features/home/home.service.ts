@@ -1,6 +1,7 @@
 import type { Home, Locale, PlaceSummary, Position, RecommendedPlace } from '@semt/domain';
 
 import type { Dependencies } from '../../dependencies';
+import { listNearbyCampaigns } from '../campaigns/campaigns.service';
 import { buildReason } from '../personalisation/reasons';
 import { getTasteProfile, GUEST_TASTE_PROFILE } from '../personalisation/taste-profile.queries';
 import { selectVariedPlaces } from '../personalisation/variety';
@@ -18,7 +19,10 @@ interface HomeRequest {
 export async function getHome({ pool, clock }: Dependencies, { userId, position, locale }: HomeRequest): Promise<Home> {
   const now = clock.now();
   const profile = userId ? await getTasteProfile(pool, userId) : GUEST_TASTE_PROFILE;
-  const [candidates, nearbyCampaigns] = await Promise.all([getHomeCandidates(pool, profile, position, now), []]);
+  const [candidates, nearbyCampaigns] = await Promise.all([
+    getHomeCandidates(pool, profile, position, now),
+    listNearbyCampaigns(pool, position, now),
+  ]);
 
   const selectCarousel = (summaries: StoredPlaceSummary[], maxPerCategory?: number): PlaceSummary[] =>
     selectVariedPlaces(summaries, CAROUSEL_SIZE, maxPerCategory).map((summary) => createPlaceSummary(summary, now));
