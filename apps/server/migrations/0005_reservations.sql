@@ -38,3 +38,5 @@ create table audit_entries (
   created_at timestamptz not null
 );
 create index on audit_entries (actor_id);
+
+create index on places (name, id) where is_archived;

@@ -10,6 +10,10 @@ import { rewardRoutes } from './features/rewards/rewards.routes';
 import { signInRoutes } from './features/sign-in/sign-in.routes';
 import { userPlaceRoutes } from './features/user-places/user-places.routes';
 import { userRoutes } from './features/users/users.routes';
+import { staffMenuRoutes } from './features/menus/staff-menu.routes';
+import { reservationRoutes } from './features/reservations/reservations.routes';
+import { roleRoutes } from './features/roles/roles.routes';
+import { venueRoutes } from './features/venues/venues.routes';
 import type { Route } from './http/route';
 
 /** Every endpoint of the JSON API. */
@@ -26,4 +30,8 @@ export const API_ROUTES: Route[] = [
   ...codeRoutes,
   ...redemptionRoutes,
   ...rewardRoutes,
+  ...reservationRoutes,
+  ...roleRoutes,
+  ...venueRoutes,
+  ...staffMenuRoutes,
 ];

@@ -23,6 +23,20 @@ export const ERROR_STATUS_BY_CODE = {
   hours_required: 422,
   position_outside_city: 422,
 
+  // Menu files. The details have the `row`, `column` and `value` that apply.
+  menu_file_not_utf8: 422,
+  menu_file_empty: 422,
+  menu_header_missing: 422,
+  menu_column_duplicated: 422,
+  menu_too_many_items: 422,
+  menu_quotes_malformed: 422,
+  menu_row_has_extra_cells: 422,
+  menu_cell_empty: 422,
+  menu_cell_too_large: 422,
+  menu_price_invalid: 422,
+  menu_price_ambiguous: 422,
+  menu_allergen_unknown: 422,
+
   // Reservations
   slot_unavailable: 422,
   reservation_overlap: 409,

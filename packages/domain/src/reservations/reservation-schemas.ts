@@ -46,6 +46,7 @@ export const reservationSchema = z
     placeId: idSchema,
     ...slotSchema.shape,
     partySize: z.int(),
+    guestName: z.string().describe('Empty when the guest has no display name.'),
     note: z.string(),
     phone: z.string().nullable().describe("The guest's contact phone."),
     status: statusSchema,
@@ -80,7 +81,6 @@ export type ReservationListQuery = z.infer<typeof reservationListQuerySchema>;
 
 export const staffReservationSchema = reservationSchema
   .extend({
-    guestName: z.string().describe('Empty when the guest has no display name.'),
     allowedStatuses: z.array(statusSchema).describe('The statuses that the caller can set now.'),
   })
   .meta({ id: 'StaffReservation' });

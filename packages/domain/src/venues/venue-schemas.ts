@@ -24,7 +24,6 @@ export const placeUpdateSchema = z
     lng: longitudeSchema,
     radiusMeters: z.int().min(0).max(1000).describe('Extent of a large sight; 0 for a venue.'),
     district: nameSchema,
-    neighbourhood: createOptionalTextSchema(200),
     hours: z.array(openingPeriodSchema).max(MAX_OPENING_PERIOD_COUNT),
     amenities: createEnumSetSchema(AMENITIES),
     tags: createEnumSetSchema(VIBE_TAGS),

@@ -3,7 +3,7 @@ import type { Menu } from '@semt/domain';
 import { queryOptionalRow, type Database } from '../../database/query';
 import { ApiError } from '../../http/api-error';
 
-export async function getMenu(database: Database, placeId: string): Promise<Menu> {
+export async function getMenu(database: Database, placeId: string, { includeDisabled = false } = {}): Promise<Menu> {
   const menu = await queryOptionalRow<Menu>(
     database,
     `select to_json(array(
@@ -18,8 +18,8 @@ export async function getMenu(database: Database, placeId: string): Promise<Menu
             menu_updated_at as "updatedAt"
      from places
      where id = $1
-       and is_menu_enabled`,
-    [placeId],
+       and (is_menu_enabled or $2)`,
+    [placeId, includeDisabled],
   );
   if (!menu) {
     throw new ApiError('not_found', `placeId=${placeId} was not found or has features.menu=false`);

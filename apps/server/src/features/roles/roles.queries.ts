@@ -1,4 +1,4 @@
-import { queryRow, type Database } from '../../database/query';
+import { executeStatement, queryRow, type Database } from '../../database/query';
 
 export async function isOperator(database: Database, email: string): Promise<boolean> {
   const row = await queryRow<{ exists: boolean }>(database, 'select exists (select from operators where email = $1)', [
@@ -15,4 +15,8 @@ export async function canManagePlace(database: Database, email: string, placeId:
     [email, placeId],
   );
   return row.canManage;
+}
+
+export async function grantOperator(database: Database, email: string): Promise<void> {
+  await executeStatement(database, 'insert into operators (email) values ($1) on conflict do nothing', [email]);
 }

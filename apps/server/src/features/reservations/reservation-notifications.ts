@@ -1,0 +1,50 @@
+import type { Reservation } from '@semt/domain';
+import type { PoolClient } from 'pg';
+
+import type { Dependencies } from '../../dependencies';
+import { queueDelivery } from '../../jobs/delivery';
+import { composeMail } from '../../mail/mail-layout';
+import { queuePush } from '../push/push.service';
+import { listPlaceStaff } from '../roles/staff.queries';
+import { listReservations } from './reservation-lists.queries';
+import { createGuestPushText, createStaffMailContent, type GuestEvent, type StaffEvent } from './reservation-messages';
+
+export function notifyGuest(
+  { jobQueue }: Dependencies,
+  client: PoolClient,
+  reservation: Reservation,
+  event: GuestEvent,
+): Promise<void> {
+  return queuePush(jobQueue, client, {
+    userId: reservation.userId,
+    setting: event === 'reminder' ? 'reservationReminders' : 'reservationUpdates',
+    data: { reservationId: reservation.id },
+    createText: (locale) => createGuestPushText(reservation, event, locale),
+  });
+}
+
+export async function notifyStaff(
+  { jobQueue, configuration }: Dependencies,
+  client: PoolClient,
+  reservation: Reservation,
+  event: StaffEvent,
+): Promise<void> {
+  const panelUrl = `${configuration.publicUrl}/panel`;
+  for (const { email, locale } of await listPlaceStaff(client, reservation.placeId)) {
+    const { to, ...message } = composeMail(email, createStaffMailContent(reservation, event, locale, panelUrl));
+    await queueDelivery(jobQueue, client, { queue: 'mail', recipient: to, message });
+  }
+}
+
+/** Tells each venue that expects the user that the table is free. Call it before the user's row is deleted. */
+export async function notifyStaffOfDeletedAccount(
+  dependencies: Dependencies,
+  client: PoolClient,
+  userId: string,
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const reservations = await listReservations(client, { userId, period: 'upcoming' }, now);
+  for (const reservation of reservations.filter(({ dateTime }) => new Date(dateTime) > now)) {
+    await notifyStaff(dependencies, client, reservation, 'cancelled');
+  }
+}

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  idSchema,
+  type OccupancyLevel,
+  type OccupancyReport,
+  type Page,
+  type PlaceCreation,
+  type PlaceLabel,
+  type StaffPlace,
+} from '@semt/domain';
+import { z } from 'zod';
+
+import type { Database } from '../../database/query';
+import { runInTransaction } from '../../database/transaction';
+import type { Dependencies } from '../../dependencies';
+import { ApiError, requireRecord } from '../../http/api-error';
+import { createPage, decodeCursor } from '../../http/paging';
+import { recordAuditEntry } from '../audit/audit.queries';
+import { refreshTransit } from '../geography/stops.queries';
+import { lockPlaceRecords, savePlaces } from '../places/place-records.queries';
+import { getPlace } from '../places/places.queries';
+import { applyPlaceEdit, hasLocationChanged, locatePlace, type PlaceEdit } from './place-edits';
+import { getStaffOnlyFields, listArchivedPlaceLabels, updateOccupancy } from './venues.queries';
+
+const NEW_PLACE_DEFAULTS = {
+  englishName: null,
+  aliases: [],
+  description: null,
+  englishDescription: null,
+  address: null,
+  phone: null,
+  website: null,
+  radiusMeters: 0,
+  cuisines: [],
+  amenities: [],
+  tags: [],
+  hours: [],
+  features: { menu: false, reservation: false, occupancy: false },
+  prominenceScore: 0,
+  editedFields: [],
+  isArchived: false,
+};
+
+export async function getStaffPlace(database: Database, placeId: string, now: Date): Promise<StaffPlace> {
+  return { ...(await getPlace(database, placeId, now)), ...(await getStaffOnlyFields(database, placeId)) };
+}
+
+export function createPlace(
+  { pool, clock }: Dependencies,
+  actorId: string,
+  creation: PlaceCreation,
+): Promise<StaffPlace> {
+  return runInTransaction(pool, async (client) => {
+    const now = clock.now();
+    const id = randomUUID();
+    const { name, category, lat, lng, district, ...details } = creation;
+    const location = await locatePlace(client, { lat, lng, district });
+    const place = applyPlaceEdit({ ...NEW_PLACE_DEFAULTS, ...location, id, name, category, lat, lng }, details);
+
+    await savePlaces(client, [place]);
+    await refreshTransit(client, [id]);
+    await recordAuditEntry(client, { actorId, action: 'place.create', recordId: id }, now);
+    return getStaffPlace(client, id, now);
+  });
+}
+
+export function editPlace(
+  { pool, clock }: Dependencies,
+  actorId: string,
+  placeId: string,
+  edit: PlaceEdit,
+  action: `place.${string}` = 'place.update',
+): Promise<StaffPlace> {
+  return runInTransaction(pool, async (client) => {
+    const now = clock.now();
+    const [record] = await lockPlaceRecords(client, [placeId]);
+    const place = requireRecord(record, 'placeId', placeId);
+    const editedPlace = applyPlaceEdit(place, edit);
+
+    if (hasLocationChanged(place, editedPlace)) {
+      await savePlaces(client, [{ ...editedPlace, ...(await locatePlace(client, editedPlace)) }]);
+      await refreshTransit(client, [placeId]);
+    } else {
+      await savePlaces(client, [editedPlace]);
+    }
+    await recordAuditEntry(client, { actorId, action, recordId: placeId }, now);
+    return getStaffPlace(client, placeId, now);
+  });
+}
+
+export function reportOccupancy(
+  { pool, clock }: Dependencies,
+  actorId: string,
+  placeId: string,
+  level: OccupancyLevel,
+): Promise<OccupancyReport> {
+  return runInTransaction(pool, async (client) => {
+    const now = clock.now();
+    const { features } = await getPlace(client, placeId, now);
+    if (!features.occupancy) {
+      throw new ApiError('feature_disabled', `placeId=${placeId} has features.occupancy=false`);
+    }
+    await updateOccupancy(client, placeId, level, now);
+    await recordAuditEntry(client, { actorId, action: 'place.reportOccupancy', recordId: placeId }, now);
+    return { placeId, level, updatedAt: now.toISOString() };
+  });
+}
+
+export async function listArchivedPlaces(database: Database, cursor: string | undefined): Promise<Page<PlaceLabel>> {
+  const afterPlaceId = decodeCursor(z.tuple([idSchema]), cursor)?.[0];
+  return createPage(await listArchivedPlaceLabels(database, afterPlaceId), ({ id }) => [id]);
+}
