@@ -14,6 +14,11 @@ import { staffMenuRoutes } from './features/menus/staff-menu.routes';
 import { reservationRoutes } from './features/reservations/reservations.routes';
 import { roleRoutes } from './features/roles/roles.routes';
 import { venueRoutes } from './features/venues/venues.routes';
+import { blockRoutes } from './features/blocks/blocks.routes';
+import { moderationRoutes } from './features/moderation/moderation.routes';
+import { photoRoutes } from './features/photos/photos.routes';
+import { reviewRoutes } from './features/reviews/reviews.routes';
+import { verificationRoutes } from './features/verifications/verifications.routes';
 import type { Route } from './http/route';
 
 /** Every endpoint of the JSON API. */
@@ -34,4 +39,9 @@ export const API_ROUTES: Route[] = [
   ...roleRoutes,
   ...venueRoutes,
   ...staffMenuRoutes,
+  ...reviewRoutes,
+  ...verificationRoutes,
+  ...photoRoutes,
+  ...moderationRoutes,
+  ...blockRoutes,
 ];

@@ -8,4 +8,10 @@ export const CONSTRAINT_ERRORS: Record<string, { code: ErrorCode; message: strin
   },
   user_places_user_id_fkey: { code: 'unauthenticated', message: 'The user of sessionToken was deleted' },
   user_places_place_id_fkey: { code: 'not_found', message: 'placeId does not identify a place' },
+  user_blocks_distinct_users: { code: 'invalid_value', message: 'userId must identify another user' },
+  user_blocks_blocked_user_id_fkey: { code: 'not_found', message: 'userId does not identify a user' },
+  user_blocks_user_id_fkey: { code: 'unauthenticated', message: 'The user of sessionToken was deleted' },
+  photos_user_id_fkey: { code: 'unauthenticated', message: 'The user of sessionToken was deleted' },
+  review_reports_user_id_fkey: { code: 'unauthenticated', message: 'The user of sessionToken was deleted' },
+  photos_place_id_fkey: { code: 'not_found', message: 'placeId does not identify a place' },
 };

@@ -10,6 +10,11 @@ export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 export const instantCursorSchema = z.tuple([instantSchema.endsWith('Z'), idSchema]);
 export type InstantCursor = z.infer<typeof instantCursorSchema>;
 
+// First-page sort keys, which let one statement serve every page of an ascending or a descending list.
+const NIL_ID = '00000000-0000-0000-0000-000000000000';
+export const EARLIEST_INSTANT_CURSOR: InstantCursor = ['-infinity', NIL_ID];
+export const LATEST_INSTANT_CURSOR: InstantCursor = ['infinity', NIL_ID];
+
 /** Returns the sort key of the previous page's last row, or undefined for the first page. */
 export function decodeCursor<SortKey>(schema: z.ZodType<SortKey>, cursor: string | undefined): SortKey | undefined {
   if (!cursor) {

@@ -1,9 +1,9 @@
+import { PHOTO_LIMITS } from '@semt/domain';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { ApiError } from '../../http/api-error';
 
-const MAX_MEGAPIXELS = 100;
 const FULL_SIZE_PIXELS = 1600;
 const THUMBNAIL_SIZE_PIXELS = 640;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
@@ -35,10 +35,10 @@ async function assertSupportedImage(image: ImageInput): Promise<void> {
   if (!SUPPORTED_FORMATS.includes(format)) {
     throw new ApiError('photo_invalid', `file has format=${format}, expected JPEG, PNG or WebP`);
   }
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+  if (width * height > PHOTO_LIMITS.maxMegapixels * 1_000_000) {
     throw new ApiError(
       'payload_too_large',
-      `file has ${width}x${height} pixels, which exceeds the limit of ${MAX_MEGAPIXELS} megapixels`,
+      `file has ${width}x${height} pixels, which exceeds the limit of ${PHOTO_LIMITS.maxMegapixels} megapixels`,
     );
   }
 }
