@@ -33,9 +33,10 @@ create index on stops using gist (point(lng, lat));
 -- The last imported version of each OpenStreetMap data set, so that the data sets can arrive in separate runs.
 create table osm_elements (
   dataset text not null check (dataset in ('places', 'stops', 'areas')),
-  element json not null
+  sort_index integer not null,
+  element json not null,
+  primary key (dataset, sort_index)
 );
-create index on osm_elements (dataset);
 
 -- The place that each OpenStreetMap element, such as way/335415778, last belonged to.
 create table place_sources (

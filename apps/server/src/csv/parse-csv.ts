@@ -27,6 +27,7 @@ export interface CsvRow<Key extends string> {
   values: Record<Key, string>;
   /** The row has no cell for a required column, as the last row of a truncated file. */
   isIncomplete: boolean;
+  cellCount: number;
 }
 
 type Columns = Record<string, CsvColumn>;
@@ -101,7 +102,7 @@ export function parseCsv<Key extends string>(content: Uint8Array, columns: Recor
     }
     const values = Object.fromEntries(indexedColumns.map(({ key, index }) => [key, cells[index] ?? '']));
     const isIncomplete = indexedColumns.some(({ index, isOptional }) => !isOptional && index >= cells.length);
-    return { rowNumber, values: values as Record<Key, string>, isIncomplete };
+    return { rowNumber, values: values as Record<Key, string>, isIncomplete, cellCount: cells.length };
   }
 
   return splitRows(text, header.delimiter).flatMap((cells, rowIndex) =>

@@ -17,6 +17,8 @@ export interface AreaMatch {
   localAreas: AreaRecord[];
 }
 
+export type AreaLocator = (position: Position) => AreaMatch;
+
 export interface PlaceLocation {
   district: string;
   neighbourhood: string | null;
@@ -49,7 +51,7 @@ function isInAreaCircle(position: Position, area: AreaRecord, landmass: string):
   );
 }
 
-export function createAreaLocator(areas: AreaRecord[]): (position: Position) => AreaMatch {
+export function createAreaLocator(areas: AreaRecord[]): AreaLocator {
   const entries = areas.map((area) => ({ area, box: expandBox(calculateAreaBox(area), MAX_OFFSHORE_METERS) }));
 
   return (position) => {

@@ -1,6 +1,6 @@
 import type { Position, TransitMode } from '@semt/domain';
 
-import { executeStatement, type Database } from '../../database/query';
+import { executeStatement, queryRows, type Database } from '../../database/query';
 import { METERS_PER_LATITUDE_DEGREE } from './bounding-box';
 import { getLandmass } from './landmass';
 
@@ -12,6 +12,10 @@ export interface StopRecord extends Position {
 const MAX_WALKING_METERS = 1500;
 const WALKING_DETOUR_FACTOR = 1.3;
 const WALKING_METERS_PER_DEGREE = METERS_PER_LATITUDE_DEGREE * WALKING_DETOUR_FACTOR;
+
+export function listStops(database: Database, source: string): Promise<StopRecord[]> {
+  return queryRows<StopRecord>(database, 'select mode, name, lat, lng from stops where source = $1', [source]);
+}
 
 /** Replaces the stops of one `source`, such as `osm`. Call `refreshTransit` afterwards. */
 export async function replaceStops(database: Database, source: string, stops: StopRecord[]): Promise<void> {
