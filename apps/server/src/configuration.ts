@@ -2,6 +2,7 @@ import { emailSchema } from '@semt/domain';
 import { z } from 'zod';
 
 import { appleEnvironmentSchema } from './adapters/apple-environment';
+import { photoStoreEnvironmentSchema } from './adapters/photo-store';
 import { smtpEnvironmentSchema } from './adapters/smtp-mailer';
 import { databaseUrlSchema, LOOPBACK_HOSTS, portSchema } from './environment';
 import { appAssociationEnvironmentSchema } from './web-pages/app-associations';
@@ -26,6 +27,7 @@ export const configurationSchema = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   ...smtpEnvironmentSchema.shape,
+  ...photoStoreEnvironmentSchema.shape,
   ...appleEnvironmentSchema.shape,
   ...appAssociationEnvironmentSchema.shape,
 });

@@ -1,4 +1,5 @@
 import { createAppleClient } from './adapters/apple-environment';
+import { createPhotoStore } from './adapters/photo-store';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './clock';
 import type { Configuration } from './configuration';
@@ -29,6 +30,7 @@ export async function createProductionDependencies(configuration: Configuration)
       configuration.SMTP_URL,
       configuration.MAIL_FROM ?? `Semt <${configuration.SUPPORT_EMAIL}>`,
     ),
+    photoStore: await createPhotoStore(configuration),
     appleClient: createAppleClient(configuration),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { SetupError } from '../setup-error';
+import { requireVariables } from '../environment';
 import { DirectoryPhotoStore } from './directory-photo-store';
 
 /** Holds JPEG files by name. Every method rejects when the storage is unavailable. */
@@ -21,18 +21,23 @@ export const photoStoreEnvironmentSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
 
-/** Returns the S3 store when S3_BUCKET is set, and otherwise the directory store. */
+/** Returns the S3 store when it is configured, and otherwise the directory store. */
 export async function createPhotoStore(environment: z.infer<typeof photoStoreEnvironmentSchema>): Promise<PhotoStore> {
-  const { S3_BUCKET: bucket, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = environment;
-  const { S3_ENDPOINT: endpoint, S3_REGION: region } = environment;
-  if (!bucket && !accessKeyId && !secretAccessKey && !endpoint) {
+  if (!environment.S3_BUCKET && !environment.S3_ENDPOINT && !environment.S3_ACCESS_KEY_ID) {
     return new DirectoryPhotoStore(environment.PHOTO_DIRECTORY);
   }
-  if (!bucket || !accessKeyId || !secretAccessKey) {
-    throw new SetupError('S3 photo storage needs all of S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
-  }
+  const variables = requireVariables('S3 photo storage', environment, [
+    'S3_BUCKET',
+    'S3_ACCESS_KEY_ID',
+    'S3_SECRET_ACCESS_KEY',
+  ]);
 
   // Imported on demand, so that an instance with a photo directory does not hold the SDK in memory.
   const { S3PhotoStore } = await import('./s3-photo-store');
-  return new S3PhotoStore({ bucket, endpoint, region, credentials: { accessKeyId, secretAccessKey } });
+  return new S3PhotoStore({
+    bucket: variables.S3_BUCKET,
+    endpoint: environment.S3_ENDPOINT,
+    region: environment.S3_REGION,
+    credentials: { accessKeyId: variables.S3_ACCESS_KEY_ID, secretAccessKey: variables.S3_SECRET_ACCESS_KEY },
+  });
 }
