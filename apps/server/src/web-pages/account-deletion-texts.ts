@@ -45,7 +45,7 @@ export const DELETION_TEXTS: Record<Locale, typeof ENGLISH_TEXTS> = {
       heading: 'Neler silinecek?',
       text: 'Hesabın hemen silinir ve geri getirilemez.',
       items: [
-        'Puanların, seviyen, serin, rozetlerin ve aktif olanlar dahil tüm kodların',
+        'Puanların, seviyen, günlük serin, rozetlerin ve aktif olanlar dahil tüm kodların',
         'Rezervasyonların; yaklaşanların iptal edildiği mekânlara bildirilir',
         'Yorumların ve yorumlardaki fotoğrafların',
         'Profilin, favorilerin, gittiğin yerler ve kayıtlı rotaların',

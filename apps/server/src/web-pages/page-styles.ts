@@ -37,6 +37,7 @@ img { display: block; width: 100%; aspect-ratio: 3 / 2; margin-bottom: 4px; bord
 .card { margin: 24px 0; padding: 16px 16px 1px; border-radius: 16px; background: var(--card); }
 .card h2 { margin-top: 0; }
 .chips { display: flex; flex-wrap: wrap; gap: 8px; }
+.chips:empty { display: none; }
 .chips span { padding: 4px 16px; border-radius: 999px; background: var(--card); font-size: 0.875rem; }
 .button { margin: 24px 0 16px; border: 0; border-radius: 999px; font-weight: 700; text-align: center; cursor: pointer; }
 .button { background: var(--accent); color: var(--onAccent); text-decoration: none; }

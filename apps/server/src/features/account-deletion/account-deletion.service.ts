@@ -8,30 +8,42 @@ import { listAppleRefreshTokens } from '../apple-sign-in/apple-sign-in.queries';
 import { revokeAppleToken } from '../apple-sign-in/apple-sign-in.service';
 import { deleteChallengesByEmail } from '../email-challenges/email-challenges.queries';
 import { consumeChallengeCode, sendChallenge } from '../email-challenges/email-challenges.service';
+import { deleteDiscardedPhotos } from '../photos/photos.service';
+import { notifyStaffOfDeletedAccount } from '../reservations/reservation-notifications';
+import { deleteUserReviews } from '../reviews/user-reviews-deletion';
 import { findAccountByEmail, type Account } from '../users/users.queries';
-import { deleteAccountRows } from './account-deletion.queries';
+import { deleteAccountRows, lockAccountDeletion } from './account-deletion.queries';
 import { createDeletionMail } from './deletion-mail';
 
 /** The account's data outside the database, which is removed only after the commit. */
 interface ExternalResources {
   appleRefreshTokens: string[];
+  photoIds: string[];
 }
 
-async function deleteAccountRecords(client: PoolClient, account: Account): Promise<ExternalResources> {
+async function deleteAccountRecords(
+  dependencies: Dependencies,
+  client: PoolClient,
+  account: Account,
+): Promise<ExternalResources> {
+  await lockAccountDeletion(client);
   // A sign-in locks its challenge and then the user, so the same order here prevents a deadlock.
   await deleteChallengesByEmail(client, account.email);
   await lockUser(client, account.id);
 
+  await notifyStaffOfDeletedAccount(dependencies, client, account.id);
+  const photoIds = await deleteUserReviews(client, account.id);
   const appleRefreshTokens = await listAppleRefreshTokens(client, account.id);
   await deleteAccountRows(client, account);
-  return { appleRefreshTokens };
+  return { appleRefreshTokens, photoIds };
 }
 
 export async function deleteAccount(dependencies: Dependencies, account: Account): Promise<void> {
-  const { appleRefreshTokens } = await runInTransaction(dependencies.pool, (client) =>
-    deleteAccountRecords(client, account),
+  const { appleRefreshTokens, photoIds } = await runInTransaction(dependencies.pool, (client) =>
+    deleteAccountRecords(dependencies, client, account),
   );
   await Promise.all(appleRefreshTokens.map((refreshToken) => revokeAppleToken(dependencies, refreshToken)));
+  await deleteDiscardedPhotos(dependencies, photoIds);
 }
 
 /** Mails a code whether or not the address has an account, so that the response reveals nothing. */

@@ -1,7 +1,13 @@
 import type { Page, PlaceSummary } from '@semt/domain';
 
 import { executeStatement, queryRows, type Database } from '../../database/query';
-import { createPage, decodeCursor, instantCursorSchema, PAGE_QUERY_LIMIT } from '../../http/paging';
+import {
+  createPage,
+  decodeCursor,
+  instantCursorSchema,
+  LATEST_INSTANT_CURSOR,
+  PAGE_QUERY_LIMIT,
+} from '../../http/paging';
 import { createPlaceSummary, type StoredPlaceSummary } from '../places/place-columns';
 
 export type PlaceRelation = 'favourite' | 'visited' | 'disliked';
@@ -42,7 +48,7 @@ export async function listUserPlaces(
   cursor: string | undefined,
   now: Date,
 ): Promise<Page<PlaceSummary>> {
-  const [beforeInstant = 'infinity', beforePlaceId] = decodeCursor(instantCursorSchema, cursor) ?? [];
+  const sortKey = decodeCursor(instantCursorSchema, cursor) ?? LATEST_INSTANT_CURSOR;
   const rows = await queryRows<{ summary: StoredPlaceSummary; createdAt: string }>(
     database,
     `select places.summary, user_places.created_at as "createdAt"
@@ -51,7 +57,7 @@ export async function listUserPlaces(
      where user_id = $1 and relation = $2 and (user_places.created_at, place_id) < ($3, $4)
      order by user_places.created_at desc, place_id desc
      limit ${PAGE_QUERY_LIMIT}`,
-    [userId, relation, beforeInstant, beforePlaceId],
+    [userId, relation, ...sortKey],
   );
   const { items, nextCursor } = createPage(rows, ({ createdAt, summary }) => [createdAt, summary.id]);
   return { items: items.map(({ summary }) => createPlaceSummary(summary, now)), nextCursor };

@@ -15,7 +15,7 @@ export const PRIVACY_NOTICE: LocalizedDocument = {
           'Rezervasyonlar: mekân, zaman, kişi sayısı, durum ve gerekçesi; yazdıysan notun ve telefon numaran.',
           'Yorumlar: yıldızlar, metin, etiketler ve fotoğraflar; şikâyetlerin ve engellediğin kullanıcılar. Fotoğraflardaki konum ve cihaz bilgisi yükleme sırasında silinir.',
           'Ziyaretler: konumunu doğruladığın ya da rezervasyonunu tamamladığın yerler ve zamanları.',
-          'Ödüller: puan hareketlerin, serin, rozetlerin, kodların ve onları kullandığın mekânlar.',
+          'Ödüller: puan hareketlerin, günlük serin, rozetlerin, kodların ve onları kullandığın mekânlar.',
           'Cihaz: bildirimlere izin verirsen cihazının bildirim anahtarı ve işletim sistemi.',
           'Mekân çalışanı ya da yöneticiysen yetkilerin ve panelde yaptığın işlemlerin kaydı.',
         ],
