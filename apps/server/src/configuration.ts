@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { appleEnvironmentSchema } from './adapters/apple-environment';
 import { photoStoreEnvironmentSchema } from './adapters/photo-store';
+import { pushEnvironmentSchema } from './adapters/push-environment';
 import { smtpEnvironmentSchema } from './adapters/smtp-mailer';
 import { databaseUrlSchema, LOOPBACK_HOSTS, portSchema } from './environment';
 import { appAssociationEnvironmentSchema } from './web-pages/app-associations';
@@ -29,6 +30,7 @@ export const configurationSchema = z.object({
   ...smtpEnvironmentSchema.shape,
   ...photoStoreEnvironmentSchema.shape,
   ...appleEnvironmentSchema.shape,
+  ...pushEnvironmentSchema.shape,
   ...appAssociationEnvironmentSchema.shape,
 });
 

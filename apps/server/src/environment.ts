@@ -1,3 +1,4 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { existsSync } from 'node:fs';
 
 import { z } from 'zod';
@@ -50,4 +51,12 @@ export function requireVariables<Environment, Name extends keyof Environment>(
     throw new SetupError(`${featureName} also needs ${missingNames.join(', ')} (see .env.example).`);
   }
   return environment as WithVariables<Environment, Name>;
+}
+
+export function parsePrivateKey(variableName: string, pem: string): KeyObject {
+  try {
+    return createPrivateKey(pem);
+  } catch {
+    throw new SetupError(`${variableName} must be a private key in PEM format, with its line breaks.`);
+  }
 }

@@ -1,5 +1,6 @@
 import { createAppleClient } from './adapters/apple-environment';
 import { createPhotoStore } from './adapters/photo-store';
+import { createPushSenders } from './adapters/push-environment';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './clock';
 import type { Configuration } from './configuration';
@@ -23,7 +24,7 @@ export async function createProductionDependencies(configuration: Configuration)
     },
     pool,
     jobQueue: createJobQueue(pool, logger),
-    pushSenders: {},
+    pushSenders: await createPushSenders(configuration),
     clock: systemClock,
     logger,
     mailer: createSmtpMailer(

@@ -6,6 +6,7 @@ export type PushResult = { outcome: 'sent' } | { outcome: 'unregistered' } | { o
 export interface PushSender {
   /** Rejects on a temporary failure, with a RetryLaterError when the service prescribes a delay. */
   sendPush(token: string, message: PushMessage): Promise<PushResult>;
+  closeConnection?(): Promise<void>;
 }
 
 /** A platform without a sender gets no pushes. */

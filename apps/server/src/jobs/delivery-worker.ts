@@ -32,15 +32,17 @@ async function scheduleRetry(
 ): Promise<void> {
   const failureCount = (job.data.failureCount ?? 0) + 1;
   const backoffSeconds = Math.min(FIRST_RETRY_DELAY_SECONDS * 2 ** (failureCount - 1), MAX_BACKOFF_SECONDS);
-  const delaySeconds = Math.max(backoffSeconds, error instanceof RetryLaterError ? error.minDelaySeconds : 0);
+  const serviceError = error instanceof RetryLaterError ? error : undefined;
+  const delaySeconds = Math.max(backoffSeconds, serviceError?.minDelaySeconds ?? 0);
+  const logFields = { error, reason: serviceError?.message, queue: job.name, failureCount };
 
   await runInTransaction(pool, async (client) => {
     await jobQueue.deleteJob(job.name, job.id, { db: createJobDatabase(client) });
     if (failureCount < MAX_FAILURE_COUNT) {
       await queueDelivery(jobQueue, client, { ...job.data, failureCount }, delaySeconds);
-      logger.warn({ error, queue: job.name, failureCount, delaySeconds }, 'Delivery failed and will be retried');
+      logger.warn({ ...logFields, delaySeconds }, 'Delivery failed and will be retried');
     } else {
-      logger.error({ error, queue: job.name, failureCount }, 'Delivery failed and was abandoned');
+      logger.error(logFields, 'Delivery failed and was abandoned');
     }
   });
 }

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { PUSH_PLATFORMS } from '@semt/domain';
 import type { Logger } from 'pino';
 
 import type { Dependencies } from '../dependencies';
@@ -44,7 +45,7 @@ async function runWorker({ pollIntervalMs, runBatch }: Worker, logger: Logger, s
 
 /** Starts delivery and maintenance. The returned function waits for the running jobs; call it before ending the pool. */
 export async function startJobWorkers(dependencies: Dependencies): Promise<() => Promise<void>> {
-  const { jobQueue, logger } = dependencies;
+  const { jobQueue, logger, pushSenders } = dependencies;
   await jobQueue.start();
 
   const workers: Worker[] = [
@@ -61,5 +62,6 @@ export async function startJobWorkers(dependencies: Dependencies): Promise<() =>
     abortController.abort();
     await Promise.all(workerRuns);
     await jobQueue.stop();
+    await Promise.all(PUSH_PLATFORMS.map((platform) => pushSenders[platform]?.closeConnection?.()));
   };
 }

@@ -1,4 +1,4 @@
-/** A temporary failure after which the next attempt must wait at least `minDelaySeconds`. */
+/** A temporary failure. The next attempt waits at least `minDelaySeconds`. `message` is logged, so it holds no token. */
 export class RetryLaterError extends Error {
   constructor(
     message: string,
