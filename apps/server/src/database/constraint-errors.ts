@@ -2,6 +2,10 @@ import type { ErrorCode } from '@semt/domain';
 
 /** The API error for each constraint that a well-formed request can violate. */
 export const CONSTRAINT_ERRORS: Record<string, { code: ErrorCode; message: string }> = {
+  codes_one_active_per_campaign: {
+    code: 'code_already_active',
+    message: 'The user already has an active code for campaignId',
+  },
   places_reservation_requires_hours: {
     code: 'hours_required',
     message: 'features.reservation=true requires at least one period in hours',

@@ -55,7 +55,6 @@ async function insertCodeWithUniqueValue(client: PoolClient, code: NewCode): Pro
 async function issueCode(client: PoolClient, userId: string, campaignId: string, now: Date): Promise<string> {
   // The lock keeps concurrent requests from overdrawing availablePoints.
   await lockUserAndExpireCodes(client, userId, now);
-  await consumeRateLimit(client, 'codes', userId, now);
 
   const campaign = await getCampaign(client, campaignId, null, now);
   const campaignStatus = getCampaignStatus(campaign, now);
@@ -69,6 +68,7 @@ async function issueCode(client: PoolClient, userId: string, campaignId: string,
   const code = buildNewCode(userId, campaign, now);
   const codeId = await insertCodeWithUniqueValue(client, code);
   await holdCodePoints(client, { ...code, id: codeId }, now);
+  await consumeRateLimit(client, 'codes', userId, now);
   return codeId;
 }
 
