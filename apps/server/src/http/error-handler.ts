@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { CONSTRAINT_ERRORS } from '../database/constraint-errors';
+import { isDatabaseUnavailable } from '../database/outage-errors';
 import { ApiError } from './api-error';
 
 /** Express and its body parsers mark a client's mistake with an HTTP status, and a size refusal with its limit. */
@@ -16,6 +17,9 @@ function convertToApiError(error: RequestError): ApiError {
   const constraintError = error instanceof pg.DatabaseError && CONSTRAINT_ERRORS[error.constraint ?? ''];
   if (constraintError) {
     return new ApiError(constraintError.code, constraintError.message);
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError('service_unavailable', 'PostgreSQL is unavailable or overloaded; retry the request');
   }
   if (error.status === 413) {
     return new ApiError('payload_too_large', `Request body exceeds the limit of ${error.limit} bytes`);

@@ -1,0 +1,17 @@
+import pg from 'pg';
+
+/** SQLSTATE classes: connection exception, insufficient resources, and operator intervention (shutdown, timeout). */
+const OUTAGE_SQLSTATE = /^(08|53|57)/;
+const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
+/** pg gives the errors of its own connection handling no code. */
+const CONNECTION_ERROR_MESSAGE =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+
+/** Whether `error` means that PostgreSQL is down or overloaded, so that the same request can succeed later. */
+export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
+  const code = error.code ?? '';
+  if (error instanceof pg.DatabaseError) {
+    return OUTAGE_SQLSTATE.test(code);
+  }
+  return SOCKET_ERROR_CODES.includes(code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+}
