@@ -16,7 +16,7 @@ const PHONE_NUMBER_PATTERNS = [
   // International: +90 532 123 45 67
   /(?<!\d)\+\d([ ().-]{0,2}\d){9,14}(?!\d)/,
   // With the trunk or country prefix: 0 (216) 123 45 67
-  /(?<![\d.,:])(0|90|0090)[ (.-]{0,2}[2-58]\d\d([ ).-]{0,3}\d){7}(?!\d| ?(tl|lira|₺))/i,
+  /(?<!\d[.,:]?)(0|90|0090)[ (.-]{0,2}[2-58]\d\d([ ).-]{0,3}\d){7}(?!\d| ?(tl|lira|₺))/i,
   // A mobile or Istanbul number without a prefix: 532 123 45 67
   /(?<!\d)(50[1-7]|5[3-6]\d|212|216|850)[ ).-]{0,2}\d{3}([ .-]?\d\d){2}(?!\d| ?(tl|lira|₺))/i,
   // A call centre: 444 1 234
