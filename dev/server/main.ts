@@ -1,11 +1,10 @@
-import { once } from 'node:events';
-
 import { createPhotoStore, photoStoreEnvironmentSchema } from '@semt/server/adapters/photo-store';
 import { createApp } from '@semt/server/app';
 import { migrateDatabase } from '@semt/server/database/migrate';
 import { createPool } from '@semt/server/database/pool';
 import { loadEnvironment } from '@semt/server/environment';
 import { createErrorHandler } from '@semt/server/http/error-handler';
+import { createHttpServer, listenOnPort } from '@semt/server/http/http-server';
 import { createJobQueue } from '@semt/server/jobs/job-queue';
 import { startJobWorkers } from '@semt/server/jobs/job-workers';
 import { exitWithError } from '@semt/server/setup-error';
@@ -46,7 +45,7 @@ async function startDevServer(): Promise<void> {
   app.use('/dev', createDevRouter({ ...dependencies, pushSender }), createErrorHandler(logger));
   app.use(createApp(dependencies));
   await startJobWorkers(dependencies);
-  await once(app.listen(port), 'listening');
+  await listenOnPort(createHttpServer(app), port);
   console.log(`Semt API: ${publicUrl}`);
 }
 

@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess, type IOType } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
@@ -44,13 +44,14 @@ async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void>
 export async function startServerProcess(
   nodeArguments: string[],
   environment: NodeJS.ProcessEnv,
+  stdout: IOType = 'ignore',
 ): Promise<ServerProcess> {
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, PORT: port, PUBLIC_URL: url, ...environment },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', stdout, 'inherit'],
   });
   const exit = once(child, 'exit');
   await waitUntilHealthy(url, child);
