@@ -11,6 +11,8 @@ import { exitWithError } from '@semt/server/setup-error';
 import express from 'express';
 
 import { createDatabaseIfMissing, getDevDatabaseUrl } from '../database/dev-database';
+import { seedSampleCity } from '../seed/seed-sample-city';
+import { formatTestLogins } from '../seed/test-logins';
 import { allowBrowserPreview } from './browser-preview-cors';
 import { createDevConfiguration } from './dev-configuration';
 import { createDevLogger } from './dev-logger';
@@ -39,6 +41,7 @@ async function startDevServer(): Promise<void> {
     photoStore: await createPhotoStore(loadEnvironment(photoStoreEnvironmentSchema)),
     mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`)),
   };
+  await seedSampleCity(dependencies);
 
   const app = express();
   app.use(allowBrowserPreview);
@@ -47,6 +50,7 @@ async function startDevServer(): Promise<void> {
   await startJobWorkers(dependencies);
   await listenOnPort(createHttpServer(app), port);
   console.log(`Semt API: ${publicUrl}`);
+  console.log(formatTestLogins());
 }
 
 startDevServer().catch(exitWithError);
