@@ -27,5 +27,5 @@ it('names the missing variables', () => {
 it('refuses a file name as the private key', () => {
   const environment = { ...APP_VARIABLES, ...KEY_VARIABLES, APPLE_SIGN_IN_PRIVATE_KEY: 'AuthKey.p8' };
 
-  expect(() => createAppleClient(environment)).toThrow('APPLE_SIGN_IN_PRIVATE_KEY must be the content');
+  expect(() => createAppleClient(environment)).toThrow('APPLE_SIGN_IN_PRIVATE_KEY must be a private key');
 });

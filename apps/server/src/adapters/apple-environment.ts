@@ -1,9 +1,6 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
-
 import { z } from 'zod';
 
-import { requireVariables } from '../environment';
-import { SetupError } from '../setup-error';
+import { parsePrivateKey, requireVariables } from '../environment';
 import { AppleClient } from './apple-client';
 
 export const appleEnvironmentSchema = z.object({
@@ -12,14 +9,6 @@ export const appleEnvironmentSchema = z.object({
   APPLE_SIGN_IN_KEY_ID: z.string().optional(),
   APPLE_SIGN_IN_PRIVATE_KEY: z.string().optional(),
 });
-
-function parsePrivateKey(pem: string): KeyObject {
-  try {
-    return createPrivateKey(pem);
-  } catch {
-    throw new SetupError("APPLE_SIGN_IN_PRIVATE_KEY must be the content of Apple's .p8 file, with its line breaks.");
-  }
-}
 
 /** Returns undefined when no sign-in key is configured. */
 export function createAppleClient(environment: z.infer<typeof appleEnvironmentSchema>): AppleClient | undefined {
@@ -31,6 +20,6 @@ export function createAppleClient(environment: z.infer<typeof appleEnvironmentSc
     teamId: variables.APPLE_TEAM_ID,
     bundleId: variables.IOS_BUNDLE_ID,
     keyId: variables.APPLE_SIGN_IN_KEY_ID,
-    privateKey: parsePrivateKey(variables.APPLE_SIGN_IN_PRIVATE_KEY),
+    privateKey: parsePrivateKey('APPLE_SIGN_IN_PRIVATE_KEY', variables.APPLE_SIGN_IN_PRIVATE_KEY),
   });
 }
