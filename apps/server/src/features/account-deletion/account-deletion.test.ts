@@ -7,7 +7,7 @@ import { startTestServer } from '../../../test/test-server';
 import { createSignInHelpers } from '../../../test/test-sign-in';
 
 const testServer = await startTestServer();
-const { guest, mailer, jobQueue, photoStore, runDueJobs, runMaintenance } = testServer;
+const { guest, pool, mailer, jobQueue, photoStore, runDueJobs, runMaintenance } = testServer;
 const { createTestUser, createTestStaff, createTestPlace } = testServer;
 const { createTestCampaign, createUserWithPoints } = createRewardFactories(testServer);
 const { requestSignInMail, verifyToken } = createSignInHelpers(testServer);
@@ -99,3 +99,17 @@ it('deletes in parallel users who share places and block each other', async () =
 
   expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204, 204, 204]);
 });
+
+it.each(['/me/favourites', '/me/push-tokens'])(
+  'answers 401 when the account is deleted during a PUT to %s',
+  async (path) => {
+    const [user, place] = [await createTestUser(), await createTestPlace()];
+    vi.spyOn(pool, 'query').mockImplementationOnce(async (sessionQuery) => {
+      const sessionResult = await pool.query(sessionQuery);
+      await user.delete('/me');
+      return sessionResult;
+    });
+
+    expect(await user.put(`${path}/${place.id}`).send({ platform: 'ios' })).toBeApiError(401, 'unauthenticated');
+  },
+);
