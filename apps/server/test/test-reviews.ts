@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { getRewards } from './test-rewards';
+
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 export const TEXT_WITH_LINK = 'The full story is at https://blog.example/cafe';
@@ -36,8 +38,8 @@ export function setReviewStatus(operator, review, status: string) {
 }
 
 export async function getAvailablePoints(user) {
-  const { body } = await user.get('/me/rewards').expect(200);
-  return body.availablePoints;
+  const { availablePoints } = await getRewards(user);
+  return availablePoints;
 }
 
 export async function listItems(client, path: string) {
