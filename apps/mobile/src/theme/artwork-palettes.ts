@@ -148,3 +148,41 @@ export const MATERIAL_COLORS = {
   cobalt: '#24519a',
   turquoise: '#35a7a5',
 };
+
+export const SKYLINE_COLORS = {
+  sky: ['#16142e', '#3b2a58', '#9a4c6a', '#e9825f', '#fcc57c'],
+  water: ['#a05a63', '#33203d', '#17101c', '#0f0b0f', '#0c0a09', '#0c0a09'],
+};
+
+export interface BadgePalette {
+  rim: string[];
+  emblem: string;
+  detail: string;
+}
+
+export const EARNED_BADGE_PALETTE: BadgePalette = {
+  rim: ['#f9dfae', '#e1a566', '#ad7238'],
+  emblem: '#fffaf0',
+  detail: '#f6c880',
+};
+
+/** Mid-grey, so that it reads on light and on dark surfaces. */
+export const UNEARNED_BADGE_PALETTE: BadgePalette = {
+  rim: ['#b5afa9', '#8c857f'],
+  emblem: '#cfcac5',
+  detail: '#a8a29e',
+};
+
+export const ENAMEL_COLORS = {
+  crimson: '#a5352f',
+  cobalt: '#24519a',
+  teal: '#1c6d7a',
+  plum: '#63386b',
+  coffee: '#6b3a22',
+  wine: '#7d2c48',
+  forest: '#2f6647',
+  navy: '#1e3559',
+  orange: '#bb4f1c',
+  olive: '#5c6a2c',
+  grey: '#6f6964',
+};

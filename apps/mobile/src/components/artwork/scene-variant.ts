@@ -1,7 +1,7 @@
-import type { Category } from '@semt/domain';
+import { normalizeSearchText, type Category } from '@semt/domain';
 import type { ComponentType } from 'react';
 
-import { SCENE_PALETTES } from '@/theme/artwork-palettes';
+import { SCENE_PALETTES, type ScenePalette } from '@/theme/artwork-palettes';
 
 import { LANDMARKS, type SceneProps } from './scene-props';
 import { AntiquitiesScene } from './scenes/antiquities-scene';
@@ -18,6 +18,7 @@ import { GalleryScene } from './scenes/gallery-scene';
 import { IceCreamScene } from './scenes/ice-cream-scene';
 import { MezeTableScene } from './scenes/meze-table-scene';
 import { MuseumScene } from './scenes/museum-scene';
+import { OldQuarterScene } from './scenes/old-quarter-scene';
 import { PlaneTreesScene } from './scenes/plane-trees-scene';
 import { RooftopBarScene } from './scenes/rooftop-bar-scene';
 import { StreetCafeScene } from './scenes/street-cafe-scene';
@@ -37,15 +38,27 @@ const SCENES: Record<Category, Options<ComponentType<SceneProps>>> = {
   dessert: [BaklavaScene, IceCreamScene],
   museum: [MuseumScene, AntiquitiesScene],
   gallery: [GalleryScene],
-  historic: [DomesScene, FortressScene],
+  historic: [OldQuarterScene],
   park: [PlaneTreesScene],
   beach: [BeachScene],
   viewpoint: [FerryScene],
   bazaar: [BazaarScene],
 };
 
+/** Scenes for places whose name says what they are. `pattern` is tested against the folded name. */
+const NAME_RULES: { category: Category; pattern: RegExp; Scene: ComponentType<SceneProps> }[] = [
+  { category: 'historic', pattern: /\b(cami|mescid|mescit|kulliye|medrese|turbe|ayasofya)/, Scene: DomesScene },
+  { category: 'historic', pattern: /(hisari?|\bkale(si)?|\bsurlari?)$/, Scene: FortressScene },
+  { category: 'dessert', pattern: /dondurma|gelato|ice cream/, Scene: IceCreamScene },
+  { category: 'dessert', pattern: /baklava|lokum|pastane|firin/, Scene: BaklavaScene },
+];
+
 const { dawn, mist, noon, afternoon, sunset, night } = SCENE_PALETTES;
-const PALETTES = [dawn, mist, noon, afternoon, sunset, night] as const;
+const ALL_PALETTES: Options<ScenePalette> = [dawn, mist, noon, afternoon, sunset, night];
+const CATEGORY_PALETTES: Partial<Record<Category, Options<ScenePalette>>> = {
+  bar: [dawn, afternoon, sunset, night],
+  beach: [dawn, mist, noon, afternoon, sunset],
+};
 
 /** Selects by the 32-bit FNV-1a hash of `key`. Its high bits are used, because its low bits are poorly mixed. */
 function selectOption<Option>(options: Options<Option>, key: string): Option {
@@ -57,10 +70,12 @@ function selectOption<Option>(options: Options<Option>, key: string): Option {
 }
 
 /** Deterministic, so that a place has the same cover on every screen and device. */
-export function selectSceneVariant(category: Category, placeId: string): SceneVariant {
+export function selectSceneVariant(category: Category, placeId: string, placeName: string): SceneVariant {
+  const foldedName = normalizeSearchText(placeName);
+  const nameRule = NAME_RULES.find((rule) => rule.category === category && rule.pattern.test(foldedName));
   return {
-    Scene: selectOption(SCENES[category], `scene:${placeId}`),
-    palette: selectOption<SceneProps['palette']>(PALETTES, `palette:${placeId}`),
+    Scene: nameRule?.Scene ?? selectOption(SCENES[category], `scene:${placeId}`),
+    palette: selectOption(CATEGORY_PALETTES[category] ?? ALL_PALETTES, `palette:${placeId}`),
     landmark: selectOption(LANDMARKS, `landmark:${placeId}`),
     isMirrored: selectOption([false, true], `mirror:${placeId}`),
   };

@@ -25,6 +25,10 @@ export const MOSQUE_DOMES =
   drawPair(0, 54, (x) => drawDome(x, -30, 9)) +
   drawPair(0, 85, (x) => drawDome(x, -14, 7, 6));
 
+export const MOSQUE_WINDOWS =
+  drawSeries({ start: -21, step: 7, count: 7 }, (x) => drawRoundArch(x, -56, 3, 6)) +
+  drawSeries({ start: -40, step: 8, count: 11 }, (x) => drawRoundArch(x, -31, 3, 5.5));
+
 export const MOSQUE = MOSQUE_WALLS + MOSQUE_DOMES;
 
 export const GALATA_TOWER =
@@ -76,6 +80,3 @@ export const GULL = 'M-16-5Q-7-11 0-2Q6-13 17-9Q7-8 0 2Q-7-6-16-5z';
 export const CAT =
   'M-15 0C-24-12-18-32-9-41C-14-45-15-51-13-56L-14-68L-5-61Q0-62 5-61L14-68L13-56C15-51 14-45 9-41C16-33 21-18 18-6' +
   'C29-6 29-16 27-24Q29-29 32-25C36-12 32 0 15 0z';
-
-export const TEA_GLASS =
-  'M-24-92H24C24-68 15-62 15-48C15-36 23-30 23-16Q23 0 10 0H-10Q-23 0-23-16C-23-30-15-36-15-48C-15-62-24-68-24-92z';

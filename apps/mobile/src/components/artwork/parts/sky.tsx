@@ -10,7 +10,7 @@ const SKY = drawRectangle(0, 0, 400, 180);
 const SUN = drawEllipse(258, 96, 25);
 const HALO = drawEllipse(258, 96, 40);
 const CRESCENT = 'M262 76a20 20 0 1 0 14 29a17 17 0 0 1-14-29z';
-const STARS = drawSeries({ start: 9, step: 17, count: 23 }, (x, index) =>
+export const STARS = drawSeries({ start: 9, step: 17, count: 23 }, (x, index) =>
   drawEllipse(x, 10 + ((index * index * 37) % 109), index % 3 === 0 ? 1.3 : 0.8),
 );
 const CLOUDS =

@@ -25,8 +25,20 @@ function BaklavaTier({ sliceCount, transform }: { sliceCount: number; transform:
   return (
     <G transform={transform}>
       <Path d={drawTier(sliceCount, 'm1 0h48v19l-24 9l-24-9z')} fill={crust} />
-      <Path d={drawTier(sliceCount, 'q10-10 25-13q15 3 25 13l-25 9zm1 4l24 9l24-9v1.5l-24 9l-24-9z')} fill={pastry} />
-      <Path d={drawTier(sliceCount, 'm1 10l24 9l24-9v5l-24 9l-24-9zm15-13q9-8 18 0q-9 6-18 0z')} fill={pistachio} />
+      <Path
+        d={drawTier(
+          sliceCount,
+          'q10-10 25-13q15 3 25 13l-25 9zm1 2l24 9l24-9v2l-24 9l-24-9zm0 4l24 9l24-9v1.5l-24 9l-24-9z',
+        )}
+        fill={pastry}
+      />
+      <Path
+        d={drawTier(
+          sliceCount,
+          'm1 12l24 9l24-9v3l-24 9l-24-9zm16-15l4-3l3 3l-4 2zm8-4l4-1l2 3l-4 1zm1 6l5-2l2 3l-5 2z',
+        )}
+        fill={pistachio}
+      />
     </G>
   );
 }

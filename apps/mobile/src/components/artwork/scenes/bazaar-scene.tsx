@@ -42,7 +42,7 @@ export function BazaarScene({ palette }: SceneProps): ReactElement {
       <Path d={drawPointedArch(200, 222, 108, 114)} fill={gold} />
       <Path d={drawPointedArch(200, 222, 64, 80)} fill={lamplight} />
       <Path d={drawRectangle(0, 220, 400, 60) + SHOPPERS} fill={palette.ink} />
-      <Path d="M168 220h64l40 60H128z" fill={lamplight} opacity={0.35} />
+      <Path d="M168 220h64l40 60H128z" fill={gold} opacity={0.7} />
       <Path d={CARPETS} fill={palette.accent} stroke={gold} strokeWidth={3} />
       <Path d={CARPET_MOTIFS} fill={palette.ink} stroke={palette.stone} strokeWidth={2.5} />
       <Path d={drawSpiceMound(120, 226)} fill={pastry} />

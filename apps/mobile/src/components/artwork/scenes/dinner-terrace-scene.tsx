@@ -16,7 +16,7 @@ const BALUSTRADE =
   drawSeries({ start: 8, step: 16, count: 25 }, (x) => `M${x - 2} 200h4v8q6 12 0 20v6h-4v-6q-6-8 0-20z`);
 const CHAIRS =
   'M92 262l6-40C88 190 84 164 96 162S112 190 108 222M98 222h36l4 40M308 262l-6-40C312 190 316 164 304 162S288 190 292 222M302 222h-36l-4 40';
-const GLASSES = drawPair(200, 27, (x) => `M${x - 7} 156h14q2 16-6 19v11l5 2h-12l5-2v-11q-8-3-6-19z`);
+const GLASSES = drawPair(200, 27, (x) => `M${x - 7} 167h14l-2 20h-10z`);
 const VINE =
   drawSeries({ start: -4, step: 17, count: 8 }, (x, index) =>
     drawEllipse(x, 34 - index * 5 + (index % 2) * 9, 26 - index * 2),
@@ -35,7 +35,7 @@ export function DinnerTerraceScene({ palette, landmark }: SceneProps): ReactElem
       <StringLights palette={palette} />
       <Path d={VINE} fill={palette.foliage} />
       <Path d={BLOSSOMS} fill={rose} />
-      <Path d={drawEllipse(200, 262, 140, 13)} fill={lamplight} opacity={0.2} />
+      <Path d={drawEllipse(200, 262, 140, 13)} fill={MATERIAL_COLORS.gold} opacity={0.4} />
       <Path
         d={CHAIRS + 'M200 240v22m-20 2h40'}
         fill="none"

@@ -2,18 +2,9 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { Gulls } from '../parts/gulls';
-import { MOSQUE_DOMES, MOSQUE_WALLS } from '../parts/silhouettes';
+import { MOSQUE_DOMES, MOSQUE_WALLS, MOSQUE_WINDOWS } from '../parts/silhouettes';
 import { Sea } from '../parts/waterfront';
-import {
-  drawCypress,
-  drawDome,
-  drawEllipse,
-  drawPair,
-  drawPointedArch,
-  drawRoundArch,
-  drawSeries,
-  drawTriangle,
-} from '../path-data';
+import { drawCypress, drawDome, drawEllipse, drawPair, drawPointedArch, drawSeries, drawTriangle } from '../path-data';
 import type { SceneProps } from '../scene-props';
 
 const SHADED_WALLS = 'M-63-30h22V0h-22zM-47-45h16v15h-16zM-27-64h11v19h-11zM-98-14h35V0h-35zM-63-30H63v2H-63z';
@@ -23,8 +14,7 @@ const ROOFS =
   drawPair(0, 74, (x) => drawTriangle(x, -102, 6.5, 28)) +
   drawPair(0, 96, (x) => drawTriangle(x, -81, 6.5, 23));
 const WINDOWS =
-  drawSeries({ start: -21, step: 7, count: 7 }, (x) => drawRoundArch(x, -56, 3, 6)) +
-  drawSeries({ start: -40, step: 8, count: 11 }, (x) => drawRoundArch(x, -31, 3, 5.5)) +
+  MOSQUE_WINDOWS +
   drawSeries({ start: 20, step: 16, count: 3 }, (offsetX) =>
     drawPair(0, offsetX, (x) => drawPointedArch(x, -5, 9, 17)),
   ) +
@@ -32,7 +22,7 @@ const WINDOWS =
 const CYPRESSES =
   drawCypress(36, 250, 124) + drawCypress(12, 250, 90) + drawCypress(364, 250, 112) + drawCypress(388, 250, 140);
 const HEDGE = drawSeries({ start: 0, step: 31, count: 14 }, (x, index) =>
-  drawEllipse(x, 246, 24, 15 + ((index * 5) % 9)),
+  drawEllipse(x, 246, 21, 19 + ((index * 5) % 9)),
 );
 
 export function DomesScene({ palette }: SceneProps): ReactElement {
@@ -40,7 +30,7 @@ export function DomesScene({ palette }: SceneProps): ReactElement {
     <>
       <Sea palette={palette} />
       <G transform="translate(200 228) scale(1.36)">
-        <Path d={MOSQUE_WALLS} transform="translate(-1.2 0)" fill={palette.stoneShade} />
+        <Path d={MOSQUE_WALLS} transform="translate(-1.2 0)" fill={palette.middle} />
         <Path d={MOSQUE_WALLS} fill={palette.stone} />
         <Path d={SHADED_WALLS} fill={palette.stoneShade} />
         <Path d={ROOFS} fill={palette.near} />

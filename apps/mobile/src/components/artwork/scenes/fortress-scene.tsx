@@ -42,6 +42,7 @@ export function FortressScene({ palette }: SceneProps): ReactElement {
         d={drawCypress(30, 170, 96) + drawCypress(58, 170, 76) + drawCypress(190, 190, 78)}
         fill={palette.foliage}
       />
+      <Path d={CURTAIN_WALLS + TOWERS} transform="translate(-3 -1)" fill={palette.middle} />
       <Path d={CURTAIN_WALLS} fill={palette.stoneShade} />
       <Path d={TOWERS} fill={palette.stone} />
       <Path d={TOWER_SHADES} fill={palette.stoneShade} />

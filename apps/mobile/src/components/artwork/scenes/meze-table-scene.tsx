@@ -27,6 +27,8 @@ function drawDotRing(centerX: number, centerY: number, ringRadius: number, count
   );
 }
 
+const PLATES = drawPlates(0);
+const PLATE_RIMS = drawPlates(7);
 const PAN = drawEllipse(200, 142, 72);
 const EGG_WHITES = drawDotRing(200, 142, 26, 3, 20);
 const YOLKS_AND_HUMMUS = drawDotRing(201, 141, 27, 3, 9) + drawEllipse(88, 66, 27);
@@ -35,7 +37,7 @@ const GREENS =
   drawDotRing(200, 142, 5, 3, 3) +
   drawDotRing(316, 212, 17, 7, 12) +
   drawEllipse(316, 212, 12);
-const GARNISH = drawDotRing(316, 212, 16, 5, 5.5) + drawDotRing(88, 66, 5, 4, 2.6);
+const GARNISH = drawDotRing(316, 212, 16, 5, 5.5) + drawDotRing(88, 66, 5, 4, 2.6) + drawDotRing(4, 150, 11, 4, 7);
 const OLIVES = drawDotRing(312, 62, 14, 6, 6) + drawEllipse(312, 62, 6);
 
 export function MezeTableScene({ palette }: SceneProps): ReactElement {
@@ -44,10 +46,10 @@ export function MezeTableScene({ palette }: SceneProps): ReactElement {
       <Path d={drawRectangle(0, 0, 400, 280)} fill={palette.wall} />
       <Path d={CLOTH_COLUMNS} fill={palette.stone} opacity={0.13} />
       <Path d={CLOTH_ROWS} fill={palette.stone} opacity={0.13} />
-      <Path d={drawPlates(0) + PAN} transform="translate(-5 7)" fill={palette.ink} opacity={0.3} />
-      <Path d={drawPlates(0)} fill={porcelain} />
+      <Path d={PLATES + PAN} transform="translate(-5 7)" fill={palette.ink} opacity={0.3} />
+      <Path d={PLATES} fill={porcelain} />
       <Path
-        d={drawPlates(7)}
+        d={PLATE_RIMS}
         fill="none"
         stroke={cobalt}
         strokeWidth={5}

@@ -18,7 +18,7 @@ import type { SceneProps } from '../scene-props';
 const COLUMN_SERIES = { start: 125, step: 50, count: 4 };
 const COLUMNS = drawSeries(COLUMN_SERIES, (x) => `M${x - 12} 120h24l-4 8l1 80h3v6h-24v-6h3l1-80z`);
 const COLUMN_SHADES = drawSeries(COLUMN_SERIES, (x) => drawRectangle(x - 8, 128, 5, 80));
-const PEDIMENT = drawTriangle(200, 102, 204, 46) + drawRectangle(108, 101, 184, 20) + drawCypress(200, 60, 16);
+const PEDIMENT = drawTriangle(200, 102, 204, 46) + drawRectangle(108, 101, 184, 20);
 const STEPS = 'M104 213H296v9h12v9h12v10H80v-10h12v-9h12z';
 const WING_WINDOWS = drawSeries({ start: 110, step: 30, count: 3 }, (offsetX) =>
   drawPair(200, offsetX, (x) => drawRoundArch(x, 202, 15, 44)),
@@ -35,11 +35,12 @@ export function MuseumScene({ palette }: SceneProps): ReactElement {
       <Path d={drawRectangle(116, 118, 168, 98) + drawRectangle(0, 230, 400, 50)} fill={palette.near} />
       <Path d={BANNERS} fill={palette.accent} />
       <Path d={ORNAMENTS} fill={MATERIAL_COLORS.lamplight} />
-      <Path d={PEDIMENT + COLUMNS + STEPS} fill={palette.stone} />
+      <Path d={PEDIMENT + COLUMNS + STEPS} fill={palette.stone} stroke={palette.stoneShade} strokeWidth={1} />
       <Path
         d={COLUMN_SHADES + drawTriangle(200, 97, 144, 31) + 'M104 220H296v3H104zM92 229H308v3H92z'}
         fill={palette.stoneShade}
       />
+      <Path d="M96 102L200 55L304 102" fill="none" stroke={palette.middle} strokeWidth={4} strokeLinecap="round" />
       <Path d="M114 110H288" stroke={palette.stoneShade} strokeWidth={6} strokeDasharray="4 4" />
       <Path d={drawEllipse(200, 85, 8)} fill={palette.stone} />
       <Path d="M130 241H270L310 280H90z" fill={palette.stone} opacity={0.25} />

@@ -14,9 +14,11 @@ const { gold, pastry, pistachio, porcelain, teaLight, tomato } = MATERIAL_COLORS
 const GLASSES = 'M96 126H184L142 178V222l20 6H118l20-6V178zM246 160h56l-4 68H250z';
 
 export function RooftopBarScene({ palette, landmark }: SceneProps): ReactElement {
+  // The old city's silhouette is a mosque, which does not belong behind alcoholic drinks.
+  const barLandmark = landmark === 'oldCity' ? 'bridge' : landmark;
   return (
     <>
-      <Waterfront palette={palette} landmark={landmark} />
+      <Waterfront palette={palette} landmark={barLandmark} />
       <StringLights palette={palette} />
       <Path d={drawRectangle(0, 214, 400, 66)} fill={palette.ink} />
       <Path d={drawRectangle(0, 212, 400, 34)} fill={palette.wallShade} />

@@ -44,7 +44,7 @@ export function StreetCafeScene({ palette }: SceneProps): ReactElement {
         d={drawPair(200, 57, (x) => drawDome(x, 178, 9) + drawRectangle(x - 0.6, 150, 1.2, 20))}
         fill={palette.accent}
       />
-      <Path d="M114 235H286L330 280H70z" fill={lamplight} opacity={0.3} />
+      <Path d="M114 235H286L330 280H70z" fill={MATERIAL_COLORS.gold} opacity={0.6} />
       <Awning palette={palette} transform="translate(106 124) scale(0.47 0.66)" />
       <Path d={FURNITURE} fill="none" stroke={palette.ink} strokeWidth={3} strokeLinecap="round" />
       <Path d={TABLES} fill={porcelain} />
