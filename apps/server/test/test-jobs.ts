@@ -26,5 +26,24 @@ export function createJobHelpers(dependencies) {
     return { token, receivePushes };
   }
 
-  return { runDueJobs, createTestDevice, runMaintenance: () => runMaintenance(dependencies) };
+  /** Returns, in seconds, how long each queued job waits after it was queued. */
+  async function listRetryDelays() {
+    const { rows } = await dependencies.pool.query(
+      'select extract(epoch from start_after - created_on) as seconds from pgboss.job',
+    );
+    return rows.map(({ seconds }) => seconds);
+  }
+
+  /** pg-boss follows PostgreSQL's clock, which the test clock does not move. */
+  async function skipRetryDelays() {
+    await dependencies.pool.query('update pgboss.job set start_after = created_on');
+  }
+
+  return {
+    runDueJobs,
+    listRetryDelays,
+    skipRetryDelays,
+    createTestDevice,
+    runMaintenance: () => runMaintenance(dependencies),
+  };
 }

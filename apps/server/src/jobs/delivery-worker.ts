@@ -4,7 +4,7 @@ import type PgBoss from 'pg-boss';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { deliverPush } from '../features/push/push.service';
-import { queueDelivery, type Delivery, type DeliveryMessages } from './delivery';
+import { createJobId, queueDelivery, type Delivery, type DeliveryMessages } from './delivery';
 import { createJobDatabase, type DeliveryQueue } from './job-queue';
 import { RetryLaterError } from './retry-later-error';
 
@@ -47,12 +47,21 @@ async function scheduleRetry(
   });
 }
 
+async function assertNoPrecedingJob({ jobQueue }: Dependencies, { queue, recipient, order }: Delivery): Promise<void> {
+  for (const key of order?.precedingKeys ?? []) {
+    if (await jobQueue.getJobById(queue, createJobId(recipient, key))) {
+      throw new RetryLaterError('A preceding message to the recipient is still queued', 0);
+    }
+  }
+}
+
 async function runDeliveryJob<Queue extends DeliveryQueue>(
   dependencies: Dependencies,
   job: PgBoss.Job<Delivery<Queue>>,
 ): Promise<void> {
   const { queue, recipient, message } = job.data;
   try {
+    await assertNoPrecedingJob(dependencies, job.data);
     await DELIVERY_HANDLERS[queue].deliver(dependencies, recipient, message);
   } catch (error) {
     return scheduleRetry(dependencies, job, error);

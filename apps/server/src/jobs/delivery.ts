@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import type { PushMessage } from '@semt/domain';
 import type { PoolClient } from 'pg';
 
@@ -10,13 +12,26 @@ export interface DeliveryMessages {
   mail: Omit<Mail, 'to'>;
 }
 
+export interface DeliveryOrder {
+  /** Unique among the recipient's messages. */
+  key: string;
+  /** The message waits while a message with one of these keys is still queued for the recipient. */
+  precedingKeys: string[];
+}
+
 /** One message to one recipient, so that a retry never repeats it for another recipient. */
 export interface Delivery<Queue extends DeliveryQueue = DeliveryQueue> {
   queue: Queue;
   /** An e-mail address, or the registration id of a push token. */
   recipient: string;
   message: DeliveryMessages[Queue];
+  order?: DeliveryOrder;
   failureCount?: number;
+}
+
+/** PostgreSQL reads 32 hexadecimal digits as a UUID. */
+export function createJobId(recipient: string, key: string): string {
+  return hash('sha256', `${recipient}:${key}`).slice(0, 32);
 }
 
 /** Inserts the job in the transaction of `client`, so that it exists only if that transaction commits. */
@@ -26,5 +41,6 @@ export async function queueDelivery<Queue extends DeliveryQueue>(
   delivery: Delivery<Queue>,
   delaySeconds = 0,
 ): Promise<void> {
-  await jobQueue.send(delivery.queue, delivery, { db: createJobDatabase(client), startAfter: delaySeconds });
+  const id = delivery.order && createJobId(delivery.recipient, delivery.order.key);
+  await jobQueue.send(delivery.queue, delivery, { id, db: createJobDatabase(client), startAfter: delaySeconds });
 }

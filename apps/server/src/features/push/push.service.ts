@@ -2,7 +2,7 @@ import type { Locale, NotificationSettings, PushData, PushMessage, PushPlatform 
 import type { Pool, PoolClient } from 'pg';
 
 import type { Dependencies } from '../../dependencies';
-import { queueDelivery } from '../../jobs/delivery';
+import { queueDelivery, type DeliveryOrder } from '../../jobs/delivery';
 import type { JobQueue } from '../../jobs/job-queue';
 import {
   deleteOldestPushTokens,
@@ -21,6 +21,7 @@ interface UserPush {
   userId: string;
   setting: keyof NotificationSettings;
   data: PushData;
+  order?: DeliveryOrder;
   /** The text passes through Apple or Google, so it must hold no personal details. */
   createText(locale: Locale): PushText;
 }
@@ -39,11 +40,11 @@ export async function registerPushToken(
 export async function queuePush(
   jobQueue: JobQueue,
   client: PoolClient,
-  { userId, setting, data, createText }: UserPush,
+  { userId, setting, data, order, createText }: UserPush,
 ): Promise<void> {
   for (const { registrationId, platform, locale } of await listPushRecipients(client, userId, setting)) {
     const message = { ...createText(locale), data };
-    await queueDelivery(jobQueue, client, { queue: `push-${platform}`, recipient: registrationId, message });
+    await queueDelivery(jobQueue, client, { queue: `push-${platform}`, recipient: registrationId, message, order });
   }
 }
 

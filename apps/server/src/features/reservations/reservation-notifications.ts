@@ -2,12 +2,22 @@ import type { Reservation } from '@semt/domain';
 import type { PoolClient } from 'pg';
 
 import type { Dependencies } from '../../dependencies';
-import { queueDelivery } from '../../jobs/delivery';
+import { queueDelivery, type DeliveryOrder } from '../../jobs/delivery';
 import { composeMail } from '../../mail/mail-layout';
 import { queuePush } from '../push/push.service';
 import { listPlaceStaff } from '../roles/staff.queries';
 import { listReservations } from './reservation-lists.queries';
 import { createGuestPushText, createStaffMailContent, type GuestEvent, type StaffEvent } from './reservation-messages';
+
+/** A retried confirmation or reminder must not arrive after the push that says the reservation has ended. */
+function getPushOrder(reservationId: string, event: GuestEvent): DeliveryOrder {
+  const sequence = ['confirmed', 'reminder', event];
+  const precedingEvents = sequence.slice(0, sequence.indexOf(event));
+  return {
+    key: `${reservationId}:${event}`,
+    precedingKeys: precedingEvents.map((precedingEvent) => `${reservationId}:${precedingEvent}`),
+  };
+}
 
 export function notifyGuest(
   { jobQueue }: Dependencies,
@@ -19,6 +29,7 @@ export function notifyGuest(
     userId: reservation.userId,
     setting: event === 'reminder' ? 'reservationReminders' : 'reservationUpdates',
     data: { reservationId: reservation.id },
+    order: getPushOrder(reservation.id, event),
     createText: (locale) => createGuestPushText(reservation, event, locale),
   });
 }
