@@ -14,6 +14,7 @@ import { createDatabaseIfMissing, getDevDatabaseUrl } from '../database/dev-data
 import { seedSampleCity } from '../seed/seed-sample-city';
 import { formatTestLogins } from '../seed/test-logins';
 import { allowBrowserPreview } from './browser-preview-cors';
+import { createDateHeader } from './date-header';
 import { createDevConfiguration } from './dev-configuration';
 import { createDevLogger } from './dev-logger';
 import { createDevRouter } from './dev-routes';
@@ -44,7 +45,7 @@ async function startDevServer(): Promise<void> {
   await seedSampleCity(dependencies);
 
   const app = express();
-  app.use(allowBrowserPreview);
+  app.use(allowBrowserPreview, createDateHeader(dependencies.clock));
   app.use('/dev', createDevRouter({ ...dependencies, pushSender }), createErrorHandler(logger));
   app.use(createApp(dependencies));
   await startJobWorkers(dependencies);

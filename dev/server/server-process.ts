@@ -43,7 +43,7 @@ async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void>
 /** Runs Node with `nodeArguments` as a server on a free port, unless `environment` sets PORT. */
 export async function startServerProcess(
   nodeArguments: string[],
-  environment: NodeJS.ProcessEnv,
+  environment: NodeJS.Dict<string>,
   stdout: IOType = 'ignore',
 ): Promise<ServerProcess> {
   const port = environment.PORT ?? String(await findFreePort());
@@ -67,7 +67,7 @@ export async function startServerProcess(
 }
 
 /** Starts the dev server with the sample city, on a database and a photo directory that `stop` removes. */
-export async function startTemporaryDevServer(environment: NodeJS.ProcessEnv = {}): Promise<ServerProcess> {
+export async function startTemporaryDevServer(environment: NodeJS.Dict<string> = {}): Promise<ServerProcess> {
   const databaseUrl = await createTemporaryDatabase();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'semt-photos-'));
   const server = await startServerProcess(['--import', 'tsx', 'dev/server/main.ts'], {
