@@ -1,6 +1,6 @@
 import type { Photo, PhotoCredit } from '@semt/domain';
 
-import { executeStatement, queryRow, queryRows, type Database } from '../../database/query';
+import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from '../../database/query';
 
 export interface PhotoOrigin {
   source: 'venue' | 'import' | 'review';
@@ -34,6 +34,17 @@ export async function discardPhotos(
     [id],
   );
   return rows.map((row) => row.id);
+}
+
+export async function isPhotoOfUser(database: Database, photoId: string, userId: string): Promise<boolean> {
+  const row = await queryOptionalRow(
+    database,
+    `select id
+     from photos
+     where id = $1 and user_id = $2`,
+    [photoId, userId],
+  );
+  return row !== undefined;
 }
 
 /** Returns the ids of expired photos. Clearing the uploader stops a concurrent request from attaching one. */

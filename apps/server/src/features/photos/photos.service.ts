@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { consumeRateLimit } from '../rate-limits/rate-limits.service';
 import { processImage, type ImageInput } from './image-processing';
-import { claimExpiredPhotos, deletePhotoRow, insertPhoto, type PhotoOrigin } from './photos.queries';
+import { claimExpiredPhotos, deletePhotoRow, insertPhoto, isPhotoOfUser, type PhotoOrigin } from './photos.queries';
 
 const UNATTACHED_LIFETIME_HOURS = 24;
 const DELETION_BATCH_SIZE = 500;
@@ -51,7 +51,14 @@ export async function uploadReviewPhoto(
   image: ImageInput,
 ): Promise<Photo> {
   await consumeRateLimit(dependencies.pool, 'photos', userId, dependencies.clock.now());
-  return storePhoto(dependencies, image, { source: 'review', userId });
+  const photo = await storePhoto(dependencies, image, { source: 'review', userId });
+
+  // An account deletion during the write found no files to remove yet.
+  if (!(await isPhotoOfUser(dependencies.pool, photo.id, userId))) {
+    await deleteDiscardedPhotos(dependencies, [photo.id]);
+    throw new ApiError('unauthenticated', `userId=${userId} was deleted during the upload`);
+  }
+  return photo;
 }
 
 /**

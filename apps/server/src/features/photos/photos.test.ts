@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createTestImage, createTestReview, listItems, postReview, uploadPhoto } from '../../../test/test-reviews';
 import { startTestServer } from '../../../test/test-server';
@@ -180,6 +180,16 @@ describe('deleting', () => {
 
     await user.delete(`/reviews/${review.id}`);
 
+    expect(photoStore.files.size).toBe(0);
+  });
+
+  it('removes files that were being written when the account was deleted', async () => {
+    vi.spyOn(photoStore, 'writeFile').mockImplementationOnce(async (fileName, content) => {
+      await user.delete('/me').expect(204);
+      photoStore.files.set(fileName, content);
+    });
+
+    expect(await uploadPhoto(user)).toBeApiError(401, 'unauthenticated');
     expect(photoStore.files.size).toBe(0);
   });
 
