@@ -70,11 +70,26 @@ create table places (
 -- Keeps summary uncompressed and inside the row.
 with (toast_tuple_target = 8160);
 
-create index places_position_index on places using gist (projected_position) where not is_archived;
-create index places_rating_index on places (rating_score, prominence_score, id) where not is_archived;
-create index places_prominence_index on places (prominence_score desc, id) where not is_archived;
-create index places_profile_index on places (category, tags, prominence_score desc, id) where not is_archived;
-create index places_area_index on places using gin (area_keys) with (fastupdate = off) where not is_archived;
+-- Each order of the place list has an index for each filter that can exclude most of the city, so that a page reads
+-- few more rows than it returns.
+create extension if not exists btree_gist;
+create index on places using gist (projected_position) where not is_archived;
+create index on places using gist (category, projected_position) where not is_archived;
+create index on places using gist (district_key, projected_position) where not is_archived;
+create index on places using gist (projected_position) where not is_archived and amenities <> '{}';
+create index on places using gist (projected_position) where not is_archived and not isempty(open_minutes);
+create index on places using gist (projected_position) where not is_archived and is_occupancy_enabled;
+
+create index on places (rating_score, prominence_score, id) where not is_archived;
+create index on places (category, rating_score, prominence_score, id) where not is_archived;
+create index on places (district_key, rating_score, prominence_score, id, category) where not is_archived;
+create index on places (rating_score, prominence_score, id) where not is_archived and amenities <> '{}';
+create index on places (rating_score, prominence_score, id) where not is_archived and not isempty(open_minutes);
+create index on places (rating_score, prominence_score, id) where not is_archived and is_occupancy_enabled;
+
+create index on places (prominence_score desc, id) where not is_archived;
+create index on places (category, tags, prominence_score desc, id) where not is_archived;
+create index on places using gin (area_keys) with (fastupdate = off) where not is_archived;
 
 create function derive_place_columns() returns trigger
 language plpgsql as $$

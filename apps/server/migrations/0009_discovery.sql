@@ -15,6 +15,7 @@ create table search_spellings (
   word text collate "C" not null,
   primary key (variant, word)
 );
+create index on search_spellings (word) where variant = word;
 
 -- Each combination of category and tags that a place has had. The rank score depends on nothing else of a place, so
 -- ranking these rows finds the best places without scoring the whole city.
@@ -42,9 +43,17 @@ for each row execute function track_place_profile();
 -- row and every index on it.
 create table place_popularity (
   place_id uuid primary key references places,
-  signal_count integer not null
+  signal_count integer not null,
+  -- A copy of places.prominence_score, so that one index holds the whole order.
+  prominence_score integer not null
 );
-create index on place_popularity (signal_count desc) where signal_count > 0;
+create index on place_popularity (signal_count desc, prominence_score desc, place_id) where signal_count > 0;
+
+-- A commit that changes many counters holds this advisory lock exclusively, and a commit with one signal shares it. So
+-- commits cannot deadlock on counter rows, and no signal is counted under a category that is being changed.
+create function get_counter_lock_key() returns bigint
+language sql stable
+return 'place_popularity'::regclass::bigint;
 
 -- The sum of a user's signal weights in a category, before the rank score clamps it.
 create table category_affinities (
@@ -68,6 +77,13 @@ create function adjust_signal_counters(signal_user_id uuid, signal_place_id uuid
 returns void
 language plpgsql strict as $$
 begin
+  if exists (select from users where id = signal_user_id) then
+    perform pg_advisory_xact_lock_shared(get_counter_lock_key());
+  else
+    -- The account is being deleted, with all of its signals.
+    perform pg_advisory_xact_lock(get_counter_lock_key());
+  end if;
+
   insert into category_affinities (user_id, category, affinity)
   select users.id, places.category, delta * weight
   from users, places
@@ -76,15 +92,11 @@ begin
   on conflict (user_id, category) do update
   set affinity = category_affinities.affinity + excluded.affinity;
 
-  if not found then
-    -- The account is being deleted, which is the only transaction that changes the counters of many places. One
-    -- deletion at a time does so, because two could lock the same rows in opposite orders.
-    perform pg_advisory_xact_lock('place_popularity'::regclass::bigint);
-  end if;
-
   if delta > 0 then
-    insert into place_popularity (place_id, signal_count)
-    values (signal_place_id, 1)
+    insert into place_popularity (place_id, signal_count, prominence_score)
+    select id, 1, prominence_score
+    from places
+    where id = signal_place_id
     on conflict (place_id) do update
     set signal_count = place_popularity.signal_count + 1;
   else
@@ -115,9 +127,24 @@ create constraint trigger track_signal after insert or delete or update of statu
 deferrable initially deferred
 for each row execute function track_signal();
 
+create function copy_prominence_score() returns trigger
+language plpgsql as $$
+begin
+  perform pg_advisory_xact_lock(get_counter_lock_key());
+  update place_popularity
+  set prominence_score = new.prominence_score
+  where place_id = new.id;
+  return null;
+end $$;
+
+create constraint trigger copy_prominence_score after update of prominence_score on places
+deferrable initially deferred
+for each row when (old.prominence_score <> new.prominence_score) execute function copy_prominence_score();
+
 create function move_category_affinities() returns trigger
 language plpgsql as $$
 begin
+  perform pg_advisory_xact_lock(get_counter_lock_key());
   insert into category_affinities (user_id, category, affinity)
   select signals.user_id, changes.category, sum(changes.delta * signals.weight)
   from (
@@ -125,6 +152,8 @@ begin
     union all
     select user_id, get_signal_weight(reviews) from reviews where place_id = new.id
   ) as signals
+  -- Only a deletion locks a user against key share, and it may be waiting for the advisory lock.
+  cross join lateral (select from users where id = signals.user_id for key share skip locked) as remaining_user
   cross join (values (old.category, -1), (new.category, 1)) as changes (category, delta)
   where signals.weight is not null
   group by signals.user_id, changes.category

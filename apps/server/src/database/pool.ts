@@ -16,6 +16,8 @@ export function createPool(databaseUrl: string, logger: Logger, overrides: pg.Po
     connectionTimeoutMillis: 5_000,
     statement_timeout: 10_000,
     idle_in_transaction_session_timeout: 30_000,
+    // Statements are short and their data is in memory or on SSD, so JIT compilation and sequential scans rarely pay.
+    options: '-c jit=off -c random_page_cost=1.1',
     // A connection holds its prepared statements, so it is worth keeping through short idle periods.
     idleTimeoutMillis: 300_000,
     ...overrides,

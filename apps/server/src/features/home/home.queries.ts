@@ -11,17 +11,18 @@ import { buildIsOpenSql } from '../places/place-filters';
 const CANDIDATE_COUNT = 24;
 const MAX_CANDIDATES_PER_CATEGORY = 10;
 const NEARBY_PLACE_COUNT = 40;
+/** Taste reorders nearby places only within a band of distance. */
+const DISTANCE_BAND_METERS = 1000;
 
 export type HomeCandidates = Record<'popular' | 'recommended' | 'nearby', StoredPlaceSummary[]>;
 
 /** Places without any signal follow by prominence; PostgreSQL reads them only when the first branch runs short. */
 function buildPopularSql(notDisliked: string): string {
   return `(
-    select places.summary
+    select (select summary from places where id = place_id)
     from place_popularity
-    join places on places.id = place_id
-    where signal_count > 0 and not is_archived and ${notDisliked}
-    order by signal_count desc, prominence_score desc, id
+    where signal_count > 0 and (select not is_archived and ${notDisliked} from places where id = place_id)
+    order by signal_count desc, prominence_score desc, place_id
     limit ${CANDIDATE_COUNT}
   ) union all (
     select summary
@@ -63,7 +64,7 @@ function buildNearbySql(conditions: string, rankScore: string, position: string)
       order by distance_meters
       fetch first ${NEARBY_PLACE_COUNT} rows with ties
     ) as places
-    order by ${rankScore} desc, distance_meters, id
+    order by floor(distance_meters / ${DISTANCE_BAND_METERS}), ${rankScore} desc, distance_meters, id
     limit ${CANDIDATE_COUNT}`;
 }
 

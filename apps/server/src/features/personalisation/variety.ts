@@ -26,18 +26,22 @@ export function selectVariedPlaces<Candidate extends NamedPlace>(
   count: number,
   maxPerCategory = Math.ceil(count / 2),
 ): Candidate[] {
-  const selected = new Map<Candidate, string>();
+  const selected = new Set<Candidate>();
+  const branchCounts = new Map<string, number>();
+  const categoryCounts = new Map<string, number>();
 
-  function selectWithinLimits(chainLimit: number, categoryLimit: number): void {
+  function selectWithinLimits(branchLimit: number, categoryLimit: number): void {
     for (const candidate of candidates) {
-      if (selected.size === count) {
-        return;
+      const categoryCount = categoryCounts.get(candidate.category) ?? 0;
+      if (selected.size === count || selected.has(candidate) || categoryCount >= categoryLimit) {
+        continue;
       }
       const chainKey = getChainKey(candidate);
-      const branchCount = [...selected.values()].filter((key) => key === chainKey).length;
-      const categoryCount = [...selected.keys()].filter(({ category }) => category === candidate.category).length;
-      if (branchCount < chainLimit && categoryCount < categoryLimit) {
-        selected.set(candidate, chainKey);
+      const branchCount = branchCounts.get(chainKey) ?? 0;
+      if (branchCount < branchLimit) {
+        selected.add(candidate);
+        branchCounts.set(chainKey, branchCount + 1);
+        categoryCounts.set(candidate.category, categoryCount + 1);
       }
     }
   }

@@ -18,9 +18,16 @@ export function buildIsOpenSql(parameters: SqlParameters, instant: Date): string
 
 function buildMaxOccupancySql(parameters: SqlParameters, maxOccupancy: OccupancyLevel, now: Date): string {
   const levels = OCCUPANCY_LEVELS.slice(0, OCCUPANCY_LEVELS.indexOf(maxOccupancy) + 1);
-  return `places.is_occupancy_enabled
-    and places.occupancy_level = any(${parameters.add(levels, 'text[]')})
+  return `places.occupancy_level = any(${parameters.add(levels, 'text[]')})
     and places.occupancy_updated_at >= ${parameters.add(getOccupancyCutoff(now), 'timestamptz')}`;
+}
+
+/**
+ * `indexPredicate` selects a partial index. `coalesce` hides `condition` from the planner, which would expect it to
+ * match less than a page and would sort every match instead of reading the index in order.
+ */
+function combineWithIndexPredicate(indexPredicate: string, condition: string): string {
+  return `${indexPredicate} and coalesce(${condition}, false)`;
 }
 
 /** Returns one condition on `places` for each filter that `query` sets. A distance needs a position. */
@@ -30,17 +37,19 @@ export function buildFilterConditions(parameters: SqlParameters, query: PlaceLis
   if (query.categories?.length) {
     conditions.push(`places.category = any(${parameters.add(query.categories, 'text[]')})`);
   }
-  if (query.amenities?.length) {
-    conditions.push(`places.amenities @> ${parameters.add(query.amenities, 'text[]')}`);
-  }
   if (query.district) {
     conditions.push(`places.district_key = ${parameters.add(createNameKey(query.district), 'text')}`);
   }
+  if (query.amenities?.length) {
+    const hasAmenities = `places.amenities @> ${parameters.add(query.amenities, 'text[]')}`;
+    conditions.push(combineWithIndexPredicate("places.amenities <> '{}'", hasAmenities));
+  }
   if (query.openNow) {
-    conditions.push(buildIsOpenSql(parameters, now));
+    conditions.push(combineWithIndexPredicate('not isempty(places.open_minutes)', buildIsOpenSql(parameters, now)));
   }
   if (query.maxOccupancy) {
-    conditions.push(buildMaxOccupancySql(parameters, query.maxOccupancy, now));
+    const isBelowMaximum = buildMaxOccupancySql(parameters, query.maxOccupancy, now);
+    conditions.push(combineWithIndexPredicate('places.is_occupancy_enabled', isBelowMaximum));
   }
   if (query.maxDistanceMeters && position) {
     conditions.push(buildWithinDistanceSql(parameters, position, query.maxDistanceMeters));

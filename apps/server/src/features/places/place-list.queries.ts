@@ -15,20 +15,39 @@ export interface PlaceListRow {
 const ratingCursorSchema = z.tuple([z.int32(), z.int32(), idSchema]);
 const distanceCursorSchema = z.tuple([z.number(), idSchema]);
 
+/**
+ * Returns a from clause with the rows of the page that `buildPageSql` selects under the query's filters. An index is
+ * in order only within one category, so each category contributes a page of its own, and the caller merges them.
+ */
+function buildCandidatesSql(
+  parameters: SqlParameters,
+  { categories = [], ...filters }: PlaceListQuery,
+  now: Date,
+  buildPageSql: (conditions: string) => string,
+): string {
+  const conditions = ['not is_archived', ...buildFilterConditions(parameters, filters, now)].join(' and ');
+  if (categories.length === 0) {
+    return `(${buildPageSql(conditions)}) as candidates`;
+  }
+  return `unnest(${parameters.add([...new Set(categories)], 'text[]')}) as requested_category
+    cross join lateral (${buildPageSql(`${conditions} and category = requested_category`)}) as candidates`;
+}
+
 export function listPlacesByRating(database: Database, query: PlaceListQuery, now: Date): Promise<PlaceListRow[]> {
   const parameters = new SqlParameters();
-  const conditions = ['not is_archived', ...buildFilterConditions(parameters, query, now)];
   const cursor = decodeCursor(ratingCursorSchema, query.cursor);
-  if (cursor) {
-    conditions.push(
-      `(rating_score, prominence_score, id) < ${parameters.addRow(cursor, ['integer', 'integer', 'uuid'])}`,
-    );
-  }
+  const cursorSql = cursor && parameters.addRow(cursor, ['integer', 'integer', 'uuid']);
+  const buildPageSql = (conditions: string): string =>
+    `select id, summary, rating_score, prominence_score
+     from places
+     where ${conditions} ${cursorSql ? `and (rating_score, prominence_score, id) < ${cursorSql}` : ''}
+     order by rating_score desc, prominence_score desc, id desc
+     limit ${PAGE_QUERY_LIMIT}`;
+
   return queryRows<PlaceListRow>(
     database,
     `select summary, json_build_array(rating_score, prominence_score, id) as "sortKey"
-     from places
-     where ${conditions.join(' and ')}
+     from ${buildCandidatesSql(parameters, query, now, buildPageSql)}
      order by rating_score desc, prominence_score desc, id desc
      limit ${PAGE_QUERY_LIMIT}`,
     parameters.values,
@@ -42,23 +61,21 @@ export function listPlacesByDistance(
   now: Date,
 ): Promise<PlaceListRow[]> {
   const parameters = new SqlParameters();
-  const distance = `projected_position <-> ${buildPositionSql(parameters, position)}`;
-  const conditions = ['not is_archived', ...buildFilterConditions(parameters, query, now)];
   const cursor = decodeCursor(distanceCursorSchema, query.cursor);
-  if (cursor) {
-    conditions.push(`(${distance}, id) > ${parameters.addRow(cursor, ['float8', 'uuid'])}`);
-  }
-  // The GiST index orders by distance alone, so the inner query keeps ties and the outer one orders them by id.
+  const cursorSql = cursor && parameters.addRow(cursor, ['float8', 'uuid']);
+  const distanceSql = `projected_position <-> ${buildPositionSql(parameters, position)}`;
+  // A GiST index orders by distance alone, so the page keeps ties and the outer query orders them by id.
+  const buildPageSql = (conditions: string): string =>
+    `select id, summary, ${distanceSql} as distance_meters
+     from places
+     where ${conditions} ${cursorSql ? `and (${distanceSql}, id) > ${cursorSql}` : ''}
+     order by distance_meters
+     fetch first ${PAGE_QUERY_LIMIT} rows with ties`;
+
   return queryRows<PlaceListRow>(
     database,
     `select summary, json_build_array(distance_meters, id) as "sortKey"
-     from (
-       select id, summary, ${distance} as distance_meters
-       from places
-       where ${conditions.join(' and ')}
-       order by distance_meters
-       fetch first ${PAGE_QUERY_LIMIT} rows with ties
-     ) as nearest
+     from ${buildCandidatesSql(parameters, query, now, buildPageSql)}
      order by distance_meters, id
      limit ${PAGE_QUERY_LIMIT}`,
     parameters.values,

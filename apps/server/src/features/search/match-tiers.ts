@@ -6,6 +6,12 @@ import { findVocabularyByPrefix, findVocabularyByTypo, findVocabularyByWord } fr
 /** For each word of a query, the stored words that are one typo away. */
 export type Corrections = string[][];
 
+type ListAlternatives = (word: string, index: number) => string[];
+
+const STOP_WORDS = new Set(['and', 'at', 'in', 'near', 'of', 'the', 'ile', 've']);
+/** Moda'da, Beşiktaş'taki. */
+const LOCATIVE_SUFFIX = /(?<=.{4})[dt][ae](ki)?$/;
+
 function matchLexeme(field: SearchField, text: string, isPrefix = false): string {
   return `'${createLexeme(field, text)}'${isPrefix ? ':*' : ''}`;
 }
@@ -14,8 +20,16 @@ export function matchAny(queries: string[]): string {
   return `(${[...new Set(queries)].join('|')})`;
 }
 
-function matchEveryWord(words: string[], listAlternatives: (word: string, index: number) => string[]): string {
+function matchEveryWord(words: string[], listAlternatives: ListAlternatives): string {
   return words.map((word, index) => matchAny(listAlternatives(word, index))).join('&');
+}
+
+/** Skips stop words, except for the last word, which may be a prefix. */
+function matchSignificantWords(words: string[], listAlternatives: ListAlternatives): string {
+  return [...words.entries()]
+    .filter(([index, word]) => index === words.length - 1 || !STOP_WORDS.has(word))
+    .map(([index, word]) => matchAny(listAlternatives(word, index)))
+    .join('&');
 }
 
 /** A word also matches when joined to a neighbour, which undoes an extra space. */
@@ -31,8 +45,6 @@ function listWordForms(field: SearchField, words: string[], index: number, isLas
       matchLexeme(field, words.slice(start, end).join(''), isLastWordPrefix && end === words.length),
     );
 }
-
-const LOCATIVE_SUFFIX = /(?<=.{4})[dt][ae](ki)?$/;
 
 function listFormsInAnyField(words: string[], word: string, index: number): string[] {
   const values = [...findVocabularyByWord(word), ...(index === words.length - 1 ? findVocabularyByPrefix(word) : [])];
@@ -58,21 +70,23 @@ export function buildDirectTiers(words: string[], corrections: Corrections): str
     matchEveryWord(words, (_word, index) => listWordForms('nameWord', words, index, false)),
     matchLexeme('fullName', words.join(''), true),
     matchEveryWord(words, (_word, index) => listWordForms('nameWord', words, index, true)),
-    matchEveryWord(words, (word, index) => listFormsInAnyField(words, word, index)),
+    matchSignificantWords(words, (word, index) => listFormsInAnyField(words, word, index)),
     matchAny([words, ...correctedQueries].map((query) => matchLexeme('fullName', query.join('')))),
   ];
 }
 
 /** Allows a typo in each word: first within names, then in any field. */
-export function buildTypoTiers(words: string[], corrections: Corrections): string[] {
-  const listCorrections = (field: SearchField, index: number): string[] =>
-    (corrections[index] ?? []).map((word) => matchLexeme(field, word));
+export function buildTypoTiers(words: string[], corrections: Corrections, prefixCorrections: string[]): string[] {
+  const listCorrections = (field: SearchField, index: number): string[] => [
+    ...(corrections[index] ?? []).map((word) => matchLexeme(field, word)),
+    ...(index === words.length - 1 ? prefixCorrections : []).map((prefix) => matchLexeme(field, prefix, true)),
+  ];
   return [
     matchEveryWord(words, (_word, index) => [
       ...listWordForms('nameWord', words, index, true),
       ...listCorrections('nameWord', index),
     ]),
-    matchEveryWord(words, (word, index) => [
+    matchSignificantWords(words, (word, index) => [
       ...listFormsInAnyField(words, word, index),
       ...listCorrections('nameWord', index),
       ...listCorrections('area', index),

@@ -1,8 +1,14 @@
 import { executeStatement, queryRows, type Database } from '../../database/query';
 import { SqlParameters } from '../../database/sql-parameters';
 import type { Corrections } from './match-tiers';
-import { listPlaceLexemes, listPlaceNames, splitSearchWords, type SearchablePlace } from './search-lexemes';
-import { isOneTypoApart, listSpellingVariants } from './spelling';
+import {
+  listIndexedWords,
+  listPlaceLexemes,
+  listPlaceNames,
+  listWordPairs,
+  type SearchablePlace,
+} from './search-lexemes';
+import { isCorrectable, isOneTypoApart, listSpellingVariants, listTypoEdits } from './spelling';
 
 /** Indexes places that are already saved, and removes the archived ones from the index. */
 export async function saveSearchDocuments(database: Database, places: SearchablePlace[]): Promise<void> {
@@ -30,9 +36,12 @@ export async function saveSearchDocuments(database: Database, places: Searchable
 
 /** A word that no place uses any longer stays in the dictionary, where it matches nothing. */
 export async function saveSpellings(database: Database, places: SearchablePlace[]): Promise<void> {
-  const names = new Set(places.flatMap((place) => [...listPlaceNames(place), ...place.areaNames]));
-  const words = new Set([...names].flatMap(splitSearchWords));
-  const spellings = [...words].map((word) => ({ word, variants: listSpellingVariants(word) }));
+  const names = [...new Set(places.flatMap((place) => [...listPlaceNames(place), ...place.areaNames]))];
+  const spellings = [
+    ...[...new Set(names.flatMap(listIndexedWords))].map((word) => ({ word, variants: listSpellingVariants(word) })),
+    // Pairs outnumber words, so each is stored only under itself.
+    ...[...new Set(names.flatMap(listWordPairs))].filter(isCorrectable).map((word) => ({ word, variants: [word] })),
+  ];
   await executeStatement(
     database,
     `insert into search_spellings (variant, word)
@@ -55,4 +64,17 @@ export async function findCorrections(database: Database, words: string[]): Prom
   );
   const candidates = [...new Set(rows.map(({ word }) => word))];
   return words.map((word) => candidates.filter((candidate) => isOneTypoApart(word, candidate)));
+}
+
+/** Returns the beginnings of stored words and word pairs that are one typo away from `prefix`. */
+export async function findPrefixCorrections(database: Database, prefix: string): Promise<string[]> {
+  const parameters = new SqlParameters();
+  const rows = await queryRows<{ edit: string }>(
+    database,
+    `select edit
+     from unnest(${parameters.add(listTypoEdits(prefix), 'text[]')}) as edit
+     where starts_with((select word from search_spellings where variant = word and word >= edit order by word limit 1), edit)`,
+    parameters.values,
+  );
+  return rows.map(({ edit }) => edit);
 }

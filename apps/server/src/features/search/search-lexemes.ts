@@ -6,6 +6,7 @@ export type SearchField = keyof typeof FIELD_MARKERS;
 
 // PostgreSQL refuses a lexeme over 2 KB, and folding can expand one character to 18.
 const MAX_LEXEME_LENGTH = 250;
+const WORD_BEFORE_APOSTROPHE = /\p{L}{2,}(?=['’`´])/gu;
 
 export type SearchablePlace = Pick<Place, 'id' | 'name' | 'englishName' | 'aliases' | 'category' | 'cuisines'> & {
   areaNames: string[];
@@ -19,10 +20,19 @@ export function splitSearchWords(text: string): string[] {
   return normalizeSearchText(text).split(' ').filter(Boolean);
 }
 
-/** The joined pairs match a query that lacks a space. */
-function listWordsAndPairs(text: string): string[] {
+/** A word with a suffix after an apostrophe, such as Ali'nin, is listed with and without it. */
+export function listIndexedWords(text: string): string[] {
+  return [...splitSearchWords(text), ...(text.match(WORD_BEFORE_APOSTROPHE) ?? []).flatMap(splitSearchWords)];
+}
+
+/** Joins each word to the next, to match a query that lacks a space. */
+export function listWordPairs(text: string): string[] {
   const words = splitSearchWords(text);
-  return [...words, ...words.slice(1).map((word, index) => words[index] + word)];
+  return words.slice(1).map((word, index) => words[index] + word);
+}
+
+function listWordsAndPairs(text: string): string[] {
+  return [...listIndexedWords(text), ...listWordPairs(text)];
 }
 
 export function listPlaceNames({ name, englishName, aliases }: SearchablePlace): string[] {

@@ -7,10 +7,8 @@ import { PAGE_QUERY_LIMIT } from '../../http/paging';
 import { buildPositionSql } from '../places/place-columns';
 import { buildFilterConditions } from '../places/place-filters';
 import type { PlaceListRow } from '../places/place-list.queries';
-import { matchAny } from './match-tiers';
 
-const SORT_KEY_SQL = 'match_rank, negated_prominence, distance_meters, place_id';
-const SORT_KEY_TYPES = ['integer', 'integer', 'float8', 'uuid'];
+const SORT_COLUMNS = 'match_rank, negated_prominence, distance_meters, place_id';
 export const searchCursorSchema = z.tuple([z.int32(), z.int32(), z.number(), idSchema]);
 
 interface MatchRequest {
@@ -21,6 +19,7 @@ interface MatchRequest {
   firstRank: number;
 }
 
+/** Each tier is a branch of a union, and PostgreSQL runs a branch only while the page is not full. */
 export function listMatches(
   database: Database,
   { query, cursor, tiers, firstRank }: MatchRequest,
@@ -28,27 +27,28 @@ export function listMatches(
 ): Promise<PlaceListRow[]> {
   const parameters = new SqlParameters();
   const position = resolvePosition(query);
+  const distanceSql = position ? `projected_position <-> ${buildPositionSql(parameters, position)}` : '0';
   const filters = buildFilterConditions(parameters, query, now);
-  const rankCases = tiers.map(
-    (tier, index) => `when lexemes @@ ${parameters.add(tier, 'tsquery')} then ${firstRank + index}`,
-  );
+  const filterSql = filters.length > 0 ? `and (select ${filters.join(' and ')} from places where id = place_id)` : '';
+  const cursorSql = cursor && parameters.addRow(cursor, ['integer', 'integer', 'float8', 'uuid']);
+  const tierConditions = tiers.map((tier) => `lexemes @@ ${parameters.add(tier, 'tsquery')}`);
+
+  const branches = tierConditions.map((condition, index) => {
+    const sortKeySql = `${firstRank + index}, -prominence_score, ${distanceSql}, place_id`;
+    return `(
+      select ${sortKeySql}
+      from search_documents
+      where ${[condition, ...tierConditions.slice(0, index)].join(' and not ')} ${filterSql}
+        ${cursorSql ? `and (${sortKeySql}) > ${cursorSql}` : ''}
+      order by 2, 3, 4
+      limit ${PAGE_QUERY_LIMIT}
+    )`;
+  });
   return queryRows<PlaceListRow>(
     database,
-    `select (select summary from places where id = place_id), json_build_array(${SORT_KEY_SQL}) as "sortKey"
-     from (
-       select ${SORT_KEY_SQL}
-       from (
-         select place_id, case ${rankCases.join(' ')} end as match_rank, -documents.prominence_score as negated_prominence,
-                ${position ? `documents.projected_position <-> ${buildPositionSql(parameters, position)}` : '0'} as distance_meters
-         from search_documents as documents
-         ${filters.length > 0 ? `join places on places.id = place_id and ${filters.join(' and ')}` : ''}
-         where lexemes @@ ${parameters.add(matchAny(tiers), 'tsquery')}
-       ) as matches
-       ${cursor ? `where (${SORT_KEY_SQL}) > ${parameters.addRow(cursor, SORT_KEY_TYPES)}` : ''}
-       order by ${SORT_KEY_SQL}
-       limit ${PAGE_QUERY_LIMIT}
-     ) as page
-     order by ${SORT_KEY_SQL}`,
+    `select (select summary from places where id = place_id), json_build_array(${SORT_COLUMNS}) as "sortKey"
+     from (${branches.join(' union all ')} limit ${PAGE_QUERY_LIMIT}) as page (${SORT_COLUMNS})
+     order by ${SORT_COLUMNS}`,
     parameters.values,
   );
 }

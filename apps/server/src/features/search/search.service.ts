@@ -4,34 +4,39 @@ import type { Database } from '../../database/query';
 import { decodeCursor } from '../../http/paging';
 import type { PlaceListRow } from '../places/place-list.queries';
 import { buildDirectTiers, buildTypoTiers } from './match-tiers';
-import { findCorrections } from './search-index.queries';
+import { findCorrections, findPrefixCorrections } from './search-index.queries';
 import { splitSearchWords } from './search-lexemes';
 import { listMatches, searchCursorSchema } from './search.queries';
 
-const FIRST_TYPO_RANK = 100;
+const RANKS_PER_STAGE = 100;
+/** With one letter changed, a shorter prefix would match much of the city. */
+const MIN_CORRECTABLE_PREFIX_LENGTH = 5;
 
-/** Tries looser spellings only when the text as typed finds nothing, so that they never dilute good results. */
-export async function searchPlaces(database: Database, query: PlaceListQuery, now: Date): Promise<PlaceListRow[]> {
-  const cursor = decodeCursor(searchCursorSchema, query.cursor);
-  const words = splitSearchWords(query.q ?? '');
-  if (words.length === 0) {
-    return [];
+/** Yields the tiers of each stage, from the text as typed to its loosest reading. */
+async function* generateStages(database: Database, words: string[]): AsyncGenerator<string[]> {
+  const lastWord = words.at(-1);
+  if (!lastWord) {
+    return;
   }
   const corrections = await findCorrections(database, words);
+  yield buildDirectTiers(words, corrections);
+  yield buildTypoTiers(words, corrections, []);
+  if (lastWord.length >= MIN_CORRECTABLE_PREFIX_LENGTH) {
+    yield buildTypoTiers(words, corrections, await findPrefixCorrections(database, lastWord));
+  }
+}
 
-  if (!cursor || cursor[0] < FIRST_TYPO_RANK) {
-    const rows = await listMatches(
-      database,
-      { query, cursor, tiers: buildDirectTiers(words, corrections), firstRank: 0 },
-      now,
-    );
-    if (rows.length > 0 || cursor) {
+/** Returns the matches of the first stage that has any, so that looser spellings never dilute good results. */
+export async function searchPlaces(database: Database, query: PlaceListQuery, now: Date): Promise<PlaceListRow[]> {
+  const cursor = decodeCursor(searchCursorSchema, query.cursor);
+  let firstRank = 0;
+  for await (const tiers of generateStages(database, splitSearchWords(query.q ?? ''))) {
+    const rows = await listMatches(database, { query, cursor, tiers, firstRank }, now);
+    firstRank += RANKS_PER_STAGE;
+    const isCursorInStage = cursor !== undefined && cursor[0] < firstRank;
+    if (rows.length > 0 || isCursorInStage) {
       return rows;
     }
   }
-  return listMatches(
-    database,
-    { query, cursor, tiers: buildTypoTiers(words, corrections), firstRank: FIRST_TYPO_RANK },
-    now,
-  );
+  return [];
 }

@@ -1,11 +1,16 @@
 import { distance } from 'fastest-levenshtein';
 
-// A different digit makes a different number, not a typo.
-const CORRECTABLE_WORD = /^(?!\d+$).{1,30}$/u;
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+const MAX_CORRECTABLE_LENGTH = 30;
+
+/** A different digit makes a different number, not a typo. */
+export function isCorrectable(word: string): boolean {
+  return word.length <= MAX_CORRECTABLE_LENGTH && /\D/.test(word);
+}
 
 /** Returns `word` and each deletion of one letter from it. Two words that are one typo apart share a variant. */
 export function listSpellingVariants(word: string): string[] {
-  if (!CORRECTABLE_WORD.test(word)) {
+  if (!isCorrectable(word)) {
     return [];
   }
   const letters = Array.from(word);
@@ -21,4 +26,20 @@ function isTransposition(first: string, second: string): boolean {
 export function isOneTypoApart(first: string, second: string): boolean {
   const editDistance = distance(first, second);
   return editDistance === 1 || (editDistance === 2 && isTransposition(first, second));
+}
+
+/** Returns `word` and every text over the letters a to z that is one typo away from it. */
+export function listTypoEdits(word: string): string[] {
+  if (!isCorrectable(word)) {
+    return [];
+  }
+  const letters = Array.from(word);
+  const edits = letters.flatMap((letter, index) => [
+    letters.toSpliced(index, 1),
+    letters.toSpliced(index, 1).toSpliced(index + 1, 0, letter),
+    ...ALPHABET.map((substitute) => letters.with(index, substitute)),
+    ...ALPHABET.map((inserted) => letters.toSpliced(index, 0, inserted)),
+  ]);
+  // Turkish writes f where English has ph, as in Hagia Sophia.
+  return [...new Set([...edits.map((edit) => edit.join('')), word.replace('f', 'ph')])];
 }
