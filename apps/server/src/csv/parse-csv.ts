@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 
-import { normalizeSearchText } from '@semt/domain';
+import { createNameKey } from '@semt/domain';
 import Papa from 'papaparse';
 
 /** The file cannot be read as a table. `message` names the cause and the correction. */
@@ -25,8 +25,6 @@ export interface CsvRow<Key extends string> {
   rowNumber: number;
   /** Trimmed text; empty for an absent cell or column. */
   values: Record<Key, string>;
-  /** The row has no cell for a required column, as the last row of a truncated file. */
-  isIncomplete: boolean;
   cellCount: number;
 }
 
@@ -35,13 +33,9 @@ type Columns = Record<string, CsvColumn>;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 
-function normalizeHeader(header: string): string {
-  return normalizeSearchText(header).replaceAll(' ', '');
-}
-
 function findColumnIndexes(cells: string[], key: string, { aliases = [] }: CsvColumn): number[] {
-  const headers = [key, ...aliases].map(normalizeHeader);
-  return cells.flatMap((cell, index) => (headers.includes(normalizeHeader(cell)) ? [index] : []));
+  const headers = [key, ...aliases].map(createNameKey);
+  return cells.flatMap((cell, index) => (headers.includes(createNameKey(cell)) ? [index] : []));
 }
 
 /** The header is the first row that has every required column; it also decides the delimiter. */
@@ -88,7 +82,6 @@ export function parseCsv<Key extends string>(content: Uint8Array, columns: Recor
   const text = new TextDecoder().decode(content).normalize().replace(/\r\n?/g, '\n');
   const header = findHeader(text, columns);
   const indexedColumns = Object.entries<CsvColumn>(columns).map(([key, column]) => ({
-    ...column,
     key,
     index: getColumnIndex(header.cells, key, column),
   }));
@@ -101,8 +94,7 @@ export function parseCsv<Key extends string>(content: Uint8Array, columns: Recor
       throw new CsvError('cellCount', message, rowNumber);
     }
     const values = Object.fromEntries(indexedColumns.map(({ key, index }) => [key, cells[index] ?? '']));
-    const isIncomplete = indexedColumns.some(({ index, isOptional }) => !isOptional && index >= cells.length);
-    return { rowNumber, values: values as Record<Key, string>, isIncomplete, cellCount: cells.length };
+    return { rowNumber, values: values as Record<Key, string>, cellCount: cells.length };
   }
 
   return splitRows(text, header.delimiter).flatMap((cells, rowIndex) =>

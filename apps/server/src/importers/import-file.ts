@@ -30,7 +30,7 @@ function assertCsvComplete(filePath: string, content: Buffer, rows: CsvRow<strin
   if (!lastRow) {
     throw new ImportError(filePath, 'The file has no rows below its header');
   }
-  const isShort = lastRow.isIncomplete || lastRow.cellCount < (rows.at(-2)?.cellCount ?? 0);
+  const isShort = lastRow.cellCount < (rows.at(-2)?.cellCount ?? 0);
   if (isShort && !content.subarray(-1).includes('\n')) {
     throw new ImportError(filePath, `The file is truncated in row ${lastRow.rowNumber}; download it again`);
   }

@@ -1,4 +1,4 @@
-import { normalizeSearchText, type Position } from '@semt/domain';
+import type { Position } from '@semt/domain';
 import { bbox } from '@turf/bbox';
 import type { MultiPolygon } from 'geojson';
 
@@ -22,11 +22,6 @@ export interface AreaRecord extends Position {
 }
 
 export const QUARTER_RADIUS_METERS = 500;
-
-/** Folds `name` and removes its spaces, so that "Sultan Ahmet" and "SULTANAHMET" have one key. */
-export function createLookupKey(name: string): string {
-  return normalizeSearchText(name).replaceAll(' ', '');
-}
 
 /** An area that has only a centre covers one circle around it. */
 export function getAreaCircles({ lat, lng, boundary, circles }: AreaRecord): Circle[] {

@@ -1,7 +1,7 @@
-import type { Position } from '@semt/domain';
+import { createNameKey, type Position } from '@semt/domain';
 
 import { executeStatement, queryRows, type Database } from '../../database/query';
-import { calculateAreaBox, createLookupKey, getAreaCircles, type AreaRecord } from './area';
+import { calculateAreaBox, getAreaCircles, type AreaRecord } from './area';
 import type { BoundingBox } from './bounding-box';
 import { getLandmass } from './landmass';
 
@@ -20,7 +20,7 @@ function formatBox({ south, west, north, east }: BoundingBox): string {
 export async function replaceAreas(database: Database, areas: AreaRecord[]): Promise<void> {
   const rows = areas.map((area) => ({
     ...area,
-    lookupKeys: [...new Set([area.name, ...(area.aliases ?? [])].map(createLookupKey))],
+    lookupKeys: [...new Set([area.name, ...(area.aliases ?? [])].map(createNameKey))],
     landmass: getLandmass(area),
     circles: getAreaCircles(area),
     boundingBox: formatBox(calculateAreaBox(area)),
@@ -46,7 +46,7 @@ export async function replaceAreas(database: Database, areas: AreaRecord[]): Pro
   );
 }
 
-/** Returns one area for each known key of `lookupKeys` (see `createLookupKey`): of homonyms, that with most places. */
+/** Returns one area for each known key of `lookupKeys` (see `createNameKey`): of homonyms, that with most places. */
 export function findAreasByKeys(database: Database, lookupKeys: string[]): Promise<Area[]> {
   return queryRows<Area>(
     database,
@@ -60,7 +60,7 @@ export function findAreasByKeys(database: Database, lookupKeys: string[]): Promi
 }
 
 export async function findArea(database: Database, name: string): Promise<Area | undefined> {
-  const [area] = await findAreasByKeys(database, [createLookupKey(name)]);
+  const [area] = await findAreasByKeys(database, [createNameKey(name)]);
   return area;
 }
 

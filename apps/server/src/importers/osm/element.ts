@@ -29,11 +29,14 @@ export function splitValues(value: string | undefined, separator: RegExp | strin
   return value?.split(separator).flatMap((part) => part.trim() || []) ?? [];
 }
 
-/** True when any key of `pattern` has an accepted value. A tag may list several, with semicolons or commas. */
-export function matchesTags(tags: Tags, pattern: TagPattern): boolean {
-  return Object.entries(pattern).some(([key, acceptedValues]) =>
-    splitValues(tags[key]?.toLowerCase(), /[;,]/).some((value) =>
-      acceptedValues === '*' ? value !== 'no' : acceptedValues.includes(value),
-    ),
+/** A tag may list several values, with semicolons or commas. */
+function hasValue(tagValue: string | undefined, acceptedValues: string[] | '*'): boolean {
+  return splitValues(tagValue?.toLowerCase(), /[;,]/).some((value) =>
+    acceptedValues === '*' ? value !== 'no' : acceptedValues.includes(value),
   );
+}
+
+/** True when any key of `pattern` has an accepted value. */
+export function matchesTags(tags: Tags, pattern: TagPattern): boolean {
+  return Object.entries(pattern).some(([key, acceptedValues]) => key in tags && hasValue(tags[key], acceptedValues));
 }

@@ -1,6 +1,5 @@
+import { createNameKey } from '@semt/domain';
 import { distance } from 'fastest-levenshtein';
-
-import { createLookupKey } from '../../features/geography/area';
 
 /** From west to east. Tags cannot tell the line's stations from those of the other railways that run beside it. */
 const STATION_NAMES = `Halkalı, Mustafa Kemal, Küçükçekmece, Florya, Florya Akvaryum, Yeşilköy, Yeşilyurt, Ataköy,
@@ -11,6 +10,6 @@ const STATION_NAMES = `Halkalı, Mustafa Kemal, Küçükçekmece, Florya, Florya
 
 /** Returns the official name for a railway station's `name`, which may have a typo or a second part after a hyphen. */
 export function findMarmarayStation(name: string): string | undefined {
-  const keys = [name, ...name.split('-')].map(createLookupKey);
-  return STATION_NAMES.find((stationName) => keys.some((key) => distance(key, createLookupKey(stationName)) <= 1));
+  const keys = [name, ...name.split('-')].map(createNameKey);
+  return STATION_NAMES.find((stationName) => keys.some((key) => distance(key, createNameKey(stationName)) <= 1));
 }

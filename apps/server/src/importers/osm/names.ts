@@ -20,16 +20,10 @@ export function hasLatinLetter(name: string): boolean {
 
 /** Recases a name typed in one case. Without an İ beside it, an I may be i or ı, so such a name stays as it is. */
 function repairCase(name: string): string {
-  const isLowerCase = !/\p{Lu}/u.test(name);
+  const isLowerCase = !/\p{Lu}/u.test(name.slice(1));
   const isUpperCase = !/\p{Ll}/u.test(name) && name.length > MAX_ACRONYM_LENGTH;
   const isAmbiguous = name.includes('I') && !name.includes('İ');
   return isLowerCase || (isUpperCase && !isAmbiguous) ? convertToTitleCase(name) : name;
-}
-
-export function getName(tags: Tags): string | undefined {
-  const names = NAME_KEYS.flatMap((key) => listNames(tags[key]));
-  const name = names.find((candidate) => hasLatinLetter(candidate) || !/\p{L}/u.test(candidate)) ?? names[0];
-  return name && repairCase(name);
 }
 
 /** Removes a trailing note, as in "Basilica Cistern (Exit)". */
@@ -37,15 +31,24 @@ function removeQualifier(name: string): string {
   return name.replace(/ \([^()]*\)$/, '');
 }
 
-export function getEnglishName(tags: Tags, name: string): string | null {
-  const [englishName] = listNames(tags['name:en']).map(removeQualifier).map(repairCase);
-  return englishName && normalizeSearchText(englishName) !== normalizeSearchText(name) ? englishName : null;
-}
-
 /** A link to a section is about something larger than the element. ", Istanbul" only disambiguates the article. */
 function listWikipediaTitles({ wikipedia = '' }: Tags): string[] {
   const title = /^[a-z]{2,3}:([^#]+)$/.exec(wikipedia)?.[1];
   return listNames(title?.replaceAll('_', ' ').replace(/, [^,]+$/, '')).map(removeQualifier);
+}
+
+/** A name in another script gives way to one in Latin letters, if the element has any. */
+export function getName(tags: Tags): string | undefined {
+  const [firstName, ...otherNames] = NAME_KEYS.flatMap((key) => listNames(tags[key]));
+  if (!firstName || !/\p{L}/u.test(firstName)) {
+    return firstName;
+  }
+  return repairCase([firstName, ...otherNames, ...listWikipediaTitles(tags)].find(hasLatinLetter) ?? firstName);
+}
+
+export function getEnglishName(tags: Tags, name: string): string | null {
+  const [englishName] = listNames(tags['name:en']).map(removeQualifier);
+  return englishName && normalizeSearchText(englishName) !== normalizeSearchText(name) ? englishName : null;
 }
 
 /** Returns the other names of all `tagSets`, without those that search would fold to `name` or to each other. */

@@ -1,12 +1,20 @@
+import { runInTransaction } from '../../database/transaction';
+import { refreshCoverPhotos } from '../../features/photos/gallery.queries';
 import { processImage } from '../../features/photos/image-processing';
 import { importPlacePhoto } from '../../features/photos/photo-import.service';
 import type { PhotoDependencies } from '../../features/photos/photos.service';
+import { lockPlaceRecords, savePlaces } from '../../features/places/place-records.queries';
 import { ApiError } from '../../http/api-error';
+import { SetupError } from '../../setup-error';
 import { ImportError, readImportFile } from '../import-file';
 import type { ImportOptions } from '../import-run';
 import { separateSkipped, Skipped, type ImportSummary } from '../import-summary';
 import { getPlaceIdsByOsmId } from '../osm/osm.queries';
-import { readPhotoList } from './photo-list';
+import { addPhotoProminence } from '../osm/places/place-updates';
+import { getPlaceIdsWithImportedPhoto, updatePhotoCredit } from './imported-photos.queries';
+import { readPhotoList, type PhotoEntry } from './photo-list';
+
+type PlacePhoto = PhotoEntry & { placeId: string };
 
 async function assertImageReadable(imagePath: string): Promise<void> {
   try {
@@ -14,6 +22,34 @@ async function assertImageReadable(imagePath: string): Promise<void> {
   } catch (error) {
     throw error instanceof ApiError ? new ImportError(imagePath, error.message) : error;
   }
+}
+
+function rejectStorageFailure(error: unknown): never {
+  throw error instanceof ApiError
+    ? new SetupError(`${error.message}. Check PHOTO_DIRECTORY or the S3 settings, then repeat the command.`)
+    : error;
+}
+
+async function savePhoto(
+  dependencies: PhotoDependencies,
+  { placeId, fileName, imagePath, credit }: PlacePhoto,
+  isFirstPhoto: boolean,
+): Promise<'added' | 'updated' | 'unchanged'> {
+  const photo = { placeId, importKey: fileName, image: imagePath, credit };
+  const isAdded = await importPlacePhoto(dependencies, photo).catch(rejectStorageFailure);
+
+  return runInTransaction(dependencies.pool, async (client) => {
+    // The lock keeps a concurrent edit by staff from being overwritten.
+    const places = await lockPlaceRecords(client, [placeId]);
+    if (isAdded && isFirstPhoto) {
+      await savePlaces(client, places.map(addPhotoProminence));
+    }
+    if (await updatePhotoCredit(client, placeId, fileName, credit)) {
+      await refreshCoverPhotos(client, [placeId]);
+      return 'updated';
+    }
+    return isAdded ? 'added' : 'unchanged';
+  });
 }
 
 export async function importPhotos(
@@ -26,11 +62,11 @@ export async function importPhotos(
   const { records: photos, skipped } = separateSkipped(
     entries.map((entry) => {
       const placeId = placeIds.get(entry.osmId);
-      return placeId ? { ...entry, placeId } : new Skipped('osm_id is not an imported place');
+      return placeId ? { ...entry, placeId } : new Skipped(`osm_id ${entry.osmId} is not an imported place`);
     }),
   );
-  if (photos.length === 0) {
-    throw new ImportError(listPath, 'No osm_id is an imported place; run import-osm first');
+  if (placeIds.size === 0) {
+    throw new ImportError(listPath, 'The database has no imported places; run import-osm first');
   }
 
   // File storage has no rollback, so every image is decoded before the first one is stored.
@@ -39,11 +75,12 @@ export async function importPhotos(
     await assertImageReadable(imagePath);
   }
 
-  const counts = { added: 0, unchanged: 0 };
-  for (const [index, { placeId, fileName, imagePath, credit }] of photos.entries()) {
+  const counts = { added: 0, updated: 0, unchanged: 0 };
+  const idsWithPhoto = await getPlaceIdsWithImportedPhoto(dependencies.pool);
+  for (const [index, photo] of photos.entries()) {
     reportProgress(0.5 + index / photos.length / 2, 'Storing images');
-    const isAdded = await importPlacePhoto(dependencies, { placeId, importKey: fileName, image: imagePath, credit });
-    counts[isAdded ? 'added' : 'unchanged'] += 1;
+    counts[await savePhoto(dependencies, photo, !idsWithPhoto.has(photo.placeId))] += 1;
+    idsWithPhoto.add(photo.placeId);
   }
   return [{ subject: 'Photos', counts, skipped }];
 }

@@ -1,6 +1,6 @@
-import type { Position } from '@semt/domain';
+import { createNameKey, type Position } from '@semt/domain';
 
-import { addDistrictSuffix, createLookupKey, type AreaRecord } from '../../../features/geography/area';
+import { addDistrictSuffix, type AreaRecord } from '../../../features/geography/area';
 import { createAreaLocator } from '../../../features/geography/area-locator';
 import { groupBy } from '../../collections';
 
@@ -11,12 +11,12 @@ export function parseAreaName(sourceName: string): { name: string; aliases: stri
   if (officialName && commonName) {
     return { name: commonName, aliases: [officialName, fullName] };
   }
-  return { name: fullName, aliases: fullName.endsWith(' Merkez') ? [fullName.replace(/ Merkez$/, '')] : [] };
+  return { name: fullName.replace(/ Merkez$/, ''), aliases: [fullName] };
 }
 
 /** Makes names unique. A district keeps its name, as does the homonym with most places; the others get a suffix. */
 export function renameHomonyms(areas: AreaRecord[], placePositions: Position[]): AreaRecord[] {
-  const homonymGroups = [...groupBy(areas, ({ name }) => createLookupKey(name)).values()];
+  const homonymGroups = [...groupBy(areas, ({ name }) => createNameKey(name)).values()];
   const locate = createAreaLocator(areas.filter(({ kind }) => kind !== 'district'));
   const occurrences = groupBy(
     placePositions.flatMap((position) => locate(position).localAreas),

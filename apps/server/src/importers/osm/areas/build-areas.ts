@@ -1,6 +1,6 @@
-import { calculateDistanceMeters, type Position } from '@semt/domain';
+import { calculateDistanceMeters, createNameKey, type Position } from '@semt/domain';
 
-import { createLookupKey, QUARTER_RADIUS_METERS, type AreaRecord, type Circle } from '../../../features/geography/area';
+import { QUARTER_RADIUS_METERS, type AreaRecord, type Circle } from '../../../features/geography/area';
 import { createAreaLocator } from '../../../features/geography/area-locator';
 import { getLandmass } from '../../../features/geography/landmass';
 import type { StopRecord } from '../../../features/geography/stops.queries';
@@ -72,12 +72,10 @@ function assignDistricts(parts: AreaPart[]): (DistrictPart | Skipped)[] {
 export function buildAreas(elements: OsmElement[], stops: StopRecord[]): Conversion<AreaRecord> {
   const parts = separateSkipped(elements.map(convertAreaPart));
   const districtParts = separateSkipped(assignDistricts(parts.records));
-  const stopsByName = groupBy(stops, ({ name }) => createLookupKey(name));
-  const partGroups = groupBy(districtParts.records, ({ district, name }) => `${district}/${createLookupKey(name)}`);
+  const stopsByName = groupBy(stops, ({ name }) => createNameKey(name));
+  const partGroups = groupBy(districtParts.records, ({ district, name }) => `${district}/${createNameKey(name)}`);
   const areas = separateSkipped(
-    [...partGroups.values()].flatMap((group) =>
-      mergeParts(group, stopsByName.get(createLookupKey(group[0].name)) ?? []),
-    ),
+    [...partGroups.values()].flatMap((group) => mergeParts(group, stopsByName.get(createNameKey(group[0].name)) ?? [])),
   );
   const skipped = [...parts.skipped, ...districtParts.skipped, ...areas.skipped];
   return { records: areas.records, mergedCount: elements.length - skipped.length - areas.records.length, skipped };

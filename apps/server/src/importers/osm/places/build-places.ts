@@ -1,4 +1,4 @@
-import { getPlaceKind } from '@semt/domain';
+import { createNameKey, getPlaceKind } from '@semt/domain';
 
 import type { PlaceLocation } from '../../../features/geography/area-locator';
 import type { PlaceRecord } from '../../../features/places/place-records.queries';
@@ -7,7 +7,7 @@ import type { Tags } from '../element';
 import { getEnglishName, listAliases } from '../names';
 import type { OsmElement } from '../overpass-file';
 import { listAmenities } from './amenities';
-import { convertCandidate } from './candidates';
+import { convertCandidate, type Candidate } from './candidates';
 import { listCuisines } from './cuisines';
 import { getAddress, getDescriptions, getPhone, getWebsite } from './details';
 import { groupDuplicates, type CandidateGroup } from './duplicates';
@@ -24,13 +24,22 @@ export interface SourcePlace {
   fields: Omit<PlaceRecord, 'id' | 'features' | 'editedFields' | 'isArchived' | keyof PlaceLocation>;
 }
 
+function scoreCandidate({ tags, name }: Candidate): number {
+  return calculateProminenceScore(createFacts(tags, name));
+}
+
+/** Visitors add points on foreign keyboards; whoever draws the outline usually has the Turkish spelling. */
+function selectName(group: CandidateGroup): string {
+  const [main] = group;
+  const outlines = group.filter(({ osmId }) => !osmId.startsWith('node'));
+  return (outlines.find(({ name }) => createNameKey(name) === createNameKey(main.name)) ?? main).name;
+}
+
 function buildPlace(group: CandidateGroup): SourcePlace {
-  const [main] = group.sort(
-    (first, second) => calculateProminenceScore(second.tags) - calculateProminenceScore(first.tags),
-  );
+  const [main] = group.sort((first, second) => scoreCandidate(second) - scoreCandidate(first));
   const tagSets = group.map((candidate) => candidate.tags);
   const tags: Tags = Object.fromEntries(tagSets.toReversed().flatMap(Object.entries));
-  const { name } = main;
+  const name = selectName(group);
   // A palace is mapped as a building and again as the museum inside; visitors look for the museum.
   const { category } = group.find((candidate) => candidate.category === 'museum' && candidate.tags.wikidata) ?? main;
   const { lat, lng, radiusMeters } = group.reduce((largest, candidate) =>
@@ -59,7 +68,7 @@ function buildPlace(group: CandidateGroup): SourcePlace {
       amenities: listAmenities(facts),
       tags: listVibeTags(facts, hours),
       hours,
-      prominenceScore: calculateProminenceScore(tags),
+      prominenceScore: calculateProminenceScore(facts),
     },
   };
 }

@@ -5,12 +5,12 @@ import { DOCUMENTED, matchesRule, type PlaceFacts, type Rule } from './rules';
 
 type CategoryRule = Rule & { category: Category };
 
-const EATERY: TagPattern = { amenity: ['cafe', 'restaurant', 'fast_food', 'food_court'], shop: ['bakery'] };
+const EATERY: TagPattern = { amenity: ['cafe', 'restaurant', 'fast_food', 'food_court'], shop: ['bakery', 'pastry'] };
 const GREEN_SPACE: TagPattern = { leisure: ['park', 'garden', 'nature_reserve'], tourism: ['picnic_site'] };
 const ATTRACTION: TagPattern = { tourism: ['attraction'] };
 
 const DESSERT_NAME =
-  /baklava|\btatli(ci|lar|\b)|muhallebi|dondurma|pasta(ha)?ne|patis+erie|profiterol|lokum|kunefe|waffle|cikolata|lokmaci/;
+  /baklava|\btatli(ci|lar|\b)|muhallebi|dondurm|gelato|pasta(ha)?ne|patis+erie|profiterol|lokum|kunefe|waffle|cikolata|lokmaci/;
 const CAFE_NAME = /\b[ck]af+e|\bkahve|coffee|\bcay (bahcesi|evi|ocagi)|\bsimit|kiraathane/;
 const MEAL_NAME = /restaurant|restoran|lokanta|keba[bp]|kofte|\bpide|doner|lahmacun|ocakbasi|meyhane|borek|corba/;
 const BAZAAR_NAME = /pazar|carsi|bazaar|bedesten|pasaj|arasta|\bhani?$|(farmers|flea) market/;
@@ -52,7 +52,11 @@ const SIGHT_RULES: CategoryRule[] = [
   { category: 'park', tags: { tourism: ['zoo', 'theme_park'] }, withTags: DOCUMENTED },
   { category: 'historic', tags: { historic: '*' } },
   { category: 'viewpoint', tags: { tourism: ['viewpoint'] } },
-  { category: 'historic', tags: { amenity: ['place_of_worship', 'public_bath', 'fountain'] }, withTags: DOCUMENTED },
+  {
+    category: 'historic',
+    tags: { amenity: ['place_of_worship', 'public_bath', 'fountain', 'clock'] },
+    withTags: DOCUMENTED,
+  },
   { category: 'historic', tags: { amenity: ['public_bath'] }, name: /tarihi/ },
   { category: 'historic', tags: { tourism: ['artwork'] }, withTags: { wikipedia: '*' } },
   {

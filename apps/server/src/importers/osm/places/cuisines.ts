@@ -30,9 +30,9 @@ const CUISINE_RULES: Record<Cuisine, Rule[]> = {
   ),
   breakfast: createRules(['breakfast', 'brunch', 'kahvaltı'], /kahvalti|breakfast|brunch|menemen/),
   meyhane: MEYHANE_RULES,
-  pizza: createRules(['pizza', 'italian_pizza', 'pizzeria'], /pizz(a|eria)/),
+  pizza: createRules(['pizza', 'italian_pizza', 'pizzeria'], /pizz(a|eria)|dominos|little caesars|papa johns/),
   italian: createRules(['italian', 'italian_pizza'], /trattoria|ristorante|osteria|\bital[iy]an/),
-  burger: createRules(['burger', 'hamburger'], /burger/),
+  burger: createRules(['burger', 'hamburger'], /burger|mcdonald/),
   asian: createRules(
     [
       'asian',

@@ -1,6 +1,5 @@
-import { calculateDistanceMeters, getPlaceKind } from '@semt/domain';
+import { calculateDistanceMeters, createNameKey, getPlaceKind } from '@semt/domain';
 
-import { createLookupKey } from '../../../features/geography/area';
 import { METERS_PER_LATITUDE_DEGREE } from '../../../features/geography/bounding-box';
 import { groupBy } from '../../collections';
 import { listAliases } from '../names';
@@ -8,7 +7,7 @@ import type { Candidate } from './candidates';
 
 export type CandidateGroup = [Candidate, ...Candidate[]];
 
-const BRANCH_DISTANCE_METERS = 15;
+const BRANCH_DISTANCE_METERS = 30;
 export const VENUE_DISTANCE_METERS = 100;
 const SIGHT_DISTANCE_METERS = 200;
 /** Sections of the city walls are kilometres apart. */
@@ -23,7 +22,7 @@ function listMatchKeys(candidate: Candidate): string[] {
   const { name, tags, category } = candidate;
   const names = isSight(candidate) ? [name, ...listAliases([tags], name)] : [name];
   const nameKeys = names.map((text) =>
-    createLookupKey(text)
+    createNameKey(text)
       .replace(/^tarihi/, '')
       .replace(/cami(i|si)$/, 'cami'),
   );
@@ -39,8 +38,7 @@ function getMaxDistanceMeters(first: Candidate, second: Candidate): number {
       : SIGHT_DISTANCE_METERS + Math.max(first.radiusMeters, second.radiusMeters);
   }
   // A chain can have two branches in one shopping centre.
-  const areBranches = [first, second].every(({ osmId, tags }) => osmId.startsWith('node') && tags.brand);
-  return areBranches ? BRANCH_DISTANCE_METERS : VENUE_DISTANCE_METERS;
+  return first.tags.brand && second.tags.brand ? BRANCH_DISTANCE_METERS : VENUE_DISTANCE_METERS;
 }
 
 function isSamePlace(first: Candidate, second: Candidate): boolean {

@@ -1,8 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { calculateDistanceMeters } from '@semt/domain';
+import { calculateDistanceMeters, createNameKey } from '@semt/domain';
 
-import { createLookupKey } from '../../../features/geography/area';
 import type { PlaceRecord } from '../../../features/places/place-records.queries';
 import { groupBy } from '../../collections';
 import type { SourcePlace } from './build-places';
@@ -35,9 +34,9 @@ function compareMatches(first: Match, second: Match): number {
 
 /** Mappers often delete a point and draw the building instead, which has a new element id. */
 function listNameMatches(sources: SourcePlace[], storedPlaces: PlaceRecord[]): Match[] {
-  const storedByName = groupBy(storedPlaces, ({ name }) => createLookupKey(name));
+  const storedByName = groupBy(storedPlaces, ({ name }) => createNameKey(name));
   return sources.flatMap((source) =>
-    (storedByName.get(createLookupKey(source.fields.name)) ?? [])
+    (storedByName.get(createNameKey(source.fields.name)) ?? [])
       .filter((stored) => calculateDistanceMeters(stored, source.fields) <= VENUE_DISTANCE_METERS)
       .map((stored) => ({ source, stored })),
   );

@@ -4,6 +4,7 @@ import { describeLocation, type AreaLocator } from '../../../features/geography/
 import type { PlaceRecord } from '../../../features/places/place-records.queries';
 import { convertToTitleCase } from '../../source-text';
 import type { SourcePlace } from './build-places';
+import { PHOTO_POINTS } from './prominence';
 
 const UNKNOWN_DISTRICT = 'İstanbul';
 const NO_FEATURES = { menu: false, reservation: false, occupancy: false };
@@ -34,6 +35,10 @@ export function createPlaceRecord(
     features: stored?.features ?? NO_FEATURES,
     editedFields: stored?.editedFields ?? [],
   };
+}
+
+export function addPhotoProminence(place: PlaceRecord): PlaceRecord {
+  return { ...place, prominenceScore: place.prominenceScore + PHOTO_POINTS };
 }
 
 export function archivePlaceRecord(stored: PlaceRecord): PlaceRecord {

@@ -6,10 +6,11 @@ import type { AreaLocator } from '../../../features/geography/area-locator';
 import { lockPlaceRecords, savePlaces, type PlaceRecord } from '../../../features/places/place-records.queries';
 import { assertFewRemovals, type ImportOptions } from '../../import-run';
 import { countChanges, type Conversion, type ImportSummary } from '../../import-summary';
+import { getPlaceIdsWithImportedPhoto } from '../../photos/imported-photos.queries';
 import { getPlaceIdsByOsmId, savePlaceSources } from '../osm.queries';
 import type { SourcePlace } from './build-places';
 import { assignPlaceIds } from './place-ids';
-import { archivePlaceRecord, createPlaceRecord } from './place-updates';
+import { addPhotoProminence, archivePlaceRecord, createPlaceRecord } from './place-updates';
 
 interface StoredPlaces {
   byId: Map<string, PlaceRecord>;
@@ -52,10 +53,13 @@ export async function saveSourcePlaces(
   const stored = await lockStoredPlaces(client);
   const importedPlaces = [...new Set(stored.byOsmId.values())];
   const sourcesById = assignPlaceIds(sources, stored.byOsmId);
-  const places = [
-    ...[...sourcesById].map(([id, source]) => createPlaceRecord(id, source, stored.byId.get(id), locate)),
-    ...importedPlaces.filter(({ id }) => !sourcesById.has(id)).map(archivePlaceRecord),
-  ];
+  const idsWithPhoto = await getPlaceIdsWithImportedPhoto(client);
+  const presentPlaces = [...sourcesById]
+    .map(([id, source]) => createPlaceRecord(id, source, stored.byId.get(id), locate))
+    .map((place) => (idsWithPhoto.has(place.id) ? addPhotoProminence(place) : place));
+  const absentPlaces = importedPlaces.filter(({ id }) => !sourcesById.has(id)).map(archivePlaceRecord);
+  const places = [...presentPlaces, ...absentPlaces];
+
   const listedBefore = importedPlaces.filter(isListed);
   const { removed: archived, ...changes } = countChanges(listedBefore, places.filter(isListed), ({ id }) => id);
   assertFewRemovals('Places', archived, listedBefore.length, options);
