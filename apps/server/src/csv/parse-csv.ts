@@ -17,6 +17,8 @@ export class CsvError extends Error {
 export interface CsvColumn {
   /** Accepted headers besides the column's key. Case, accents, spaces and punctuation are ignored. */
   aliases?: string[];
+  /** A header that contains one of these also matches. */
+  keywords?: string[];
   isOptional?: boolean;
 }
 
@@ -33,9 +35,11 @@ type Columns = Record<string, CsvColumn>;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 
-function findColumnIndexes(cells: string[], key: string, { aliases = [] }: CsvColumn): number[] {
+function findColumnIndexes(cells: string[], key: string, { aliases = [], keywords = [] }: CsvColumn): number[] {
   const headers = [key, ...aliases].map(createNameKey);
-  return cells.flatMap((cell, index) => (headers.includes(createNameKey(cell)) ? [index] : []));
+  const isMatch = (header: string): boolean =>
+    headers.includes(header) || keywords.some((keyword) => header.includes(createNameKey(keyword)));
+  return cells.flatMap((cell, index) => (isMatch(createNameKey(cell)) ? [index] : []));
 }
 
 /** The header is the first row that has every required column; it also decides the delimiter. */

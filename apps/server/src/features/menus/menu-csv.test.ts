@@ -12,6 +12,7 @@ function createErrorMatcher(code, details = undefined) {
 
 it.each([
   ['English headers and commas', 'category,name,price,allergens\nTatlı,Sütlaç,95.50,"milk, egg"'],
+  ['a longer allergen header', 'Kategori;Ürün adı;Fiyat (TL);İçerdiği alerjenler\nTatlı;Sütlaç;95,50;süt, yumurta'],
   ['capitals and semicolons', 'KATEGORİ;ÜRÜN;FİYAT;ALERJENLER\r\nTatlı;Sütlaç;95,50;SÜT, YUMURTA\r\n'],
   ['tabs and another column order', 'Ad\tAlerjenler\tFiyat (₺)\tKategori\nSütlaç\tSüt ve yumurta\t₺95,5\tTatlı'],
   [

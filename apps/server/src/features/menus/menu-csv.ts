@@ -10,11 +10,8 @@ const COLUMNS = {
   category: { aliases: ['kategori', 'kategori adı'] },
   name: { aliases: ['ad', 'adı', 'isim', 'ürün', 'ürün adı', 'item', 'item name', 'product', 'product name'] },
   price: { aliases: ['fiyat', 'fiyatı', 'fiyat tl', 'fiyat try', 'birim fiyat', 'price tl', 'price try'] },
-  allergens: {
-    aliases: ['alerjenler', 'alerjen', 'alerjen bilgisi', 'alerjen bilgileri', 'allerjenler', 'allerjen', 'allergen'],
-    isOptional: true,
-  },
-  description: { aliases: ['açıklama', 'ürün açıklaması'], isOptional: true },
+  allergens: { keywords: ['alerj', 'allerj', 'allerg'], isOptional: true },
+  description: { keywords: ['açıklama', 'description'], isOptional: true },
 };
 
 type Column = keyof typeof COLUMNS;
