@@ -5,6 +5,7 @@ import { SCENE_PALETTES, type ScenePalette } from '@/theme/artwork-palettes';
 
 import { LANDMARKS, type SceneProps } from './scene-props';
 import { AntiquitiesScene } from './scenes/antiquities-scene';
+import { ArmchairScene } from './scenes/armchair-scene';
 import { BaklavaScene } from './scenes/baklava-scene';
 import { BazaarScene } from './scenes/bazaar-scene';
 import { BeachScene } from './scenes/beach-scene';
@@ -32,7 +33,7 @@ interface SceneVariant extends SceneProps {
 type Options<Option> = readonly [Option, ...Option[]];
 
 const SCENES: Record<Category, Options<ComponentType<SceneProps>>> = {
-  cafe: [TeaWindowScene, CoffeeTerraceScene, StreetCafeScene],
+  cafe: [TeaWindowScene, CoffeeTerraceScene, StreetCafeScene, ArmchairScene],
   restaurant: [DinnerTerraceScene, MezeTableScene, CopperDishScene],
   bar: [RooftopBarScene],
   dessert: [BaklavaScene, IceCreamScene],

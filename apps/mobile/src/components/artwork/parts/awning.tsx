@@ -12,11 +12,17 @@ function drawStripe(left: number): string {
 const LIGHT_STRIPES = drawSeries({ start: -40, step: 64, count: 8 }, drawStripe);
 const DARK_STRIPES = drawSeries({ start: -8, step: 64, count: 7 }, drawStripe);
 
-export function Awning({ palette, transform }: { palette: ScenePalette; transform?: string }): ReactElement {
+interface AwningProps {
+  palette: ScenePalette;
+  color: string;
+  transform?: string;
+}
+
+export function Awning({ palette, color, transform }: AwningProps): ReactElement {
   return (
     <G transform={transform}>
       <Path d={LIGHT_STRIPES} fill={MATERIAL_COLORS.porcelain} />
-      <Path d={DARK_STRIPES} fill={palette.accent} />
+      <Path d={DARK_STRIPES} fill={color} />
       <Path d="M-16 0H416L440 36H-40z" fill={palette.ink} opacity={0.14} />
     </G>
   );

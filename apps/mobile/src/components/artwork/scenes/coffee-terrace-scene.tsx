@@ -24,7 +24,7 @@ export function CoffeeTerraceScene({ palette, landmark }: SceneProps): ReactElem
         <Waterfront palette={palette} landmark={landmark} />
       </G>
       <Path d={RAILING} fill="none" stroke={palette.near} strokeWidth={2.5} />
-      <Awning palette={palette} />
+      <Awning palette={palette} color={palette.wall} />
       <Tabletop palette={palette} />
       <Path d={drawEllipse(148, 233, 66, 12) + drawEllipse(260, 221, 40, 8)} fill={palette.ink} opacity={0.22} />
       <Path d="M286 166L340 128" stroke={coffee} strokeWidth={7} strokeLinecap="round" />

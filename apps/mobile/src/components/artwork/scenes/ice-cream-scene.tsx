@@ -37,7 +37,7 @@ export function IceCreamScene({ palette, landmark }: SceneProps): ReactElement {
   return (
     <>
       <Waterfront palette={palette} landmark={landmark} />
-      <Awning palette={palette} />
+      <Awning palette={palette} color={palette.accent} />
       <Cone transform="translate(124 168) rotate(-9) scale(0.85)" lowerColor={coffee} upperColor={rose} />
       <Cone transform="translate(276 168) rotate(9) scale(0.85)" lowerColor={rose} upperColor={pistachio} />
       <Cone transform="translate(200 152)" lowerColor={pistachio} upperColor={porcelain} />

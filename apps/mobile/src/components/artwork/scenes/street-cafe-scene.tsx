@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { MATERIAL_COLORS } from '@/theme/artwork-palettes';
 
 import { Awning } from '../parts/awning';
 import { PottedPlant } from '../parts/potted-plant';
 import { CAT } from '../parts/silhouettes';
+import { Waterfront } from '../parts/waterfront';
 import { drawDome, drawEllipse, drawPair, drawRectangle, drawRoundArch, drawSeries } from '../path-data';
 import type { SceneProps } from '../scene-props';
 
 const { lamplight, porcelain } = MATERIAL_COLORS;
 
-const SIDE_HOUSES = 'M0 96L48 70L100 96V240H0zM300 120L352 98L400 120V240H300z';
+const SIDE_HOUSE = 'M0 96L48 70L100 96V240H0z';
 const SIDE_WINDOWS = drawSeries(
   { start: 20, step: 28, count: 3 },
-  (x) => drawRoundArch(x, 140, 15, 30) + drawRoundArch(x, 200, 15, 34) + drawRoundArch(x + 304, 162, 15, 28),
+  (x) => drawRoundArch(x, 140, 15, 30) + drawRoundArch(x, 200, 15, 34),
 );
 const BAY_WINDOW = 'M152 50h96v58l-12 14h-72l-12-14z';
 const UPPER_WINDOWS =
@@ -28,12 +29,15 @@ const FURNITURE = drawPair(
 );
 const TABLES = drawPair(200, 66, (x) => drawEllipse(x, 217, 21, 3.5) + `M${x - 5} 206h10l-2 8h-6z`);
 
-export function StreetCafeScene({ palette }: SceneProps): ReactElement {
+export function StreetCafeScene({ palette, landmark }: SceneProps): ReactElement {
   return (
     <>
-      <Path d={SIDE_HOUSES} fill={palette.stoneShade} />
+      <G transform="translate(116 0)">
+        <Waterfront palette={palette} landmark={landmark} />
+      </G>
+      <Path d={SIDE_HOUSE} fill={palette.stoneShade} />
       <Path d={SIDE_WINDOWS} fill={palette.middle} stroke={palette.stone} strokeWidth={2} />
-      <Path d="M-4 98L48 70L100 96M300 120L352 98L404 122" fill="none" stroke={palette.accent} strokeWidth={6} />
+      <Path d="M-4 98L48 70L100 96" fill="none" stroke={palette.accent} strokeWidth={6} />
       <Path d={drawRectangle(100, 48, 200, 190)} fill={palette.wall} />
       <Path d={BAY_WINDOW + drawRectangle(100, 130, 200, 108)} fill={palette.wallShade} />
       <Path d="M88 52L124 30H276L312 52zM0 234H400V280H0z" fill={palette.near} />
@@ -45,11 +49,11 @@ export function StreetCafeScene({ palette }: SceneProps): ReactElement {
         fill={palette.accent}
       />
       <Path d="M114 235H286L330 280H70z" fill={MATERIAL_COLORS.gold} opacity={0.6} />
-      <Awning palette={palette} transform="translate(106 124) scale(0.47 0.66)" />
+      <Awning palette={palette} color={palette.accent} transform="translate(106 124) scale(0.47 0.66)" />
       <Path d={FURNITURE} fill="none" stroke={palette.ink} strokeWidth={3} strokeLinecap="round" />
       <Path d={TABLES} fill={porcelain} />
       <PottedPlant palette={palette} transform="translate(66 246) scale(0.8)" />
-      <PottedPlant palette={palette} transform="translate(338 246) scale(0.7)" />
+      <PottedPlant palette={palette} transform="translate(326 246) scale(0.5)" />
       <Path d={CAT} transform="translate(199 240) scale(0.45)" fill={palette.ink} />
     </>
   );
