@@ -16,3 +16,10 @@ create table route_stops (
   primary key (route_id, sort_index)
 );
 create index on route_stops (place_id);
+
+-- The assistant finds sparse facts across the whole city.
+create index places_cuisine_index on places using gin (cuisines) with (fastupdate = off) where not is_archived;
+create index places_amenity_index on places using gin (amenities) with (fastupdate = off) where not is_archived;
+create index places_open_minutes_index on places using gist (open_minutes) where not is_archived;
+-- The planner recognises a chain by counting the places that share a name.
+create index places_name_index on places (name) where not is_archived;

@@ -1,4 +1,5 @@
 import { appleSignInRoutes } from './features/apple-sign-in/apple-sign-in.routes';
+import { assistantRoutes } from './features/assistant/assistant.routes';
 import { campaignRoutes } from './features/campaigns/campaigns.routes';
 import { codeRoutes } from './features/codes/codes.routes';
 import { healthRoutes } from './features/health/health.routes';
@@ -7,6 +8,7 @@ import { placeRoutes } from './features/places/places.routes';
 import { pushRoutes } from './features/push/push.routes';
 import { redemptionRoutes } from './features/redemptions/redemptions.routes';
 import { rewardRoutes } from './features/rewards/rewards.routes';
+import { savedRouteRoutes } from './features/routes/routes.routes';
 import { signInRoutes } from './features/sign-in/sign-in.routes';
 import { userPlaceRoutes } from './features/user-places/user-places.routes';
 import { userRoutes } from './features/users/users.routes';
@@ -44,4 +46,6 @@ export const API_ROUTES: Route[] = [
   ...photoRoutes,
   ...moderationRoutes,
   ...blockRoutes,
+  ...assistantRoutes,
+  ...savedRouteRoutes,
 ];

@@ -71,6 +71,7 @@ export const ERROR_STATUS_BY_CODE = {
   route_too_few_places: 422,
   route_places_closed: 422,
   route_crosses_water: 422,
+  route_stops_do_not_fit: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;

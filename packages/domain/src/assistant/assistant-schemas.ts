@@ -35,7 +35,18 @@ export const criteriaSchema = z
     isOpenNow: z.boolean().default(false),
     excluded: dislikedTagsSchema.default([]),
     landmark: z.object({ id: idSchema, name: z.string() }).optional().describe('A named place to search around.'),
-    pageIndex: z.int().min(0).optional().describe('How many times the user has asked for more of the same.'),
+    nameKeywords: z
+      .array(z.string().regex(/^[a-z]{3,20}$/))
+      .min(1)
+      .max(100)
+      .optional()
+      .describe('Specialities, such as baklava, that are looked for in the names of places.'),
+    pageIndex: z
+      .int()
+      .min(0)
+      .max(1_000_000)
+      .optional()
+      .describe('How many times the user has asked for more of the same.'),
   })
   .meta({ id: 'Criteria' });
 export type Criteria = z.infer<typeof criteriaSchema>;
@@ -50,7 +61,13 @@ export const assistantBodySchema = z.object({
 });
 export type AssistantBody = z.infer<typeof assistantBodySchema>;
 
-const assistantCardSchema = z.object({ place: placeSummarySchema, reason: z.string() });
+const assistantCardSchema = z.object({
+  place: placeSummarySchema,
+  reason: z.string().describe('States only stored facts.'),
+  unconfirmedLabels: z
+    .array(z.string())
+    .describe("The requested criteria that no stored fact confirms, in the user's language."),
+});
 export type AssistantCard = z.infer<typeof assistantCardSchema>;
 
 export const assistantAnswerSchema = z.object({

@@ -1,10 +1,27 @@
 import { calculateDistanceMeters } from '../geography';
 import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from '../istanbul-time';
 import type { PlaceSummary } from '../places';
+import type { Category } from '../vocabulary';
 
 const WALKING_MINUTES_PER_KILOMETER = 20;
 // An allowance for waiting and sailing; no timetable is stored.
 const WATER_CROSSING_MINUTES = 30;
+const START_STEP_MINUTES = 5;
+
+/** The length of a visit that the planner and the editor start from. */
+export const STAY_MINUTES: Record<Category, number> = {
+  cafe: 45,
+  restaurant: 75,
+  bar: 75,
+  dessert: 30,
+  museum: 75,
+  gallery: 45,
+  historic: 45,
+  park: 40,
+  beach: 90,
+  viewpoint: 25,
+  bazaar: 50,
+};
 
 type PlaceLocation = Pick<PlaceSummary, 'lat' | 'lng' | 'landmass'>;
 
@@ -39,6 +56,11 @@ export function getArrivalLeg(stops: { place: PlaceLocation }[], index: number):
   return previousStop && stop ? calculateRouteLeg(previousStop.place, stop.place) : null;
 }
 
+/** Rounds an arrival up, so that a plan shows 11:35 and not 11:33. */
+export function roundUpStartMinute(arrivalMinute: number): number {
+  return Math.ceil(arrivalMinute / START_STEP_MINUTES) * START_STEP_MINUTES;
+}
+
 /** Starts the first stop at `start` and each later stop on arrival. */
 export function scheduleRouteStops<Stop extends UnscheduledStop>(
   stops: Stop[],
@@ -46,7 +68,8 @@ export function scheduleRouteStops<Stop extends UnscheduledStop>(
 ): (Stop & { start: string })[] {
   let endMinute = parseTimeOfDay(start);
   return stops.map((stop, index) => {
-    const startMinute = endMinute + (getArrivalLeg(stops, index)?.minutes ?? 0);
+    const leg = getArrivalLeg(stops, index);
+    const startMinute = leg ? roundUpStartMinute(endMinute + leg.minutes) : endMinute;
     endMinute = startMinute + stop.minutes;
     return { ...stop, start: formatTimeOfDay(startMinute) };
   });

@@ -1,0 +1,32 @@
+import type { Category, Criteria, Cuisine, PlaceSummary } from '@semt/domain';
+
+/** The requested criteria that a place's stored facts do not confirm. */
+export type UnconfirmedCriteria = Pick<Criteria, 'cuisines' | 'tags' | 'amenities' | 'isOpenNow'>;
+
+/** Returns the cuisines that satisfy the requested diet. A vegan place also serves a vegetarian. */
+export function listDietCuisines({ cuisines }: Criteria): Cuisine[] {
+  return cuisines.includes('vegetarian') ? ['vegetarian', 'vegan'] : cuisines.filter((cuisine) => cuisine === 'vegan');
+}
+
+/** Returns the categories that qualify a place alone. "Italian restaurant" does not ask for any restaurant. */
+export function listSufficientCategories({ categories, cuisines }: Criteria): Category[] {
+  return categories.filter((category) => category !== 'restaurant' || cuisines.length === 0);
+}
+
+export function listSufficientCuisines(criteria: Criteria): Cuisine[] {
+  return [...criteria.cuisines, ...listDietCuisines(criteria)];
+}
+
+export function countKinds(criteria: Criteria): number {
+  return listSufficientCategories(criteria).length + criteria.cuisines.length;
+}
+
+export function getUnconfirmedCriteria(place: PlaceSummary, criteria: Criteria): UnconfirmedCriteria {
+  const dietCuisines = place.kind === 'venue' ? listDietCuisines(criteria) : [];
+  return {
+    cuisines: dietCuisines.some((cuisine) => place.cuisines.includes(cuisine)) ? [] : dietCuisines.slice(0, 1),
+    tags: criteria.tags.filter((tag) => !place.tags.includes(tag)),
+    amenities: criteria.amenities.filter((amenity) => !place.amenities.includes(amenity)),
+    isOpenNow: criteria.isOpenNow && place.hours.length === 0,
+  };
+}

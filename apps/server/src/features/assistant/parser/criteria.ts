@@ -1,0 +1,95 @@
+import { AMENITIES, CATEGORIES, criteriaSchema, CUISINES, VIBE_TAGS, type Criteria } from '@semt/domain';
+
+import { DISTRICT_NAMES } from '../vocabulary/areas';
+import type { Concept } from '../vocabulary/concepts';
+import { NAME_KEYWORD_GROUPS } from '../vocabulary/name-keywords';
+import { KIND_SELECTORS, hasRequested, isTerm, listRequested, type Term } from './terms';
+
+/** What a request asks for by negating something else. */
+const OPPOSITES: Partial<Record<Concept, Concept>> = {
+  'drawback:crowded': 'tag:quiet',
+  'tag:lively': 'tag:quiet',
+  'drawback:expensive': 'tag:budget',
+  'drawback:touristy': 'tag:local',
+  'food:meat': 'cuisine:vegetarian',
+};
+
+export const EMPTY_CRITERIA = criteriaSchema.parse({});
+
+function isNegated({ polarity }: Term): boolean {
+  return polarity === 'refused' || polarity === 'disliked';
+}
+
+function listExclusions(negatedTerms: Term[]): string[] {
+  const exclusions = negatedTerms
+    .filter((term) => isTerm(term, 'category', 'cuisine', 'tag', 'area', 'drawback:crowded'))
+    .map(({ concept }) => (concept === 'drawback:crowded' ? 'tag:lively' : concept));
+  return [...new Set(exclusions)];
+}
+
+function listImpliedConcepts(terms: Term[]): Concept[] {
+  const concepts = terms.filter(isNegated).flatMap(({ concept }) => OPPOSITES[concept] ?? []);
+  if (hasRequested(terms, 'food:meat', 'food:other')) {
+    concepts.push('category:restaurant');
+  }
+  if (hasRequested(terms, 'food:alcohol') && !hasRequested(terms, 'category', 'cuisine')) {
+    concepts.push('category:bar');
+  }
+  if (hasRequested(terms, 'drawback:crowded') && !hasRequested(terms, 'tag:quiet') && !terms.some(isNegated)) {
+    concepts.push('tag:lively');
+  }
+  return concepts;
+}
+
+/** Prefers a quarter to a district, and otherwise the first that the text names. */
+function selectArea(terms: Term[], excluded: string[]): string | null {
+  const names = listRequested(terms, 'area')
+    .filter(({ concept }) => !excluded.includes(concept))
+    .map(({ concept }) => concept.slice('area:'.length));
+  return names.find((name) => !DISTRICT_NAMES.includes(name)) ?? names[0] ?? null;
+}
+
+function selectNameKeywords(terms: Term[]): Pick<Criteria, 'nameKeywords'> {
+  const words = listRequested(terms, ...KIND_SELECTORS).flatMap(({ tokens }) => tokens.map(({ text }) => text));
+  const nameKeywords = NAME_KEYWORD_GROUPS.filter((group) =>
+    group.some((keyword) => words.some((word) => word.startsWith(keyword))),
+  ).flat();
+  return nameKeywords.length > 0 ? { nameKeywords } : {};
+}
+
+export function buildRequestCriteria(terms: Term[]): Criteria {
+  const excluded = listExclusions(terms.filter(isNegated));
+  const requestedConcepts = terms.filter(({ polarity }) => polarity === 'requested').map(({ concept }) => concept);
+  const concepts = new Set(
+    [...requestedConcepts, ...listImpliedConcepts(terms)].filter((concept) => !excluded.includes(concept)),
+  );
+  // Values keep the order of the text, which is the order of a route's stops.
+  const selectValues = <Value extends string>(group: string, values: readonly Value[]): Value[] =>
+    [...concepts].flatMap((concept) => values.filter((value) => concept === `${group}:${value}`));
+
+  return {
+    categories: selectValues('category', CATEGORIES),
+    cuisines: selectValues('cuisine', CUISINES),
+    tags: selectValues('tag', VIBE_TAGS),
+    amenities: selectValues('amenity', AMENITIES),
+    area: selectArea(terms, excluded),
+    isNearby: concepts.has('flag:nearby') || concepts.has('flag:closer'),
+    isOpenNow: concepts.has('flag:openNow'),
+    excluded,
+    ...selectNameKeywords(terms),
+  };
+}
+
+export function buildDislikeCriteria(terms: Term[]): Criteria {
+  return { ...EMPTY_CRITERIA, excluded: listExclusions(terms.filter(isNegated)) };
+}
+
+/** Returns the `kind:value` strings of everything that `criteria` asks for and that a user can dislike. */
+export function listRequestedTags({ categories, cuisines, tags, area }: Criteria): string[] {
+  return [
+    ...categories.map((category) => `category:${category}`),
+    ...cuisines.map((cuisine) => `cuisine:${cuisine}`),
+    ...tags.map((tag) => `tag:${tag}`),
+    ...(area === null ? [] : [`area:${area}`]),
+  ];
+}

@@ -1,0 +1,90 @@
+import type { AssistantIntent } from '@semt/domain';
+
+import { hasRequested, isTerm, KIND_SELECTORS, listRequested, type ConceptSelector, type Term } from './terms';
+
+const DETAIL_SELECTORS: ConceptSelector[] = ['tag', 'amenity', 'area', 'flag', 'drawback', 'landmark'];
+
+function countTerms(terms: Term[], ...selectors: ConceptSelector[]): number {
+  return terms.filter((term) => term.polarity !== 'ignored' && isTerm(term, ...selectors)).length;
+}
+
+function countKinds(terms: Term[]): number {
+  return new Set(listRequested(terms, ...KIND_SELECTORS).map(({ concept }) => concept)).size;
+}
+
+function isOffTopic(terms: Term[]): boolean {
+  const hasKind = countTerms(terms, ...KIND_SELECTORS) > 0;
+  if (hasRequested(terms, 'offTopic:task')) {
+    return !(
+      hasRequested(terms, 'request:suggestion', 'placeNoun') &&
+      hasRequested(terms, 'category', 'placeNoun') &&
+      hasKind
+    );
+  }
+  if (hasRequested(terms, 'offTopic:service')) {
+    return !hasKind && !hasRequested(terms, 'request:outing', 'route:dayOut');
+  }
+  const hasOuting = hasRequested(terms, 'placeNoun', 'request:outing', 'route:explicit', 'route:dayOut');
+  return (
+    hasRequested(terms, 'offTopic:subject') && !hasKind && !hasOuting && countTerms(terms, ...DETAIL_SELECTORS) < 2
+  );
+}
+
+/** A diet ("I am vegan") or a liking beside a dislike explains it and requests nothing. */
+function isDislikeOnly(terms: Term[]): boolean {
+  const hasDislike = terms.some(
+    (term) => term.polarity === 'disliked' && isTerm(term, ...KIND_SELECTORS, 'tag', 'drawback', 'area'),
+  );
+  const hasPlaceDislike = hasRequested(terms, 'dislike') && hasRequested(terms, 'placeNoun');
+  const requestedKinds = listRequested(terms, 'category', 'cuisine').filter(
+    (term) => !isTerm(term, 'cuisine:vegan', 'cuisine:vegetarian'),
+  );
+  const hasDescribedPlace =
+    hasRequested(terms, 'placeNoun') && hasRequested(terms, 'tag', 'amenity', 'area', 'cuisine');
+  const hasRequest =
+    hasRequested(terms, 'request', 'route:explicit', 'route:plan', 'flag', 'followUp:more') ||
+    ((requestedKinds.length > 0 || hasDescribedPlace) && !hasRequested(terms, 'liking'));
+  return (hasDislike || hasPlaceDislike) && !hasRequest;
+}
+
+function hasStopSequence(terms: Term[]): boolean {
+  const steps = listRequested(terms, ...KIND_SELECTORS, 'landmark', 'request:outing', 'tag:view', 'area', 'route:then');
+  const isStop = (term: Term): boolean => !isTerm(term, 'route:then');
+  return !steps.slice(steps.findIndex(isStop), steps.findLastIndex(isStop)).every(isStop);
+}
+
+function isRouteRequest(terms: Term[]): boolean {
+  if (hasRequested(terms, 'route:explicit') || hasStopSequence(terms)) {
+    return true;
+  }
+  const kindCount = countKinds(terms);
+  if (hasRequested(terms, 'route:plan')) {
+    const isAboutOuting = countTerms(terms, ...DETAIL_SELECTORS, 'time') >= countTerms(terms, 'unknown');
+    return hasRequested(terms, 'time:dayPart', 'route:dayOut') || kindCount > 1 || (kindCount === 0 && isAboutOuting);
+  }
+  const hasTimetable = kindCount > 1 && listRequested(terms, 'time:dayPart').length > 2;
+  const isSingleStop = kindCount === 1 || (kindCount === 0 && hasRequested(terms, 'placeNoun'));
+  return hasTimetable || (hasRequested(terms, 'route:dayOut') && !isSingleStop);
+}
+
+/** A detail such as "dog" or "Kadıköy" asks for a place only with a wish, or when it is most of the text. */
+function isPlaceRequest(terms: Term[]): boolean {
+  if (countTerms(terms, ...KIND_SELECTORS, 'placeNoun', 'request:outing') > 0) {
+    return true;
+  }
+  const detailCount = countTerms(terms, ...DETAIL_SELECTORS, 'request:suggestion');
+  return detailCount > countTerms(terms, 'unknown') || (detailCount > 0 && hasRequested(terms, 'request'));
+}
+
+export function detectIntent(terms: Term[]): AssistantIntent {
+  if (isOffTopic(terms)) {
+    return 'out_of_scope';
+  }
+  if (isDislikeOnly(terms)) {
+    return 'add_dislike';
+  }
+  if (isRouteRequest(terms)) {
+    return 'plan_route';
+  }
+  return isPlaceRequest(terms) ? 'recommend' : 'out_of_scope';
+}

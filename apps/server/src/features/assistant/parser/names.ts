@@ -1,0 +1,111 @@
+import type { Criteria } from '@semt/domain';
+
+import type { Area } from '../../geography/areas.queries';
+import { hasLocativeEnding, listTurkishStems } from './stems';
+import { getCueDirection, getLastWord, isTerm, listNeighbours, type ConceptSelector, type Term } from './terms';
+
+const MAX_AREA_TERM_COUNT = 3;
+const MAX_LANDMARK_TERM_COUNT = 6;
+const MAX_LANDMARK_SPAN_COUNT = 24;
+// A shorter name, such as Emek or Güven, is often an everyday word.
+const MIN_DISTINCTIVE_NAME_LENGTH = 8;
+
+const NAME_SELECTORS: ConceptSelector[] = ['unknown', 'landmark'];
+
+/** Consecutive terms that may be a proper name. */
+export interface NameSpan {
+  terms: Term[];
+  /** The folded words without spaces, with and without the last word's suffixes; longest first. */
+  lookupKeys: string[];
+}
+
+export type NamedArea = Pick<Area, 'lookupKey' | 'name'>;
+export type NamedLandmark = NonNullable<Criteria['landmark']> & { lookupKey: string };
+
+function createSpan(terms: Term[]): NameSpan {
+  const words = terms.flatMap(({ tokens }) => tokens.map(({ text }) => text));
+  const leadingText = words.slice(0, -1).join('');
+  return { terms, lookupKeys: listTurkishStems(words.at(-1) ?? '').map((stem) => leadingText + stem) };
+}
+
+/** Returns the runs that start with the first of `terms` and hold no punctuation, longest first. */
+function listRuns(terms: Term[], maxCount: number): Term[][] {
+  return terms
+    .slice(0, maxCount)
+    .map((_term, index) => terms.slice(0, index + 1))
+    .filter((run) => !run.some((term) => isTerm(term, 'boundary', 'link:comma')))
+    .reverse();
+}
+
+/** Whether the wording marks `run`, which starts at `terms[index]`, as a location. */
+function isAreaLike(terms: Term[], run: Term[], index: number): boolean {
+  const lastWord = getLastWord(run.at(-1));
+  const lastSource = run.at(-1)?.tokens.at(-1)?.source ?? '';
+  const next = terms[index + run.length];
+  if (/^(mahallesi|semti)/.test(getLastWord(next))) {
+    return true;
+  }
+  if (!run.some((term) => isTerm(term, 'unknown'))) {
+    const isProperNoun = /^\p{Lu}.*['’]/u.test(lastSource);
+    return run.length > 1 && (isProperNoun || run.some((term) => isTerm(term, 'area')));
+  }
+  return (
+    terms.length === run.length ||
+    run.length > 1 ||
+    lastWord.length >= MIN_DISTINCTIVE_NAME_LENGTH ||
+    hasLocativeEnding(lastWord) ||
+    (index > 0 && /^\p{Lu}\p{Ll}/u.test(lastSource)) ||
+    isTerm(terms[index - 1], 'preposition', 'near:next') ||
+    isTerm(next, 'near:previous', 'homonym:close', 'category', 'cuisine', 'refuse:previous')
+  );
+}
+
+export function listAreaSpans(terms: Term[]): NameSpan[] {
+  return terms.flatMap((_term, index) =>
+    listRuns(terms.slice(index, index + MAX_AREA_TERM_COUNT), MAX_AREA_TERM_COUNT)
+      .filter((run) => isAreaLike(terms, run, index))
+      .map(createSpan),
+  );
+}
+
+/** Turns each span that names one of `areas` into one area term. Of overlapping spans the first wins. */
+export function markAreas(terms: Term[], spans: NameSpan[], areas: NamedArea[]): Term[] {
+  const namesByKey = new Map(areas.map(({ lookupKey, name }) => [lookupKey, name]));
+  const replacements = new Map<Term, Term[]>();
+  for (const span of spans) {
+    const [name] = span.lookupKeys.flatMap((key) => namesByKey.get(key) ?? []);
+    if (name && !span.terms.some((term) => replacements.has(term))) {
+      const tokens = span.terms.flatMap((term) => term.tokens);
+      const areaTerm: Term = { concept: `area:${name}`, tokens, polarity: 'requested' };
+      span.terms.forEach((term, index) => replacements.set(term, index === 0 ? [areaTerm] : []));
+    }
+  }
+  return terms.flatMap((term) => replacements.get(term) ?? [term]);
+}
+
+function listRunsBesideCue(terms: Term[], cue: Term, index: number): Term[][] {
+  const direction = getCueDirection(cue);
+  const neighbours = listNeighbours(terms, index, direction);
+  const nameTerms = neighbours.slice(neighbours.findIndex((term) => !isTerm(term, 'filler')));
+  return listRuns(nameTerms, MAX_LANDMARK_TERM_COUNT)
+    .filter((run) => run.flatMap(({ tokens }) => tokens).length > 1 || isTerm(run[0], ...NAME_SELECTORS))
+    .map((run) => (direction === 1 ? run : run.toReversed()));
+}
+
+/** Returns what may name a place beside "near" or "yakınında", and then each famous sight. */
+export function listLandmarkSpans(terms: Term[]): NameSpan[] {
+  const runs = [
+    ...terms.flatMap((term, index) =>
+      isTerm(term, 'near', 'homonym:close') ? listRunsBesideCue(terms, term, index) : [],
+    ),
+    ...terms.filter((term) => isTerm(term, 'landmark')).map((term) => [term]),
+  ];
+  return runs.slice(0, MAX_LANDMARK_SPAN_COUNT).map(createSpan);
+}
+
+/** The words of a place's name request nothing, except that "Galata Kulesi" still names the quarter Galata. */
+export function markLandmark(terms: Term[], span: NameSpan): Term[] {
+  return terms.map((term) =>
+    span.terms.includes(term) && !isTerm(term, 'area') ? { ...term, concept: 'landmark' } : term,
+  );
+}
