@@ -9,13 +9,17 @@ async function countBlockedConnections(pool) {
   return rowCount;
 }
 
+export async function waitForBlockedConnections(pool, expectedCount) {
+  await vi.waitUntil(async () => (await countBlockedConnections(pool)) === expectedCount, { timeout: 8000 });
+}
+
 /** Blocks writes to `tableName` until every request waits for a lock, and returns their statuses in ascending order. */
 export async function raceRequests(pool, tableName, requests) {
   let pendingResponses;
   await runInTransaction(pool, async (client) => {
     await client.query(`lock table ${tableName} in share mode`);
     pendingResponses = Promise.all(requests);
-    await vi.waitUntil(async () => (await countBlockedConnections(pool)) === requests.length, { timeout: 8000 });
+    await waitForBlockedConnections(pool, requests.length);
   });
   const responses = await pendingResponses;
   return responses.map(({ status }) => status).sort();
