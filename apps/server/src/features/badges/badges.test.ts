@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 
 import { createDailyHours } from '../../../test/test-records';
+import { createTestReview, verifyAtPlace } from '../../../test/test-reviews';
 import { getRewards } from '../../../test/test-rewards';
 import { startTestServer } from '../../../test/test-server';
 
@@ -12,22 +13,10 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
-async function verifyAt({ id, lat, lng }) {
-  await user.post(`/places/${id}/verifications`).send({ lat, lng, accuracyMeters: 10 }).expect(201);
-}
-
 async function verifyAtNewPlaces(fieldName, values) {
   for (const value of values) {
-    await verifyAt(await createTestPlace({ category: 'restaurant', [fieldName]: value }));
+    await verifyAtPlace(user, await createTestPlace({ category: 'restaurant', [fieldName]: value }));
   }
-}
-
-async function postReview(place) {
-  const response = await user
-    .post(`/places/${place.id}/reviews`)
-    .send({ stars: 5, text: 'A calm room and good tea.' })
-    .expect(201);
-  return response.body;
 }
 
 async function saveRoute(date) {
@@ -71,9 +60,9 @@ it('requires both continents on one day', async () => {
 
 it('counts repeated visits to one café once in the progress', async () => {
   const cafe = await createTestPlace({ category: 'cafe' });
-  await verifyAt(cafe);
+  await verifyAtPlace(user, cafe);
   clock.advanceTime({ days: 1 });
-  await verifyAt(cafe);
+  await verifyAtPlace(user, cafe);
 
   const response = await user.get('/me/badges');
 
@@ -81,7 +70,7 @@ it('counts repeated visits to one café once in the progress', async () => {
 });
 
 it('keeps first_review after the review is deleted', async () => {
-  const review = await postReview(await createTestPlace());
+  const review = await createTestReview(user, await createTestPlace());
 
   await user.delete(`/reviews/${review.id}`).expect(204);
 
@@ -91,8 +80,8 @@ it('keeps first_review after the review is deleted', async () => {
 it('awards verified_reviews_10 for ten verified reviews', async () => {
   for (let reviewCount = 0; reviewCount < 10; reviewCount += 1) {
     const place = await createTestPlace({ category: 'restaurant' });
-    await postReview(place);
-    await verifyAt(place);
+    await createTestReview(user, place);
+    await verifyAtPlace(user, place);
     clock.advanceTime({ days: 1 });
   }
 
@@ -131,7 +120,7 @@ it.each([
   const places = await saveRoute(date);
 
   for (const place of places.slice(0, visitCount)) {
-    await verifyAt(place);
+    await verifyAtPlace(user, place);
   }
 
   expect(await listBadgeKeys()).toEqual(expectedKeys);

@@ -2,7 +2,7 @@ import { getIstanbulDate, type Campaign, type CreateCampaignBody, type Position 
 import type { PoolClient } from 'pg';
 
 import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from '../../database/query';
-import { PAGE_QUERY_LIMIT, type InstantCursor } from '../../http/paging';
+import { LATEST_INSTANT_CURSOR, PAGE_QUERY_LIMIT, type InstantCursor } from '../../http/paging';
 
 /**
  * SQL for the Campaign of the `campaigns` row in scope, as JSON. `todayParameter` is the placeholder of the Istanbul
@@ -82,7 +82,11 @@ export async function findCampaign(
 }
 
 /** Lists scheduled, active and ended campaigns, the latest end first. */
-export async function listAllCampaigns(database: Database, now: Date, after?: InstantCursor): Promise<Campaign[]> {
+export async function listAllCampaigns(
+  database: Database,
+  now: Date,
+  after: InstantCursor = LATEST_INSTANT_CURSOR,
+): Promise<Campaign[]> {
   const rows = await queryRows<{ campaign: Campaign }>(
     database,
     `select ${buildCampaignSql('$1')} as campaign
@@ -90,7 +94,7 @@ export async function listAllCampaigns(database: Database, now: Date, after?: In
      where (ends_at, id) < ($2, $3)
      order by ends_at desc, id desc
      limit ${PAGE_QUERY_LIMIT}`,
-    [getIstanbulDate(now), after?.[0] ?? 'infinity', after?.[1]],
+    [getIstanbulDate(now), ...after],
   );
   return rows.map(({ campaign }) => campaign);
 }

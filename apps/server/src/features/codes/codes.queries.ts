@@ -2,7 +2,7 @@ import { getIstanbulDate, type Code, type CodeStatus } from '@semt/domain';
 import type { PoolClient } from 'pg';
 
 import { executeStatement, queryOptionalRow, queryRows, type Database } from '../../database/query';
-import { PAGE_QUERY_LIMIT, type InstantCursor } from '../../http/paging';
+import { LATEST_INSTANT_CURSOR, PAGE_QUERY_LIMIT, type InstantCursor } from '../../http/paging';
 import { buildCampaignSql } from '../campaigns/campaigns.queries';
 
 /** `$1` is today's Istanbul date. */
@@ -50,7 +50,7 @@ export function listUserCodes(
   userId: string,
   statuses: CodeStatus[] | undefined,
   now: Date,
-  after?: InstantCursor,
+  after: InstantCursor = LATEST_INSTANT_CURSOR,
 ): Promise<Code[]> {
   return queryRows<Code>(
     database,
@@ -60,7 +60,7 @@ export function listUserCodes(
        and (created_at, id) < ($4, $5)
      order by created_at desc, id desc
      limit ${PAGE_QUERY_LIMIT}`,
-    [getIstanbulDate(now), userId, statuses, after?.[0] ?? 'infinity', after?.[1]],
+    [getIstanbulDate(now), userId, statuses, ...after],
   );
 }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { createTestReview, setReviewStatus, verifyAtPlace } from '../../../test/test-reviews';
 import { createRewardFactories, getRewards, postRedemption } from '../../../test/test-rewards';
 import { startTestServer } from '../../../test/test-server';
 
@@ -24,23 +25,20 @@ function calculateExpectedBalances({ reviews, streakPoints, activeCode, redempti
 }
 
 async function postReview(model, { user }, isVerified) {
-  const { id, lat, lng } = await createTestPlace();
-  const response = await user
-    .post(`/places/${id}/reviews`)
-    .send({ stars: 4, text: 'A calm room and good tea.' })
-    .expect(201);
+  const place = await createTestPlace();
+  const review = await createTestReview(user, place);
   if (isVerified) {
-    await user.post(`/places/${id}/verifications`).send({ lat, lng, accuracyMeters: 10 }).expect(201);
+    await verifyAtPlace(user, place).expect(201);
   }
   model.reviewCountToday += 1;
   const status = model.reviewCountToday <= UNMODERATED_REVIEWS_PER_DAY ? 'visible' : 'pending';
-  model.reviews.push({ id: response.body.id, points: isVerified ? 50 : 20, status });
+  model.reviews.push({ id: review.id, points: isVerified ? 50 : 20, status });
 }
 
 async function moderateLastReview(model, { operator }, status) {
   const review = model.reviews.at(-1);
   if (review) {
-    await operator.patch(`/admin/reviews/${review.id}`).send({ status }).expect(200);
+    await setReviewStatus(operator, review, status).expect(200);
     review.status = status;
   }
 }
