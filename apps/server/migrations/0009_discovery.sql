@@ -1,9 +1,14 @@
--- One narrow row per listed place, so that a search ranks its matches without reading places.
+-- One narrow row per listed place, so that a search filters and ranks its matches without reading places.
 create table search_documents (
   place_id uuid primary key references places,
   projected_position point not null,
   prominence_score integer not null,
-  lexemes tsvector not null
+  lexemes tsvector not null,
+  category text not null,
+  district_key text not null,
+  amenities text[] not null,
+  open_minutes int4multirange not null,
+  is_occupancy_enabled boolean not null
 );
 -- Without a pending list, reads after an import do not wait for a vacuum to become fast.
 create index on search_documents using gin (lexemes) with (fastupdate = off);

@@ -10,7 +10,7 @@ import { buildIsOpenSql } from '../places/place-filters';
 /** More than a carousel shows, so that the variety rule has a choice. */
 const CANDIDATE_COUNT = 24;
 const MAX_CANDIDATES_PER_CATEGORY = 10;
-const NEARBY_PLACE_COUNT = 40;
+const RANKED_PLACE_COUNT = 40;
 /** Taste reorders nearby places only within a band of distance. */
 const DISTANCE_BAND_METERS = 1000;
 
@@ -28,27 +28,38 @@ function buildPopularSql(notDisliked: string): string {
     select summary
     from places
     where not is_archived and ${notDisliked}
-      and coalesce((select signal_count from place_popularity where place_id = places.id), 0) = 0
+      and coalesce((select signal_count = 0 from place_popularity where place_id = places.id), true)
     order by prominence_score desc, id
     limit ${CANDIDATE_COUNT}
   )
   limit ${CANDIDATE_COUNT}`;
 }
 
+/** Reads the profiles in score order, and stops once they have supplied RANKED_PLACE_COUNT places. */
 function buildRecommendedSql(notDisliked: string, rankScore: string): string {
-  return `select (select summary from places where id = ranked.id)
-    from (
-      select id, score, prominence_score,
-             row_number() over (partition by category order by score desc, prominence_score desc, id) as category_rank
-      from (select category, tags, ${rankScore} as score from place_profiles as places) as profiles
+  return `with profiles as (
+      select category, tags, ${rankScore} as score
+      from place_profiles as places
+      order by score desc
+    ), best_places as (
+      select id, category, score, prominence_score
+      from profiles
       cross join lateral (
         select id, prominence_score
         from places
         where category = profiles.category and tags = profiles.tags and not is_archived and ${notDisliked}
         order by prominence_score desc, id
         limit ${MAX_CANDIDATES_PER_CATEGORY}
-      ) as best
+      ) as places
       where score > 0
+      order by score desc, prominence_score desc, id
+      limit ${RANKED_PLACE_COUNT}
+    )
+    select (select summary from places where id = ranked.id)
+    from (
+      select id, score, prominence_score,
+             row_number() over (partition by category order by score desc, prominence_score desc, id) as category_rank
+      from best_places
     ) as ranked
     where category_rank <= ${MAX_CANDIDATES_PER_CATEGORY}
     order by score desc, prominence_score desc, id
@@ -62,7 +73,7 @@ function buildNearbySql(conditions: string, rankScore: string, position: string)
       from places
       where not is_archived and ${conditions}
       order by distance_meters
-      fetch first ${NEARBY_PLACE_COUNT} rows with ties
+      fetch first ${RANKED_PLACE_COUNT} rows with ties
     ) as places
     order by floor(distance_meters / ${DISTANCE_BAND_METERS}), ${rankScore} desc, distance_meters, id
     limit ${CANDIDATE_COUNT}`;

@@ -25,7 +25,11 @@ export function buildNotDislikedSql(parameters: SqlParameters, profile: TastePro
   const listValues = (dislikeKind: Dislike['kind']): string[] =>
     dislikes.filter(({ kind }) => kind === dislikeKind).map(({ value }) => value);
 
-  return `(places.id <> all(${parameters.add(profile.dislikedPlaceIds, 'uuid[]')})
+  const isNotDislikedPlace = `places.id <> all(${parameters.add(profile.dislikedPlaceIds, 'uuid[]')})`;
+  if (dislikes.length === 0) {
+    return isNotDislikedPlace;
+  }
+  return `(${isNotDislikedPlace}
     and places.category <> all(${parameters.add(listValues('category'), 'text[]')})
     and not places.tags && ${parameters.add(listValues('tag'), 'text[]')}
     and not places.cuisines && ${parameters.add(listValues('cuisine'), 'text[]')}

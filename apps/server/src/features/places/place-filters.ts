@@ -18,8 +18,12 @@ export function buildIsOpenSql(parameters: SqlParameters, instant: Date): string
 
 function buildMaxOccupancySql(parameters: SqlParameters, maxOccupancy: OccupancyLevel, now: Date): string {
   const levels = OCCUPANCY_LEVELS.slice(0, OCCUPANCY_LEVELS.indexOf(maxOccupancy) + 1);
-  return `places.occupancy_level = any(${parameters.add(levels, 'text[]')})
-    and places.occupancy_updated_at >= ${parameters.add(getOccupancyCutoff(now), 'timestamptz')}`;
+  return `(
+    select occupancy_level = any(${parameters.add(levels, 'text[]')})
+       and occupancy_updated_at >= ${parameters.add(getOccupancyCutoff(now), 'timestamptz')}
+    from places as reports
+    where reports.id = places.id
+  )`;
 }
 
 /**
@@ -30,7 +34,10 @@ function combineWithIndexPredicate(indexPredicate: string, condition: string): s
   return `${indexPredicate} and coalesce(${condition}, false)`;
 }
 
-/** Returns one condition on `places` for each filter that `query` sets. A distance needs a position. */
+/**
+ * Returns one condition for each filter that `query` sets. A distance needs a position. The conditions apply to
+ * `places`, and to `search_documents` under that alias.
+ */
 export function buildFilterConditions(parameters: SqlParameters, query: PlaceListQuery, now: Date): string[] {
   const position = resolvePosition(query);
   const conditions: string[] = [];

@@ -15,21 +15,21 @@ export async function saveSearchDocuments(database: Database, places: Searchable
   const documents = places.map((place) => ({ id: place.id, lexemes: listPlaceLexemes(place) }));
   await executeStatement(
     database,
-    `with documents as (
-       select id, projected_position, prominence_score, array_to_tsvector(lexemes) as lexemes, is_archived
-       from json_to_recordset($1) as document (id uuid, lexemes text[])
-       join places using (id)
-     ), archived as (
-       delete from search_documents
-       where place_id = any(array(select id from documents where is_archived))
+    `delete from search_documents
+     where place_id = any($1)`,
+    [places.map(({ id }) => id)],
+  );
+  await executeStatement(
+    database,
+    `insert into search_documents (
+       place_id, projected_position, prominence_score, lexemes, category, district_key, amenities, open_minutes,
+       is_occupancy_enabled
      )
-     insert into search_documents (place_id, projected_position, prominence_score, lexemes)
-     select id, projected_position, prominence_score, lexemes
-     from documents
-     where not is_archived
-     on conflict (place_id) do update
-     set projected_position = excluded.projected_position, prominence_score = excluded.prominence_score,
-         lexemes = excluded.lexemes`,
+     select id, projected_position, prominence_score, array_to_tsvector(lexemes), category, district_key, amenities,
+            open_minutes, is_occupancy_enabled
+     from json_to_recordset($1) as document (id uuid, lexemes text[])
+     join places using (id)
+     where not is_archived`,
     [JSON.stringify(documents)],
   );
 }

@@ -29,16 +29,16 @@ export function listMatches(
   const position = resolvePosition(query);
   const distanceSql = position ? `projected_position <-> ${buildPositionSql(parameters, position)}` : '0';
   const filters = buildFilterConditions(parameters, query, now);
-  const filterSql = filters.length > 0 ? `and (select ${filters.join(' and ')} from places where id = place_id)` : '';
   const cursorSql = cursor && parameters.addRow(cursor, ['integer', 'integer', 'float8', 'uuid']);
   const tierConditions = tiers.map((tier) => `lexemes @@ ${parameters.add(tier, 'tsquery')}`);
 
-  const branches = tierConditions.map((condition, index) => {
-    const sortKeySql = `${firstRank + index}, -prominence_score, ${distanceSql}, place_id`;
+  const branches = tierConditions.map((tierCondition, index) => {
+    const sortKeySql = `${firstRank + index}, -prominence_score, ${distanceSql}, id`;
+    const notInEarlierTiers = tierConditions.slice(0, index).map((condition) => `not ${condition}`);
     return `(
       select ${sortKeySql}
-      from search_documents
-      where ${[condition, ...tierConditions.slice(0, index)].join(' and not ')} ${filterSql}
+      from search_documents as places (id)
+      where ${[tierCondition, ...filters, ...notInEarlierTiers].join(' and ')}
         ${cursorSql ? `and (${sortKeySql}) > ${cursorSql}` : ''}
       order by 2, 3, 4
       limit ${PAGE_QUERY_LIMIT}

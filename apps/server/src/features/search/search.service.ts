@@ -21,8 +21,11 @@ async function* generateStages(database: Database, words: string[]): AsyncGenera
   const corrections = await findCorrections(database, words);
   yield buildDirectTiers(words, corrections);
   yield buildTypoTiers(words, corrections, []);
-  if (lastWord.length >= MIN_CORRECTABLE_PREFIX_LENGTH) {
-    yield buildTypoTiers(words, corrections, await findPrefixCorrections(database, lastWord));
+
+  const isCorrectablePrefix = lastWord.length >= MIN_CORRECTABLE_PREFIX_LENGTH;
+  const prefixCorrections = isCorrectablePrefix ? await findPrefixCorrections(database, lastWord) : [];
+  if (prefixCorrections.length > 0) {
+    yield buildTypoTiers(words, corrections, prefixCorrections);
   }
 }
 
