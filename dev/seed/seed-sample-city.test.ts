@@ -47,7 +47,7 @@ describe('seedSampleCity', () => {
     expect(sight.body.transit[0]).toMatchObject({ mode: 'tram', stopName: 'Sultanahmet' });
   });
 
-  it('gives the explorer login points to spend, also just before midnight', async () => {
+  it('gives the explorer login points to spend, also at 23:59 in Istanbul', async () => {
     clock.setTime(new Date('2027-01-11T20:59:00Z'));
     await seedSampleCity(dependencies);
     const { id } = await findAccountByEmail(pool, 'explorer@semt.test');

@@ -10,6 +10,7 @@ import { seedOccupancy, seedPlaces } from './seed-places';
 import { seedReservations } from './seed-reservations';
 import { seedReviews } from './seed-reviews';
 import { seedRewards } from './seed-rewards';
+import { seedRoutes } from './seed-routes';
 
 async function seedCityIfEmpty(client: PoolClient, now: Date): Promise<SampleAccounts | undefined> {
   // The lock keeps two servers that start together from both finding the database empty.
@@ -28,6 +29,7 @@ async function seedActivity(dependencies: Dependencies, accounts: SampleAccounts
   await Promise.all([seedPhotos(dependencies), seedReviews(dependencies, accounts)]);
   await seedReservations(dependencies, accounts);
   await seedRewards(dependencies, accounts);
+  await seedRoutes(dependencies, accounts.explorerId);
   // Staff get their roles last, so that the sample reservations send them no mail.
   await seedStaffRoles(dependencies.pool);
 }
