@@ -39,7 +39,8 @@ async function scheduleRetry(
   await runInTransaction(pool, async (client) => {
     await jobQueue.deleteJob(job.name, job.id, { db: createJobDatabase(client) });
     if (failureCount < MAX_FAILURE_COUNT) {
-      await queueDelivery(jobQueue, client, { ...job.data, failureCount }, delaySeconds);
+      // Keeping the id leaves one retry even when two instances ran the job after its timeout.
+      await queueDelivery(jobQueue, client, { ...job.data, failureCount }, { id: job.id, startAfter: delaySeconds });
       logger.warn({ ...logFields, delaySeconds }, 'Delivery failed and will be retried');
     } else {
       logger.error(logFields, 'Delivery failed and was abandoned');

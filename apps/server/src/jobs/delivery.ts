@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import type { PushMessage } from '@semt/domain';
 import type { PoolClient } from 'pg';
+import type PgBoss from 'pg-boss';
 
 import type { Mail } from '../adapters/mailer';
 import { createJobDatabase, type DeliveryQueue, type JobQueue } from './job-queue';
@@ -39,8 +40,8 @@ export async function queueDelivery<Queue extends DeliveryQueue>(
   jobQueue: JobQueue,
   client: PoolClient,
   delivery: Delivery<Queue>,
-  delaySeconds = 0,
+  overrides: PgBoss.JobOptions = {},
 ): Promise<void> {
   const id = delivery.order && createJobId(delivery.recipient, delivery.order.key);
-  await jobQueue.send(delivery.queue, delivery, { id, db: createJobDatabase(client), startAfter: delaySeconds });
+  await jobQueue.send(delivery.queue, delivery, { id, db: createJobDatabase(client), ...overrides });
 }

@@ -1,14 +1,6 @@
 import { z } from 'zod';
 
-import {
-  createTextSchema,
-  dateSchema,
-  idSchema,
-  instantSchema,
-  pageQuerySchema,
-  queryListSchema,
-  TEXT_LIMITS,
-} from '../common-schemas';
+import { dateSchema, idSchema, instantSchema, pageQuerySchema, queryListSchema, TEXT_LIMITS } from '../common-schemas';
 import { placeSchema } from '../places/place-schemas';
 import { createOptionalTextSchema, optionalPhoneSchema } from '../venues/optional-text-schemas';
 
