@@ -13,7 +13,7 @@ interface LocatedArea {
   hub: Location | undefined;
 }
 
-export async function locateArea(database: Database, name: string): Promise<LocatedArea | undefined> {
+export async function locateArea(database: Database, name: string): Promise<LocatedArea> {
   const area = await findArea(database, name);
   const areaKey = createNameKey(area?.name ?? name);
   return { areaKey, hub: (await findAreaHub(database, areaKey)) ?? area };

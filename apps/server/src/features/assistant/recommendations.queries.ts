@@ -4,7 +4,7 @@ import { queryRows, type Database } from '../../database/query';
 import { SqlParameters } from '../../database/sql-parameters';
 import { buildNotDislikedSql, buildRankScoreSql } from '../personalisation/rank-score';
 import type { TasteProfile } from '../personalisation/taste-profile.queries';
-import { buildPositionSql, type StoredPlaceSummary } from '../places/place-columns';
+import { buildPositionSql, buildWithinDistanceSql, type StoredPlaceSummary } from '../places/place-columns';
 import { buildIsOpenSql } from '../places/place-filters';
 import { countKinds, listSufficientCategories, listSufficientCuisines } from './criteria-match';
 import {
@@ -23,9 +23,12 @@ const CANDIDATES_PER_UNREQUESTED_KIND = 10;
 const BEST_PROFILE_COUNT = 40;
 // Within one band of distance the user's taste decides the order. Bands end at 1, 4, 9… times this distance.
 const FIRST_DISTANCE_BAND_METERS = 150;
+const CLOSE_TO_USER_METERS = 1500;
 
 export type SearchScope =
-  { type: 'area'; areaKey: string } | { type: 'circle'; center: Location; radiusMeters: number } | { type: 'city' };
+  | { type: 'area'; areaKey: string }
+  | { type: 'circle'; center: Location; radiusMeters: number }
+  | { type: 'city'; center?: Location };
 
 export interface Search {
   criteria: Criteria;
@@ -45,7 +48,7 @@ function countCandidatesPerKind(criteria: Criteria): number {
 }
 
 /** Narrows the city, through indexes, to the best places by category and tags and those with a requested sparse fact. */
-function buildCitySql(parameters: SqlParameters, { criteria, profile, now }: Search): string {
+function buildCitySql(parameters: SqlParameters, { criteria, profile, userLocation, now }: Search): string {
   const categories = parameters.add(listSufficientCategories(criteria), 'text[]');
   const isAnyKind = parameters.add(criteria.categories.length + criteria.cuisines.length === 0, 'boolean');
   const nameMatches = criteria.nameKeywords && `union all ${buildNameMatchesSql(parameters, criteria.nameKeywords)}`;
@@ -73,6 +76,7 @@ function buildCitySql(parameters: SqlParameters, { criteria, profile, now }: Sea
     or places.cuisines && ${parameters.add(listSufficientCuisines(criteria), 'text[]')}
     or places.amenities && ${parameters.add(criteria.amenities, 'text[]')}
     or ${criteria.isOpenNow ? buildIsOpenSql(parameters, now) : 'false'}
+    or ${userLocation ? buildWithinDistanceSql(parameters, userLocation, CLOSE_TO_USER_METERS) : 'false'}
   )`;
 }
 
@@ -102,14 +106,25 @@ function buildFilterSql(parameters: SqlParameters, { criteria, profile, now }: S
   return `not places.is_archived and (${conditions.join(' and ')}) is true`;
 }
 
+function buildDistanceSql(parameters: SqlParameters, origin: Location | undefined): string {
+  return origin ? `projected_position <-> ${buildPositionSql(parameters, origin)}` : '0';
+}
+
+/** Distance outranks taste only when it was asked for. Otherwise it breaks ties, in coarse steps. */
+function buildPreferenceSql(isDistanceRequested: boolean): string {
+  const leadingKeys = isDistanceRequested
+    ? `floor(sqrt(distance_meters / ${FIRST_DISTANCE_BAND_METERS})), rank_score desc, distance_meters`
+    : `rank_score desc, floor(sqrt(distance_meters / ${CLOSE_TO_USER_METERS}))`;
+  return `${leadingKeys}, rating_score desc, prominence_score desc, id`;
+}
+
 /** Returns the best places of the requested kinds in `scope`: by the request first, then by the rank score. */
 export function listCandidates(database: Database, search: Search, scope: SearchScope): Promise<Candidate[]> {
   const { criteria, profile, userLocation } = search;
   const parameters = new SqlParameters();
-  const origin = scope.type === 'circle' ? scope.center : criteria.isNearby && userLocation;
-  const distance = origin ? `projected_position <-> ${buildPositionSql(parameters, origin)}` : '0';
-  const preference = `floor(sqrt(distance_meters / ${FIRST_DISTANCE_BAND_METERS})), rank_score desc, distance_meters,
-    rating_score desc, prominence_score desc, id`;
+  const center = scope.type === 'area' ? undefined : scope.center;
+  const distance = buildDistanceSql(parameters, center ?? userLocation);
+  const preference = buildPreferenceSql(center !== undefined || criteria.isNearby);
   return queryRows<Candidate>(
     database,
     `select (select summary from places where id = ranked.id), match_score as "matchScore"

@@ -1,4 +1,4 @@
-import type { PlaceSummary } from '@semt/domain';
+import { createNameKey, type PlaceSummary } from '@semt/domain';
 
 import type { Database } from '../../database/query';
 import { selectVariedPlaces } from '../personalisation/variety';
@@ -10,7 +10,6 @@ import { listCandidates, type Candidate, type Search, type SearchScope } from '.
 const CARD_COUNT = 5;
 const MAX_CARDS_PER_CATEGORY = 3;
 const SEARCH_RADII_METERS = [1000, 3000, 10_000];
-const CITY_SCOPE: SearchScope = { type: 'city' };
 
 export interface Recommendation {
   places: PlaceSummary[];
@@ -18,18 +17,29 @@ export interface Recommendation {
   widenedScope?: SearchScope;
 }
 
-function listCircles(center: Location | undefined): SearchScope[] {
-  return center ? SEARCH_RADII_METERS.map((radiusMeters) => ({ type: 'circle', center, radiusMeters })) : [];
+function listScopesAround(center: Location | undefined): SearchScope[] {
+  const circles = center
+    ? SEARCH_RADII_METERS.map((radiusMeters) => ({ type: 'circle' as const, center, radiusMeters }))
+    : [];
+  return [...circles, { type: 'city', center }];
 }
 
 /** Returns the requested location, and then ever wider ones. */
 async function listScopes(database: Database, { criteria, userLocation, now }: Search): Promise<SearchScope[]> {
   const landmarkLocation = await locateLandmark(database, criteria, now);
   if (landmarkLocation || criteria.area === null) {
-    return [...listCircles(landmarkLocation ?? (criteria.isNearby ? userLocation : undefined)), CITY_SCOPE];
+    return listScopesAround(landmarkLocation ?? (criteria.isNearby ? userLocation : undefined));
   }
   const { areaKey, hub } = await locateArea(database, criteria.area);
-  return [{ type: 'area', areaKey }, ...listCircles(hub), CITY_SCOPE];
+  return [{ type: 'area', areaKey }, ...listScopesAround(hub)];
+}
+
+/** Moves each further branch of a chain behind every other place. */
+function demoteRepeatedNames(candidates: Candidate[]): Candidate[] {
+  const nameKeys = candidates.map(({ summary }) => createNameKey(summary.name));
+  const firstBranches = candidates.filter((_candidate, index) => nameKeys.indexOf(nameKeys[index] ?? '') === index);
+  const furtherBranches = candidates.filter((candidate) => !firstBranches.includes(candidate));
+  return [...firstBranches, ...furtherBranches.map((candidate) => ({ ...candidate, matchScore: -1 }))];
 }
 
 /** Variety chooses only among equal matches, so that it never displaces a better one. */
@@ -59,7 +69,7 @@ export async function recommendPlaces(database: Database, search: Search): Promi
   for (const [scopeIndex, scope] of (await listScopes(database, search)).entries()) {
     const candidates = await listCandidates(database, search, scope);
     if (candidates.length > 0) {
-      const cards = selectPage(candidates, search.criteria.pageIndex ?? 0);
+      const cards = selectPage(demoteRepeatedNames(candidates), search.criteria.pageIndex ?? 0);
       return {
         places: cards.map((summary) => createPlaceSummary(summary, search.now)),
         widenedScope: scopeIndex > 0 ? scope : undefined,

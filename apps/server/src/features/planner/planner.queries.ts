@@ -12,6 +12,7 @@ import { OPEN_AIR_CATEGORIES } from './stop-options';
 
 const SEARCH_RADIUS_METERS = 4000;
 const CANDIDATES_PER_CATEGORY = 12;
+const POINTS_PER_KILOMETER = 2.25;
 const MIN_CHAIN_BRANCH_COUNT = 4;
 
 /** Where a route is planned: around `center`, close to any of `anchors`, and preferably in the area. */
@@ -28,10 +29,11 @@ export interface StopCandidate {
   isInArea: boolean;
 }
 
-/** Fame counts most for a sight, and size for a park. A chain's branch is a last resort. */
+/** Fame counts most for a sight, and size for a park. A sit-down meal beats a snack, and a chain is a last resort. */
 function buildAppealSql(parameters: SqlParameters, criteria: Criteria, profile: TasteProfile): string {
   return `least(prominence_score, 120) / 20.0
     + case when category = 'park' then least(radius_meters, 250) / 100.0 - 1 else 0.5 end
+    - (category = 'restaurant' and 'budget' = any(tags))::integer * 0.75
     + (rating_score - 3000) / 1000.0
     + 0.75 * ${buildRankScoreSql(parameters, profile)}
     + 1.5 * (${buildOverlapCountSql(parameters, 'tags', criteria.tags)})
@@ -67,9 +69,9 @@ export function listStopCandidates(
          and ${buildMandatorySql(parameters, criteria, profile)}
      )
      select (select summary from places where id = ranked.id), is_in_area as "isInArea",
-            appeal_score + is_in_area::integer - 1.5 * kilometers as "appealScore"
+            appeal_score + is_in_area::integer - ${POINTS_PER_KILOMETER} * kilometers as "appealScore"
      from (
-       select *, row_number() over (partition by category order by appeal_score - 2.5 * kilometers desc, id) as category_rank
+       select *, row_number() over (partition by category order by appeal_score - ${POINTS_PER_KILOMETER} * kilometers desc, id) as category_rank
        from scored
      ) as ranked
      where category_rank <= ${CANDIDATES_PER_CATEGORY}

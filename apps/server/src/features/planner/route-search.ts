@@ -31,7 +31,8 @@ function isComplementary(stops: PlannedStop[], option: StopOption): boolean {
   });
 }
 
-function extendDraft(draft: Draft, option: StopOption, { startMinute, criteria }: RouteRequest): Draft | undefined {
+function extendDraft(draft: Draft, option: StopOption, request: RouteRequest): Draft | undefined {
+  const { startMinute } = request;
   const missingRequiredCount = draft.missingRequiredCount - Number(option.isRequired);
   if (draft.stops.length + missingRequiredCount >= ROUTE_LIMITS.maxStopCount || !isComplementary(draft.stops, option)) {
     return undefined;
@@ -54,7 +55,7 @@ function extendDraft(draft: Draft, option: StopOption, { startMinute, criteria }
   if (hasRoomForMeal && calculateMissedMealShare(stops) === 1) {
     return undefined;
   }
-  const stopScore = scoreStop(draft.stops, stop, { leg, waitingMinutes: stop.start - arrivalMinute }, criteria);
+  const stopScore = scoreStop(draft.stops, stop, { leg, waitingMinutes: stop.start - arrivalMinute }, request);
   return { stops, score: draft.score + stopScore, missingRequiredCount };
 }
 

@@ -1,11 +1,11 @@
 import { calculateDistanceMeters, type Category, type Criteria, type PlaceSummary, type RouteLeg } from '@semt/domain';
 
 import { findMealTime } from './meals';
-import { DAYTIME, type PlannedStop } from './stop-options';
+import { OPEN_AIR_CATEGORIES, type PlannedStop } from './stop-options';
 
 /** For scale, an ordinary café has an appeal of about 1 point and a world-famous sight about 6. */
 const POINTS = {
-  stop: 1.5,
+  stop: 2,
   requiredStop: 8,
   requestedKind: 6,
   requestedOrder: 2,
@@ -30,8 +30,19 @@ const LONG_WALK_MINUTES = 20;
 const BREAKFAST_END_MINUTE = 11 * 60;
 const EARLIEST_START_MINUTES: Partial<Record<Category, number>> = { dessert: 12 * 60, bar: 17 * 60 };
 
-function scoreTimeOfDay(earlierStops: PlannedStop[], stop: PlannedStop): number {
-  const { category, kind, cuisines } = stop.option.place;
+// In Istanbul, from January to December.
+const DUSK_HOURS = [18, 18.5, 19, 19.5, 20, 20.5, 20.5, 20, 19.25, 18.5, 17.75, 17.5];
+const BEACH_MONTHS = [5, 6, 7, 8, 9];
+
+function isWrongTime({ option: { place }, start, end }: PlannedStop, date: string): boolean {
+  const month = Number(date.slice(5, 7));
+  const isAfterDark = OPEN_AIR_CATEGORIES.includes(place.category) && end > (DUSK_HOURS[month - 1] ?? 0) * 60;
+  const isOutOfSeason = place.category === 'beach' && !BEACH_MONTHS.includes(month);
+  return isAfterDark || isOutOfSeason || start < (EARLIEST_START_MINUTES[place.category] ?? 0);
+}
+
+function scoreTimeOfDay(earlierStops: PlannedStop[], stop: PlannedStop, date: string): number {
+  const { category, cuisines } = stop.option.place;
   if (category === 'restaurant') {
     const mealTime = findMealTime(stop);
     if (mealTime && !earlierStops.some((earlierStop) => findMealTime(earlierStop) === mealTime)) {
@@ -39,9 +50,8 @@ function scoreTimeOfDay(earlierStops: PlannedStop[], stop: PlannedStop): number 
     }
     return cuisines.includes('breakfast') && stop.start < BREAKFAST_END_MINUTE ? 0 : POINTS.wrongTime;
   }
-  const isTooEarly = stop.start < (EARLIEST_START_MINUTES[category] ?? 0);
-  const isAfterDark = kind === 'sight' && stop.end > DAYTIME.end;
-  return isTooEarly || isAfterDark ? POINTS.wrongTime : 0;
+  const isDessertFirst = category === 'dessert' && earlierStops.length === 0;
+  return isDessertFirst || isWrongTime(stop, date) ? POINTS.wrongTime : 0;
 }
 
 function scoreVariety(earlierPlaces: PlaceSummary[], place: PlaceSummary): number {
@@ -90,13 +100,13 @@ export function scoreStop(
   earlierStops: PlannedStop[],
   stop: PlannedStop,
   { leg, waitingMinutes }: { leg: RouteLeg | undefined; waitingMinutes: number },
-  criteria: Criteria,
+  { criteria, date }: { criteria: Criteria; date: string },
 ): number {
   const { place, appealScore, isRequired } = stop.option;
   const earlierPlaces = earlierStops.map(({ option }) => option.place);
   return (
     (isRequired ? POINTS.requiredStop : POINTS.stop + appealScore) +
-    scoreTimeOfDay(earlierStops, stop) +
+    scoreTimeOfDay(earlierStops, stop, date) +
     scoreVariety(earlierPlaces, place) +
     scoreRequest(earlierPlaces, stop, criteria) +
     (leg ? scoreLeg(earlierPlaces, place, leg) : 0) +

@@ -3,7 +3,7 @@ import { AMENITIES, CATEGORIES, criteriaSchema, CUISINES, VIBE_TAGS, type Criter
 import { DISTRICT_NAMES } from '../vocabulary/areas';
 import type { Concept } from '../vocabulary/concepts';
 import { NAME_KEYWORD_GROUPS } from '../vocabulary/name-keywords';
-import { KIND_SELECTORS, hasRequested, isTerm, listRequested, type Term } from './terms';
+import { getLastWord, hasRequested, isTerm, KIND_SELECTORS, listRequested, type Term } from './terms';
 
 /** What a request asks for by negating something else. */
 const OPPOSITES: Partial<Record<Concept, Concept>> = {
@@ -14,16 +14,23 @@ const OPPOSITES: Partial<Record<Concept, Concept>> = {
   'food:meat': 'cuisine:vegetarian',
 };
 
+const EXCLUSION_ALIASES: Partial<Record<Concept, Concept>> = {
+  'drawback:crowded': 'tag:lively',
+  'food:alcohol': 'category:bar',
+};
+
+const STARTING_POINT_WORDS = ['im', 'am', 'were', 'staying', 'live', 'based', 'from'];
+
 export const EMPTY_CRITERIA = criteriaSchema.parse({});
 
 function isNegated({ polarity }: Term): boolean {
   return polarity === 'refused' || polarity === 'disliked';
 }
 
-function listExclusions(negatedTerms: Term[]): string[] {
-  const exclusions = negatedTerms
-    .filter((term) => isTerm(term, 'category', 'cuisine', 'tag', 'area', 'drawback:crowded'))
-    .map(({ concept }) => (concept === 'drawback:crowded' ? 'tag:lively' : concept));
+function listExclusions(negatedTerms: Term[]): Concept[] {
+  const exclusions = negatedTerms.flatMap((term) =>
+    isTerm(term, 'category', 'cuisine', 'tag', 'area') ? term.concept : (EXCLUSION_ALIASES[term.concept] ?? []),
+  );
   return [...new Set(exclusions)];
 }
 
@@ -41,25 +48,37 @@ function listImpliedConcepts(terms: Term[]): Concept[] {
   return concepts;
 }
 
-/** Prefers a quarter to a district, and otherwise the first that the text names. */
-function selectArea(terms: Term[], excluded: string[]): string | null {
-  const names = listRequested(terms, 'area')
-    .filter(({ concept }) => !excluded.includes(concept))
-    .map(({ concept }) => concept.slice('area:'.length));
+/** "Beşiktaş'tayım", "I'm in Beşiktaş", "from Beşiktaş". */
+function isStartingPoint(terms: Term[], index: number): boolean {
+  const precedingWords = terms.slice(Math.max(0, index - 2), index).map(getLastWord);
+  return (
+    /[dt][ae](n|yi[mz])$/.test(getLastWord(terms[index])) ||
+    precedingWords.some((word) => STARTING_POINT_WORDS.includes(word))
+  );
+}
+
+/** Prefers a quarter to a district, then a destination to a starting point, then the first that the text names. */
+function selectArea(terms: Term[]): string | null {
+  const destinations = terms.filter((_term, index) => !isStartingPoint(terms, index));
+  const names = listRequested([...destinations, ...terms], 'area').map(({ concept }) => concept.slice('area:'.length));
   return names.find((name) => !DISTRICT_NAMES.includes(name)) ?? names[0] ?? null;
 }
 
 function selectNameKeywords(terms: Term[]): Pick<Criteria, 'nameKeywords'> {
-  const words = listRequested(terms, ...KIND_SELECTORS).flatMap(({ tokens }) => tokens.map(({ text }) => text));
+  const kindTerms = listRequested(terms, ...KIND_SELECTORS).filter((term) => !isTerm(term, 'category:restaurant'));
+  const words = kindTerms.flatMap(({ tokens }) => tokens.map(({ text }) => text));
   const nameKeywords = NAME_KEYWORD_GROUPS.filter((group) =>
     group.some((keyword) => words.some((word) => word.startsWith(keyword))),
   ).flat();
-  return nameKeywords.length > 0 ? { nameKeywords } : {};
+  // In "pizza or sushi" a keyword would favour one of the choices.
+  const isOneKind = new Set(kindTerms.map(({ concept }) => concept)).size === 1;
+  return isOneKind && nameKeywords.length > 0 ? { nameKeywords } : {};
 }
 
 export function buildRequestCriteria(terms: Term[]): Criteria {
-  const excluded = listExclusions(terms.filter(isNegated));
   const requestedConcepts = terms.filter(({ polarity }) => polarity === 'requested').map(({ concept }) => concept);
+  // "Tea instead of coffee" refuses a word, not the café.
+  const excluded = listExclusions(terms.filter(isNegated)).filter((concept) => !requestedConcepts.includes(concept));
   const concepts = new Set(
     [...requestedConcepts, ...listImpliedConcepts(terms)].filter((concept) => !excluded.includes(concept)),
   );
@@ -72,7 +91,7 @@ export function buildRequestCriteria(terms: Term[]): Criteria {
     cuisines: selectValues('cuisine', CUISINES),
     tags: selectValues('tag', VIBE_TAGS),
     amenities: selectValues('amenity', AMENITIES),
-    area: selectArea(terms, excluded),
+    area: selectArea(terms),
     isNearby: concepts.has('flag:nearby') || concepts.has('flag:closer'),
     isOpenNow: concepts.has('flag:openNow'),
     excluded,

@@ -15,6 +15,7 @@ interface TextContext {
   hasKind: boolean;
   hasVenue: boolean;
   hasPlaceNoun: boolean;
+  hasWish: boolean;
   hasTime: boolean;
   hasOuting: boolean;
 }
@@ -22,6 +23,8 @@ interface TextContext {
 interface Context extends TextContext {
   previous: Term | undefined;
   next: Term | undefined;
+  /** The following term, even if it is a filler. */
+  adjacent: Term | undefined;
   /** The noun that the word would modify as an adjective. */
   head: Term | undefined;
 }
@@ -33,14 +36,14 @@ function isComplement({ previous }: Context): boolean {
 }
 
 /** A nationality is a cuisine, except in "Turkish coffee", "Japanese art" or "Italian flag". */
-function resolveNationality(cuisine: Concept, { next, hasVenue, hasPlaceNoun }: Context): Concept {
+function resolveNationality(cuisine: Concept, { next, hasVenue, hasPlaceNoun, hasWish }: Context): Concept {
   if (isTerm(next, 'category:restaurant', 'homonym:eat')) {
     return cuisine;
   }
   if (isTerm(next, 'category', 'cuisine:breakfast', 'homonym:art', 'homonym:historic', 'offTopic')) {
     return 'filler';
   }
-  return isTerm(next, 'unknown', 'commonWord') && !hasVenue && !hasPlaceNoun ? 'commonWord' : cuisine;
+  return isTerm(next, 'unknown', 'commonWord') && !(hasVenue || hasPlaceNoun || hasWish) ? 'commonWord' : cuisine;
 }
 
 function resolveHistoric({ head, hasVenue, hasOuting }: Context): Concept {
@@ -74,6 +77,8 @@ const RESOLVERS: Record<`homonym:${Homonym}`, (context: Context) => Concept> = {
   'homonym:art': ({ hasVenue, hasOuting }) => (hasVenue && !hasOuting ? 'tag:artsy' : 'category:gallery'),
   'homonym:open': ({ hasTime }) => (hasTime ? 'filler' : 'flag:openNow'),
   'homonym:close': (context) => (isComplement(context) ? 'near:previous' : 'flag:nearby'),
+  'homonym:quite': ({ adjacent }) =>
+    isTerm(adjacent, ...KIND_SELECTORS, 'placeNoun', 'link', 'preposition') ? 'tag:quiet' : 'filler',
   'homonym:suitable': (context) => (isComplement(context) ? 'filler' : 'tag:budget'),
   'homonym:marketOrSunday': ({ hasKind, hasVenue, hasOuting, hasPlaceNoun, previous, next }) => {
     const isListed = [previous, next].some((term) => isTerm(term, 'link:and', 'link:or'));
@@ -105,6 +110,7 @@ export function resolveHomonyms(terms: Term[]): Term[] {
     hasKind: hasRequested(terms, ...KIND_SELECTORS),
     hasVenue: hasRequested(terms, ...VENUE_SELECTORS, 'homonym:eat', 'homonym:drink'),
     hasPlaceNoun: hasRequested(terms, 'placeNoun'),
+    hasWish: hasRequested(terms, 'request', 'area', 'flag'),
     hasTime: hasRequested(
       terms,
       'time:today',
@@ -123,6 +129,7 @@ export function resolveHomonyms(terms: Term[]): Term[] {
     const context: Context = {
       ...textContext,
       previous: findNeighbour(terms, index, -1),
+      adjacent: terms[index + 1],
       next: findNeighbour(terms, index, 1),
       head: listNeighbours(terms, index, 1).find((other) => !isTerm(other, 'filler', 'tag', 'homonym:turkish', 'area')),
     };

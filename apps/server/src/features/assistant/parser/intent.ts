@@ -12,39 +12,58 @@ function countKinds(terms: Term[]): number {
   return new Set(listRequested(terms, ...KIND_SELECTORS).map(({ concept }) => concept)).size;
 }
 
+/** "Why is tea brown?" has a category word, but nothing in it asks for a place. */
+function isGeneralQuestion(terms: Term[]): boolean {
+  const isDescribedKind = hasRequested(terms, ...KIND_SELECTORS) && hasRequested(terms, ...DETAIL_SELECTORS);
+  return (
+    hasRequested(terms, 'offTopic:question') &&
+    hasRequested(terms, 'unknown', 'offTopic:service', 'offTopic:subject') &&
+    !hasRequested(terms, 'request', 'placeNoun', 'flag', 'route', 'dislike') &&
+    !isDescribedKind
+  );
+}
+
 function isOffTopic(terms: Term[]): boolean {
   const hasKind = countTerms(terms, ...KIND_SELECTORS) > 0;
   if (hasRequested(terms, 'offTopic:task')) {
-    return !(
-      hasRequested(terms, 'request:suggestion', 'placeNoun') &&
-      hasRequested(terms, 'category', 'placeNoun') &&
-      hasKind
-    );
+    const signals: ConceptSelector[][] = [
+      KIND_SELECTORS,
+      ['request:suggestion', 'request:outing'],
+      ['placeNoun'],
+      ['flag'],
+    ];
+    return signals.filter((selectors) => hasRequested(terms, ...selectors)).length < 2;
   }
   if (hasRequested(terms, 'offTopic:service')) {
     return !hasKind && !hasRequested(terms, 'request:outing', 'route:dayOut');
   }
   const hasOuting = hasRequested(terms, 'placeNoun', 'request:outing', 'route:explicit', 'route:dayOut');
+  return hasRequested(terms, 'offTopic:subject') && !hasKind && !hasOuting && countTerms(terms, 'tag', 'amenity') < 2;
+}
+
+/** A diet ("I am vegan") or a liking beside a dislike only explains it. */
+function hasRequestBesideDislike(terms: Term[]): boolean {
+  if (hasRequested(terms, 'request:suggestion', 'request:outing', 'route:explicit', 'route:plan', 'flag')) {
+    return true;
+  }
+  const hasKind = listRequested(terms, 'category', 'cuisine').some(
+    (term) => !isTerm(term, 'cuisine:vegan', 'cuisine:vegetarian'),
+  );
+  const hasDetail = hasRequested(terms, 'tag', 'amenity', 'area', 'cuisine', 'followUp:more');
+  if (hasRequested(terms, 'request:wish')) {
+    return hasKind || hasDetail || hasRequested(terms, 'placeNoun') || !hasRequested(terms, 'time:lasting', 'unknown');
+  }
   return (
-    hasRequested(terms, 'offTopic:subject') && !hasKind && !hasOuting && countTerms(terms, ...DETAIL_SELECTORS) < 2
+    (hasKind || (hasDetail && hasRequested(terms, 'placeNoun', 'followUp:more'))) && !hasRequested(terms, 'liking')
   );
 }
 
-/** A diet ("I am vegan") or a liking beside a dislike explains it and requests nothing. */
+/** Meat is no saved dislike: "et yemiyorum" gets vegetarian places instead. */
 function isDislikeOnly(terms: Term[]): boolean {
-  const hasDislike = terms.some(
-    (term) => term.polarity === 'disliked' && isTerm(term, ...KIND_SELECTORS, 'tag', 'drawback', 'area'),
-  );
-  const hasPlaceDislike = hasRequested(terms, 'dislike') && hasRequested(terms, 'placeNoun');
-  const requestedKinds = listRequested(terms, 'category', 'cuisine').filter(
-    (term) => !isTerm(term, 'cuisine:vegan', 'cuisine:vegetarian'),
-  );
-  const hasDescribedPlace =
-    hasRequested(terms, 'placeNoun') && hasRequested(terms, 'tag', 'amenity', 'area', 'cuisine');
-  const hasRequest =
-    hasRequested(terms, 'request', 'route:explicit', 'route:plan', 'flag', 'followUp:more') ||
-    ((requestedKinds.length > 0 || hasDescribedPlace) && !hasRequested(terms, 'liking'));
-  return (hasDislike || hasPlaceDislike) && !hasRequest;
+  const hasPlaceDislike = terms
+    .filter((term) => term.polarity === 'disliked' && !isTerm(term, 'food:meat'))
+    .some((term) => isTerm(term, ...KIND_SELECTORS, 'tag', 'drawback', 'area', 'placeNoun'));
+  return hasPlaceDislike && !hasRequestBesideDislike(terms);
 }
 
 function hasStopSequence(terms: Term[]): boolean {
@@ -73,11 +92,11 @@ function isPlaceRequest(terms: Term[]): boolean {
     return true;
   }
   const detailCount = countTerms(terms, ...DETAIL_SELECTORS, 'request:suggestion');
-  return detailCount > countTerms(terms, 'unknown') || (detailCount > 0 && hasRequested(terms, 'request'));
+  return detailCount > countTerms(terms, 'unknown') || (detailCount > 0 && hasRequested(terms, 'request', 'refuse'));
 }
 
 export function detectIntent(terms: Term[]): AssistantIntent {
-  if (isOffTopic(terms)) {
+  if (isOffTopic(terms) || isGeneralQuestion(terms)) {
     return 'out_of_scope';
   }
   if (isDislikeOnly(terms)) {

@@ -9,9 +9,11 @@ import { FUNCTION_WORD_PHRASES } from '../vocabulary/function-words';
 import { HOMONYM_PHRASES } from '../vocabulary/homonyms';
 import { NEGATION_PHRASES } from '../vocabulary/negation';
 import { OFF_TOPIC_PHRASES } from '../vocabulary/off-topic';
-import { REQUEST_PHRASES } from '../vocabulary/requests';
+import { CORRECTABLE_CUE_WORDS, REQUEST_PHRASES } from '../vocabulary/requests';
 import { TAG_PHRASES } from '../vocabulary/tags';
 import { createSpellingIndex } from './spelling';
+
+const MIN_CORRECTED_PART_LENGTH = 7;
 
 /** The endings that a vocabulary word accepts: a language's suffixes, any or none. */
 export type Endings = Locale | 'any' | 'none';
@@ -96,7 +98,15 @@ export const PHRASE_TRIE = createPhraseTrie(allPhrases);
 
 export const PATTERN_KEYS = new Set(allPhrases.flatMap(({ words }) => words.map(getPatternKey)));
 
-// Off-topic words are left out, so that a guessed correction never refuses a request.
+function listCorrectableWords({ words }: Phrase): string[] {
+  return words
+    .filter(
+      ({ stem, endings }) => endings !== 'any' && (words.length === 1 || stem.length >= MIN_CORRECTED_PART_LENGTH),
+    )
+    .map(({ stem }) => stem);
+}
+
+// Off-topic words and most cues are left out, so that a guessed correction does not refuse or invert a request.
 export const SPELLING_INDEX = createSpellingIndex(
-  new Set([...criterionPhrases, ...cuePhrases].flatMap(({ words }) => words.map(({ stem }) => stem))),
+  new Set([...criterionPhrases.flatMap(listCorrectableWords), ...CORRECTABLE_CUE_WORDS]),
 );

@@ -2,6 +2,7 @@ import { listCueScope } from './cue-scope';
 import {
   findNeighbour,
   getCueDirection,
+  getLastWord,
   hasRequested,
   isTerm,
   KIND_SELECTORS,
@@ -9,6 +10,9 @@ import {
   type Polarity,
   type Term,
 } from './terms';
+
+const OBJECT_PRONOUNS = ['them', 'it', 'those'];
+const EXCESS_WORDS = ['cok', 'fazla', 'asiri', 'too'];
 
 /** "Artık" makes a refusal lasting, and "today" makes a dislike temporary. */
 function getCuePolarity(cue: Term, { isLasting, isTemporary }: { isLasting: boolean; isTemporary: boolean }): Polarity {
@@ -44,6 +48,44 @@ function listDoubleNegatives(terms: Term[], cue: Term, cueIndex: number): Term[]
   return neighbour?.polarity === 'refused' ? [neighbour] : [];
 }
 
+/** A dislike may stand on the other side of its object: "sevmiyorum barları", "Museums? Hate them". */
+function listNegatedTerms(terms: Term[], cue: Term, cueIndex: number): Term[] {
+  const scope = listCueScope(terms, cue, cueIndex);
+  if (scope.length > 0 || !isTerm(cue, 'dislike')) {
+    return scope;
+  }
+  const followingScope = listCueScope(terms, { ...cue, concept: 'dislike:next' }, cueIndex);
+  const isReferringBack = getCueDirection(cue) === -1 || OBJECT_PRONOUNS.includes(getLastWord(terms[cueIndex + 1]));
+  if (followingScope.length > 0 || !isReferringBack) {
+    return followingScope;
+  }
+  const gapLength = listNeighbours(terms, cueIndex, -1).findIndex(
+    (term) => !isTerm(term, 'filler', 'boundary', 'link:comma', 'time'),
+  );
+  return listCueScope(terms, { ...cue, concept: 'dislike:previous' }, cueIndex - gapLength);
+}
+
+/** "Taksim çok kalabalık" and "Taksim is too crowded" refuse the area and the drawback without a negating word. */
+function listComplaints(terms: Term[]): Term[] {
+  return terms.flatMap((term, index) => {
+    if (!isTerm(term, 'drawback') || !EXCESS_WORDS.includes(getLastWord(terms[index - 1]))) {
+      return [];
+    }
+    const subject = findNeighbour(terms, index, -1);
+    const isStatement = !isTerm(findNeighbour(terms, index, 1), 'lack', 'refuse');
+    return subject && isTerm(subject, 'area') && isStatement ? [subject, term] : [];
+  });
+}
+
+/** The "places" of "kebab places" or "places that are loud" belongs to the dislike, and is no request. */
+function includePlaceNouns(terms: Term[]): Term[] {
+  return terms.map((term, index) => {
+    const previous = isTerm(term, 'placeNoun') ? findNeighbour(terms, index, -1) : undefined;
+    const isDisliked = previous?.polarity === 'disliked' || isTerm(previous, 'dislike:next');
+    return isDisliked ? { ...term, polarity: 'disliked' } : term;
+  });
+}
+
 /** In "loud bars" and "fish restaurants" only the modifier is negated. */
 function ignoreModifiedNouns(terms: Term[]): Term[] {
   return terms.map((term, index) => {
@@ -64,12 +106,15 @@ function ignoreModifiedNouns(terms: Term[]): Term[] {
 /** Sets the polarity of each term that the text refuses, dislikes or calls unimportant. */
 export function applyNegation(terms: Term[]): Term[] {
   const duration = { isLasting: hasRequested(terms, 'time:lasting'), isTemporary: hasRequested(terms, 'time:today') };
-  const polarities = new Map<Term, Polarity>(listNeitherNorItems(terms).map((term) => [term, 'refused']));
+  const polarities = new Map<Term, Polarity>(
+    [...listNeitherNorItems(terms), ...listComplaints(terms)].map((term) => [term, 'refused']),
+  );
   for (const [index, cue] of terms.entries()) {
     if (isTerm(cue, 'lack', 'refuse', 'dislike', 'unimportant')) {
-      listCueScope(terms, cue, index).forEach((term) => polarities.set(term, getCuePolarity(cue, duration)));
+      listNegatedTerms(terms, cue, index).forEach((term) => polarities.set(term, getCuePolarity(cue, duration)));
       listDoubleNegatives(terms, cue, index).forEach((term) => polarities.set(term, 'requested'));
     }
   }
-  return ignoreModifiedNouns(terms.map((term) => ({ ...term, polarity: polarities.get(term) ?? term.polarity })));
+  const markedTerms = terms.map((term) => ({ ...term, polarity: polarities.get(term) ?? term.polarity }));
+  return includePlaceNouns(ignoreModifiedNouns(markedTerms));
 }

@@ -56,18 +56,23 @@ function listCorrectedPatterns(word: string): WordPattern[] {
     .flatMap(listPatterns);
 }
 
+/** A mere prefix from inside a phrase, such as the "mu" of "yok mu*", is no evidence that a word is spelt correctly. */
+function isKnownWord(pattern: WordPattern): boolean {
+  return pattern.endings !== 'any' || PHRASE_TRIE.children.get(getPatternKey(pattern))?.concept !== undefined;
+}
+
 function readWord({ text, source }: Token): WordReading {
   if (ACCENT_HOMONYM.test(source.toLowerCase())) {
     return { patterns: [] };
   }
   const patterns = listPatterns(text);
-  if (patterns.length > 0) {
+  if (patterns.some(isKnownWord)) {
     return { patterns };
   }
-  const privativeStem = findPrivativeStem(text);
-  return privativeStem
-    ? { patterns: listPatterns(privativeStem), isPrivative: true }
-    : { patterns: listCorrectedPatterns(text) };
+  const privativePatterns = listPatterns(findPrivativeStem(text) ?? '').filter(isKnownWord);
+  return privativePatterns.length > 0
+    ? { patterns: privativePatterns, isPrivative: true }
+    : { patterns: [...patterns, ...listCorrectedPatterns(text)] };
 }
 
 function listMatches(node: PhraseNode, readings: WordReading[], index: number): PhraseMatch[] {

@@ -2,7 +2,7 @@ import type { PhraseTable } from './concepts';
 
 export const CATEGORY_PHRASES: PhraseTable = {
   'category:cafe': {
-    tr: `kafe, cafe, kafeterya, kahve, kahvehane, kıraathane, kave, kayfe, çay, çayhane, çay|kahve bahçe|ocağı|evi,
+    tr: `kafe, cafe, kafeterya, kahve, kahveci, kahvehane, kıraathane, kave, kayfe, çay, çayhane, çay|kahve bahçe|ocağı|evi,
       kahve dükkan, kafein, salep, sahlep, boza, nargile, üçüncü|3 nesil|dalga, kitap kafe|cafe, yeşil|açık çay`,
     en: `cafe, caffe, cafeteria, coffee, coffe, cofee, coffeeshop, coffeehouse, tea, teahouse, tearoom, cuppa, chai,
       coffee|tea shop|house|room|garden|bar, espresso bar?, latte, cappuccino, americano, cortado, macchiato, mocha,
@@ -11,7 +11,7 @@ export const CATEGORY_PHRASES: PhraseTable = {
   },
   'category:restaurant': {
     tr: `restoran, restorant, restaurant, lokanta, aşevi, akşam|öğle|öğlen yemek,
-      iş yemek, yemeğe çık*, aç!, açım, açız, acıkt*, acıkm*, acıkıyor*, acıkınca, açlık, karnım*, karın doyur*,
+      iş yemek, yemeğe çık*, açım, açız, acıktım, acıktık, acıktı!, acıkm*, acıkıyor*, acıkınca, açlık, karnım*, karın doyur*,
       doyur*, doyabil*, ziyafet, iftar, sahur, yeme içme`,
     en: `restaurant, resto, resturant, restaraunt, restraunt, eatery, eateries, diner, bistro, brasserie, canteen, lunch,
       dinner, supper, dine, dining, hungry, hunger, hangry, starving, starved, famished, peckish, buffet, food court,
@@ -26,7 +26,7 @@ export const CATEGORY_PHRASES: PhraseTable = {
       speakeasy, happy hour, cold one`,
   },
   'category:dessert': {
-    tr: `tatlı, tatlı bir|bi şey, pastane, pastahane, pastacı, yaş|dilim|çikolatalı|meyveli|çilekli pasta, pasta dilim,
+    tr: `tatlı, tatlıcı, tatlı bir|bi şey, pastane, pastahane, pastacı, yaş|dilim|çikolatalı|meyveli|çilekli pasta, pasta dilim,
       günü pasta, kek, kurabiye, dondurma, baklava, künefe, kadayıf, katmer, sütlaç, muhallebi, kazandibi, tavuk göğsü,
       profiterol, trileçe, lokum, lokma, helva, aşure, güllaç, ekler, çikolata, sufle, magnolya, makaron, şekerleme,
       şekerci, şeker kriz, şekerli bir|bi şey, şerbetli, supangle, vafıl`,
@@ -45,7 +45,7 @@ export const CATEGORY_PHRASES: PhraseTable = {
       biennial, biennale, vernissage`,
   },
   'category:historic': {
-    tr: `cami, camii, kilise, sinagog, havra, katedral, manastır, saray, kasır, kasrı, köşk, kale, hisar, surlar, harabe,
+    tr: `cami, camii, kilise, sinagog, havra, katedral, manastır, saray, kasır, kasrı, köşk, kale, hisar, sur!, surlar, harabe,
       kalıntı, ören yer, antik kent?, sarnıç, türbe, medrese, külliye, anıt, kule, su kemer, dikilitaş, hanlar, mimari,
       tarihi|tarihsel|eski yapı|eser|binalar|yerler|mekanlar|alan|nokta, osmanlı|bizans|roma eser|yapı|mimari|dönem|tarih,
       bizans, mimar sinan`,

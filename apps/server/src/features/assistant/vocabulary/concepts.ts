@@ -11,6 +11,7 @@ export type Homonym =
   | 'art'
   | 'open'
   | 'close'
+  | 'quite'
   | 'suitable'
   | 'marketOrSunday'
   | 'neighbourhood'
@@ -37,7 +38,7 @@ export type Concept =
   | `route:${'explicit' | 'plan' | 'dayOut' | 'then'}`
   | `time:${'now' | 'today' | 'dayPart' | 'other' | 'lasting'}`
   | `followUp:${'more' | 'refine'}`
-  | `offTopic:${'task' | 'service' | 'subject'}`
+  | `offTopic:${'task' | 'service' | 'subject' | 'question'}`
   | `link:${'and' | 'or' | 'comma'}`
   | 'boundary'
   | 'liking'

@@ -8,17 +8,17 @@ export const CUISINE_PHRASES: PhraseTable = {
       ottoman|anatolian|palace cuisine|food|dish|cooking|kitchen`,
   },
   'cuisine:kebab': {
-    tr: `kebap, kebab, döner, dürüm, ocakbaşı, ocak başı, iskender, tantuni, şiş, cağ kebap, beyti, adana!, urfa!, ciğerci`,
+    tr: `kebap, kebapçı, dönerci, kebab, döner, dürüm, ocakbaşı, ocak başı, iskender, tantuni, şiş!, cağ kebap, beyti, adana!, urfa!, ciğerci`,
     en: `kebab shop|house?, kabob, kebob, kabab, donner, shawarma, shish, gyro`,
   },
   'cuisine:seafood': {
-    tr: `balık, balık ekmek, deniz ürün|mahsul, midye, kalamar, karides, ahtapot, hamsi, levrek, çipura, lüfer, palamut,
+    tr: `balık, balıkçı, balık ekmek, deniz ürün|mahsul, midye, kalamar, karides, ahtapot, hamsi, levrek, çipura, lüfer, palamut,
       istavrit, somon, istiridye, ıstakoz`,
     en: `seafood, sea food, fish, shellfish, mussel, oyster, shrimp, prawn, calamari, squid, octopus, lobster, crab,
       sea bass|bream, salmon, anchovy, anchovies`,
   },
   'cuisine:breakfast': {
-    tr: `kahvaltı, kahvalt, kavaltı, serpme, menemen, branç, omlet, sucuklu yumurta, bal kaymak, kuymak, mıhlama`,
+    tr: `kahvaltı, kahvalt, kavaltı, serpme, menemen, branç!, omlet, sucuklu yumurta, bal kaymak, kuymak, mıhlama`,
     en: `late? breakfast|brunch, brekkie, brekky, bfast, pancake, omelette, omelet, eggs`,
   },
   'cuisine:meyhane': {
@@ -51,6 +51,6 @@ export const CUISINE_PHRASES: PhraseTable = {
     tr: `çorba, işkembe, kelle paça, kokoreç, kumpir, börek, gözleme, tost, sandviç, tavuk, kanat, pilav, ızgara, mangal,
       biftek, bonfile, ciğer, sakatat, salata, çiğ köfte, çiğköfte, sokak lezzet|yemek, büfe, açık büfe, simit`,
     en: `soup, steak, steakhouse, grill, bbq, barbecue, chicken, wings, ribs, sandwich, salad bar?, taco, burrito, curry,
-      falafel, hummus, tapas, fries, hot dog, fast|street|junk food, fastfood, deli, offal`,
+      falafel, hummus, tapas, fries, hot dog, fast|street|junk food, fastfood, offal`,
   },
 };

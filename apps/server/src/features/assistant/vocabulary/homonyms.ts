@@ -13,10 +13,11 @@ export const HOMONYM_PHRASES: PhraseTable = {
   'homonym:garden': { tr: `bahçe`, en: `garden!` },
   'homonym:outdoors': { tr: `açık hava|alan, açıkhava, temiz hava`, en: `outdoor, outside, open|fresh air` },
   'homonym:historic': { tr: `tarih, tarihsel`, en: `historic, historical, history, ancient` },
-  'homonym:old': { tr: `eski`, en: `old, oldest, vintage` },
+  'homonym:old': { tr: `eski!`, en: `old, oldest, vintage` },
   'homonym:art': { tr: `sanat`, en: `art, artwork, painting` },
-  'homonym:open': { tr: `açık`, en: `open!` },
+  'homonym:open': { tr: `açık!, açıktır, açıksa`, en: `open!` },
   'homonym:close': { tr: `yakın!, uzak|uzakta olmayan|olmasın`, en: `close!, not too? far` },
+  'homonym:quite': { en: `quite!` },
   'homonym:suitable': { tr: `uygun` },
   'homonym:marketOrSunday': { tr: `pazar!, pazarları!` },
   'homonym:neighbourhood': { tr: `mahalle!, semt!`, en: `neighbourhood!, neighborhood!` },
@@ -28,11 +29,11 @@ export const HOMONYM_PHRASES: PhraseTable = {
       szechuan, taiwanese, filipino, oriental`,
   },
   'homonym:foreign': {
-    tr: `hint, meksika, fransız, ispanyol, yunan, lübnan, arap, suriye, iran, gürcü, rus, ingiliz, amerikan, akdeniz`,
+    tr: `hint, meksika, fransız, ispanyol, yunan, lübnan, arap!, suriye, iran, gürcü, rus, ingiliz, amerikan, akdeniz`,
     en: `indian, mexican, french, spanish, greek, lebanese, arabic, syrian, persian, georgian, russian, british, american,
       mediterranean, middle eastern, ethiopian, moroccan, brazilian`,
   },
 };
 
 /** Spellings that would fold onto an unrelated word: sakın (never) onto sakin (calm), tür (kind) onto tur (tour). */
-export const ACCENT_HOMONYM = /^(sakın|tür(ü\p{L}*|[dl]\p{L}+|e)?)$/u;
+export const ACCENT_HOMONYM = /^(sakın|camı|ölür|dişi|tür(ü\p{L}*|[dl]\p{L}+|e)?)$/u;

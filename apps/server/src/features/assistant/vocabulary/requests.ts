@@ -2,8 +2,8 @@ import type { PhraseTable } from './concepts';
 
 export const REQUEST_PHRASES: PhraseTable = {
   placeNoun: {
-    tr: `yer, yeri, yere, yerde, yerden, yerler*, biyer*, biryer*, mekan*, ortam*, nokta*, adres, adresler*`,
-    en: `place, places, spot, spots, somewhere, someplace, anywhere, venue, venues, joint, joints, hangout, hangouts`,
+    tr: `yer, yeri, yere, yerde, yerden, yerler*, biyer*, biryer*, mekan*, ortam*, nokta*, adres, adresler*, köşe, anadolu|avrupa|asya yaka*|taraf*`,
+    en: `place, places, spot, spots, somewhere, someplace, anywhere, venue, venues, joint, joints, hangout, hangouts, corner, asian|european|anatolian side|shore`,
   },
   'request:outing': {
     tr: `nereye, nerelere, nereleri, nereyi, gidelim, gidilecek, gidilir, gidilebil*, gidebileceğ*, gidecek bir? yer*, gitsek,
@@ -14,30 +14,30 @@ export const REQUEST_PHRASES: PhraseTable = {
       oturalım, oturmalık, oturul*, buluşaca*, buluşabil*, yürüyüş*, dolaş*, keşfe*, aktivite*, cazibe, atraksiyon*,
       şaşırt*, ziyaret ed*, dans ed*|et*, canlı müzik*|müziğ*, sahil*, çatı, kutla*, evden çık*`,
     en: `where to|should|can|could|shall|do i|we? go|head|visit|take, things|something|stuff|anything fun? to do|see,
-      what to do|see|visit, what should|can|could|shall i|we do|see|visit, what is|are there to do|see, whats good|around,
+      what to do|see|visit, what should|can|could|shall i|we do|see|visit, what is|are there to do|see, whats good,
       sightseeing, sights, attraction, attractions, landmarks, must see|visit, worth seeing|visiting, im|am|so bored,
       surprise me|us, go|going|get|night|head out, hang out, explore, exploring, stroll, wander, a walk, hidden gem|gems,
       kill time, to kill, dancing, to dance, live music|jazz, rooftop, rooftops, seaside, celebrate, points of interest,
       book|reserve|get|need|want a table|spot, table|reservation|reservations|seats for, make a reservation`,
   },
   'request:suggestion': {
-    tr: `öner, öneri*, önere*, öners*, önerin*, önerd*, tavsiye*, fikir, fikri*`,
+    tr: `öner, öneri*, önere*, öners*, önerin*, tavsiye*, fikir, fikri*`,
     en: `recommend, recommended, recommendation, recommendations, recs, rec, suggest, suggestion, suggestions, ideas, tips`,
   },
   'request:wish': {
     tr: `istiyor*, istiyo*, isterim, isteriz, isterdim, istedi*, arıyor*, arıyo*, arayış*, bakıyor*, lazım, gerek, gerekiyor,
       ihtiyac*, olsun, olsa, olmalı, bul, bulur, bulsana, bulabil*, bulmak, bulma*, bulun, göster, gösterir, göstersene,
       listele*, söyle, var mı*, varmı*, yok mu*, yokmu*, olmaz mı, nerede, nerde, neresi, nerelerde, hangi*, çekti, çekiyo*,
-      olmazsa olmaz, şart, gezi|seyahat? planlıyor*, planım*|plan yok, ne|neler var, götür*, bilen, ne dersin`,
+      olmazsa olmaz, şart, gezi|seyahat? planlıyor*, aramakta*, planım*|plan yok, ne|neler var, götür*, bilen, ne dersin`,
     en: `want, wanna, need, looking for?, searching, search, find, show, list, give, take me|us, where, wheres, which, craving,
       crave, fancy a|an|some, feel|feeling like, in the mood, id|would like|love|prefer, is|are|isnt|arent there, know a|any|of,
       lets, wouldnt mind, wouldnt say no to, why not, why dont, dying|up for, must have|be, planning to|on, plan to|on,
-      planning a|my trip|visit, no plan|plans, cant find|wait|decide, nothing beats|but, cant live|do|go without, got any`,
+      planning a|my trip|visit, no plan|plans, cant find|wait|decide, nothing beats|but, cant live|do|go without, got any, is|are there really? no, dont you have|know, wouldnt it be`,
   },
   'route:explicit': {
     tr: `rota*, güzergah*, tur, turu, tura, turuna, turla*, gezi planı*|program*|planla, gün|günü|günümü|günümüzü planla*|organize,
-      günlük|saatlik bir? gezi*|plan*|program*, gün planı*|program*, durak durak, duraklı, sırayla, sırasıyla, gezdir*`,
-    en: `route, routes, itinerary, itineraries, tour, crawl, hop, plan|organise|organize|map out? my|our|the|a day,
+      günlük|saatlik bir? gezi*|plan*|program*, gün planı*|program*, durak durak, duraklı, sırayla, sırasıyla, gezdir, gezdirir, gezdirsene, sıraya koy*|diz*, 2|3|4|5|6|üç|dört|beş|birkaç durak*`,
+    en: `route, routes, itinerary, itineraries, tour, crawl, plan|organise|organize|map out? my|our|the|a day,
       day plan|trip, 2|3|4|5|6|two|three|four|five|six|few stops, hopping`,
   },
   'route:plan': {
@@ -56,7 +56,7 @@ export const REQUEST_PHRASES: PhraseTable = {
   'after:previous': { tr: `sonra, sonrası, sonrasında, çıkışı, çıkışında, öncesi, öncesinde` },
   'after:next': { en: `after, post, pre` },
   'near:previous': {
-    tr: `yakını*, yakınları*, civarı*, civarları*, çevresi*, etrafı*, yanı, yanında*, karşısı*, dibinde*, tarafı*, tarafları*, oralarda`,
+    tr: `yakını*, yakınları*, civarı*, civarları*, çevresi*, etrafı*, yanında*, karşısı*, dibinde*, tarafı*, tarafları*, oralarda`,
   },
   'near:next': {
     en: `near, near|close|next to, around, beside, opposite, behind, by, across from, not too? far from`,
@@ -94,3 +94,16 @@ export const REQUEST_PHRASES: PhraseTable = {
     en: `love, i|we like|enjoy|prefer, adore, are|is fine|ok|okay|great, more of a`,
   },
 };
+
+/** Folded cue words that no other word resembles. */
+export const CORRECTABLE_CUE_WORDS = [
+  'itinerary',
+  'guzergah',
+  'somewhere',
+  'recommend',
+  'sightseeing',
+  'allergic',
+  'sevmiyorum',
+  'istemiyorum',
+  'olmasin',
+];

@@ -8,7 +8,7 @@ export const TAG_PHRASES: PhraseTable = {
     en: `quiet, quieter, quietest, quietly, calm, calmer, peace, peaceful, tranquil, serene, silent, silence, secluded,
       uncrowded, hushed, low key, lowkey, tucked away, can|could actually? talk|chat, able to talk|chat,
       hear each|one other|another, hear myself|ourselves|yourself, have|hold a proper|real? conversation,
-      quite place|spot|corner, somewhere quite! and|to|for|in, crowd|noise free`,
+      crowd|noise free`,
   },
   'tag:lively': {
     tr: `hareketli, canlı, cıvıl cıvıl?, enerjik, enerjisi yüksek, yüksek enerji, coşkulu, kıpır kıpır, şenlikli, curcuna,
@@ -26,9 +26,9 @@ export const TAG_PHRASES: PhraseTable = {
   },
   'tag:work_friendly': {
     tr: `çalışma, çalışmak, çalışabil*, çalışaca*, çalışıl*, çalışıca*, çalışca*, çalışayım, çalışalım, çalışsa*, çalışırken,
-      ders çalış*?, uzaktan çalış*, laptop, leptop, dizüstü, bilgisayar, priz, ödev, tez yaz*, tezim, kod yaz*,
+      ders! çalış*?, uzaktan çalış*, laptop, leptop, dizüstü, bilgisayar, priz, ödev, tez yaz*, tezim, kod yaz*,
       sınava hazırlan*, iş|işimi|işlerimi yap*|halle*`,
-    en: `work, working, work friendly, cowork, coworking, workspace, study, studying, laptop, macbook, computer, socket,
+    en: `work!, working, work friendly, cowork, coworking, workspace, study, studying, laptop, macbook, computer, socket,
       outlets, power outlet|point, plug, homework, thesis, revise, freelancer, freelance, digital nomad, wfh,
       zoom|video call|meeting, answer|answering some? emails`,
   },
@@ -58,8 +58,8 @@ export const TAG_PHRASES: PhraseTable = {
     en: `nature, greenery, green, leafy, forest, woods, woodland, tree, grass, lush, hike, hiking, birdsong`,
   },
   'tag:artsy': {
-    tr: `sanatsal, bohem, sanat temalı|dolu|kokan, sanatçı, sanatla iç içe, entel, hipster`,
-    en: `artsy, arty, artistic, bohemian, boho, art themed|filled, artist, creative vibe|crowd|atmosphere`,
+    tr: `sanatsal, bohem, sanat temalı|dolu|kokan, sanatçı, sanatla iç içe, entel, hipster, sanat ağırlıklı|odaklı|sever, sanatsever`,
+    en: `artsy, arty, artistic, bohemian, boho, art themed|filled, artist, creative vibe|crowd|atmosphere, art focused|lover|heavy`,
   },
   'tag:budget': {
     tr: `ucuz, ucuzca, hesaplı, ekonomik, uygun fiyat|bütçe|ücret|yollu, fiyatı|fiyatları|fiyat da? çok? uygun|düşük,
@@ -85,16 +85,16 @@ export const TAG_PHRASES: PhraseTable = {
       gece|gecenin saat? 1|2|3|4|12|01|02|03|04|birde|iki|üç|dört, 12den|onikiden sonra, gece kuş, gece acık*`,
     en: `late!, late night, latenight, midnight, all night, after hours, 24 7|hour|hr, 24h, 24hr, around|round the clock,
       until|till|til the? morning|dawn|sunrise, early|small|wee hours, night owl, 1am, 2am, 3am, 4am, 1|2|3|4 am,
-      1|2|3|4|two|three|four in the morning`,
+      1|2|3|4|two|three|four in the morning, to? stay out|open late`,
   },
   'drawback:crowded': {
-    tr: `kalabalık, gürültü, yoğun, tıklım tıklım?, tıka basa, ses, yüksek ses|sesli müzik?, patırtı, şamata, kaos, karmaşa,
+    tr: `kalabalık, gürültü, yoğun, tıklım tıklım?, tıka basa, ses!, sesli, yüksek ses|sesli müzik?, patırtı, şamata, kaos, karmaşa,
       izdiham, keşmekeş, ana baba günü`,
     en: `crowded, overcrowded, crowd, noisy, noise, loud music?, busy, packed, rowdy, hectic, chaos, chaotic, hustle, bustle,
       too many people, blaring music?`,
   },
   'drawback:expensive': {
-    tr: `pahalı, pahallı, kazık, tuzlu fiyat, fahiş, yüksek fiyat, fiyatı|fiyatları çok? yüksek|uçuk`,
+    tr: `pahalı, pahallı, kazık, tuzlu fiyat, fahiş, yüksek fiyat, fiyatı|fiyatları çok? yüksek|uçuk, cep|el yakan`,
     en: `expensive, pricey, pricy, overpriced, costly, rip off, a fortune`,
   },
   'drawback:touristy': {
