@@ -32,7 +32,8 @@ function describePlace(place: PlaceSummary, profile: TasteProfile, locale: Local
   const factCount = matchingFacts.size > MIN_FACT_COUNT ? MAX_FACT_COUNT : MIN_FACT_COUNT;
   const facts = [...new Set([...matchingFacts, ...otherFacts])].slice(0, factCount);
   if (facts.length === 0) {
-    return `${VOCABULARY_LABELS[locale].category[place.category]}, ${place.neighbourhood ?? place.district}`;
+    const [cuisine] = describeFacts(place, { cuisines: place.cuisines }, locale);
+    return `${cuisine ?? VOCABULARY_LABELS[locale].category[place.category]}, ${place.neighbourhood ?? place.district}`;
   }
   return facts.join(', ');
 }

@@ -118,9 +118,10 @@ describe('filters', () => {
   });
 
   it.each([
+    [Number.MIN_VALUE, []],
     [1111, []],
     [1113, ['1,112 m north']],
-  ])('applies maxDistanceMeters=%i', async (maxDistanceMeters, expectedNames) => {
+  ])('applies maxDistanceMeters=%d', async (maxDistanceMeters, expectedNames) => {
     await createTestPlace({ name: '1,112 m north', lat: 41.01, lng: 29 });
 
     expect(await listPlaceNames(guest, { ...POSITION, maxDistanceMeters })).toEqual(expectedNames);

@@ -1,59 +1,82 @@
 import { createLexeme, type SearchField } from './search-lexemes';
 import { findVocabularyByPrefix, findVocabularyByTypo, findVocabularyByWord } from './vocabulary-words';
 
-// Every function here returns tsquery text. A list of tiers has the best match first.
+// A tier is the text of a tsquery. A list of tiers has the best match first.
 
 /** For each word of a query, the stored words that are one typo away. */
 export type Corrections = string[][];
 
-type ListAlternatives = (word: string, index: number) => string[];
-
 const STOP_WORDS = new Set(['and', 'at', 'in', 'near', 'of', 'the', 'ile', 've']);
+const CITY_NAME = /^istanbul(da|daki|un)?$/;
 /** Moda'da, Beşiktaş'taki. */
 const LOCATIVE_SUFFIX = /(?<=.{4})[dt][ae](ki)?$/;
 
-function matchLexeme(field: SearchField, text: string, isPrefix = false): string {
-  return `'${createLexeme(field, text)}'${isPrefix ? ':*' : ''}`;
+function matchLexeme(field: SearchField, text: string): string {
+  return `'${createLexeme(field, text)}'`;
 }
 
-export function matchAny(queries: string[]): string {
+function matchPrefix(field: SearchField, prefix: string): string {
+  return `${matchLexeme(field, prefix)}:*`;
+}
+
+function matchAny(queries: string[]): string {
   return `(${[...new Set(queries)].join('|')})`;
 }
 
-function matchEveryWord(words: string[], listAlternatives: ListAlternatives): string {
-  return words.map((word, index) => matchAny(listAlternatives(word, index))).join('&');
-}
-
-/** Skips stop words, except for the last word, which may be a prefix. */
-function matchSignificantWords(words: string[], listAlternatives: ListAlternatives): string {
-  return [...words.entries()]
-    .filter(([index, word]) => index === words.length - 1 || !STOP_WORDS.has(word))
-    .map(([index, word]) => matchAny(listAlternatives(word, index)))
-    .join('&');
+/** Requires one alternative of each word. A word without alternatives is optional. */
+function matchEveryWord(words: string[], listAlternatives: (word: string, index: number) => string[]): string {
+  const requiredWords = words.map(listAlternatives).filter((alternatives) => alternatives.length > 0);
+  return [...new Set(requiredWords.map(matchAny))].join('&');
 }
 
 /** A word also matches when joined to a neighbour, which undoes an extra space. */
-function listWordForms(field: SearchField, words: string[], index: number, isLastWordPrefix: boolean): string[] {
+function listWholeForms(field: SearchField, words: string[], index: number): string[] {
   const spans = [
-    { start: index, end: index + 1 },
-    { start: index - 1, end: index + 1 },
-    { start: index, end: index + 2 },
+    words.slice(index, index + 1),
+    words.slice(Math.max(0, index - 1), index + 1),
+    words.slice(index, index + 2),
   ];
-  return spans
-    .filter(({ start, end }) => start >= 0 && end <= words.length)
-    .map(({ start, end }) =>
-      matchLexeme(field, words.slice(start, end).join(''), isLastWordPrefix && end === words.length),
-    );
+  return spans.map((span) => matchLexeme(field, span.join('')));
 }
 
-function listFormsInAnyField(words: string[], word: string, index: number): string[] {
+/** The last word may be incomplete, and another may lack its Turkish possessive suffix: cami for camii. */
+function listPartialForms(field: SearchField, words: string[], word: string, index: number): string[] {
+  const vowel = /[ou][^aei]*$/.test(word) ? 'u' : 'i';
+  const possessives = [matchLexeme(field, word + vowel), matchLexeme(field, `${word}s${vowel}`)];
+  return [
+    ...listWholeForms(field, words, index),
+    ...(index === words.length - 1 ? [matchPrefix(field, word)] : possessives),
+    ...(index >= words.length - 2 ? [matchPrefix(field, words.slice(-2).join(''))] : []),
+  ];
+}
+
+/** A stop word at the end may be a prefix, and the city's name counts when it is all that remains. */
+function isOptionalWord(words: string[], word: string, index: number): boolean {
+  if (CITY_NAME.test(word)) {
+    return words.some((otherWord) => !CITY_NAME.test(otherWord) && !STOP_WORDS.has(otherWord));
+  }
+  return STOP_WORDS.has(word) && index < words.length - 1;
+}
+
+function listFormsInAnyField(words: string[], word: string, index: number, corrected: string[] = []): string[] {
+  if (isOptionalWord(words, word, index)) {
+    return [];
+  }
   const values = [...findVocabularyByWord(word), ...(index === words.length - 1 ? findVocabularyByPrefix(word) : [])];
   return [
-    ...listWordForms('nameWord', words, index, true),
-    ...listWordForms('area', words, index, true),
+    ...listPartialForms('nameWord', words, word, index),
+    ...listPartialForms('area', words, word, index),
     matchLexeme('area', word.replace(LOCATIVE_SUFFIX, '')),
     ...values.map((value) => matchLexeme('vocabulary', value)),
+    ...corrected,
   ];
+}
+
+/** For a query that is one category word: "müze" puts Pera Müzesi before Müze Kafe. */
+function buildCategoryWordTiers(words: string[]): string[] {
+  const text = words.join(' ');
+  const values = findVocabularyByWord(text).map((value) => matchLexeme('vocabulary', value));
+  return values.length > 0 ? [`${matchPrefix('nameWord', text)}&${matchAny(values)}`] : [];
 }
 
 export function matchFullName(words: string[]): string {
@@ -67,30 +90,33 @@ export function buildDirectTiers(words: string[], corrections: Corrections): str
   );
   return [
     matchFullName(words),
-    matchEveryWord(words, (_word, index) => listWordForms('nameWord', words, index, false)),
-    matchLexeme('fullName', words.join(''), true),
-    matchEveryWord(words, (_word, index) => listWordForms('nameWord', words, index, true)),
-    matchSignificantWords(words, (word, index) => listFormsInAnyField(words, word, index)),
+    ...buildCategoryWordTiers(words),
+    matchEveryWord(words, (_word, index) => listWholeForms('nameWord', words, index)),
+    matchPrefix('fullName', words.join('')),
+    matchEveryWord(words, (word, index) => listPartialForms('nameWord', words, word, index)),
+    matchEveryWord(words, (word, index) => listFormsInAnyField(words, word, index)),
     matchAny([words, ...correctedQueries].map((query) => matchLexeme('fullName', query.join('')))),
   ];
 }
 
 /** Allows a typo in each word: first within names, then in any field. */
 export function buildTypoTiers(words: string[], corrections: Corrections, prefixCorrections: string[]): string[] {
-  const listCorrections = (field: SearchField, index: number): string[] => [
-    ...(corrections[index] ?? []).map((word) => matchLexeme(field, word)),
-    ...(index === words.length - 1 ? prefixCorrections : []).map((prefix) => matchLexeme(field, prefix, true)),
+  const listCorrections = (field: SearchField, word: string, index: number): string[] => [
+    // A single letter is one typo away from every other.
+    ...(word.length > 1 ? (corrections[index] ?? []) : []).map((correction) => matchLexeme(field, correction)),
+    ...(index === words.length - 1 ? prefixCorrections : []).map((prefix) => matchPrefix(field, prefix)),
   ];
   return [
-    matchEveryWord(words, (_word, index) => [
-      ...listWordForms('nameWord', words, index, true),
-      ...listCorrections('nameWord', index),
+    matchEveryWord(words, (word, index) => [
+      ...listPartialForms('nameWord', words, word, index),
+      ...listCorrections('nameWord', word, index),
     ]),
-    matchSignificantWords(words, (word, index) => [
-      ...listFormsInAnyField(words, word, index),
-      ...listCorrections('nameWord', index),
-      ...listCorrections('area', index),
-      ...findVocabularyByTypo(word).map((value) => matchLexeme('vocabulary', value)),
-    ]),
+    matchEveryWord(words, (word, index) =>
+      listFormsInAnyField(words, word, index, [
+        ...listCorrections('nameWord', word, index),
+        ...listCorrections('area', word, index),
+        ...findVocabularyByTypo(word).map((value) => matchLexeme('vocabulary', value)),
+      ]),
+    ),
   ];
 }

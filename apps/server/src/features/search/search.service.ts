@@ -11,6 +11,8 @@ import { listMatches, searchCursorSchema } from './search.queries';
 const RANKS_PER_STAGE = 100;
 /** With one letter changed, a shorter prefix would match much of the city. */
 const MIN_CORRECTABLE_PREFIX_LENGTH = 5;
+/** Each corrected word adds dozens of index lookups. */
+const MAX_CORRECTED_WORD_COUNT = 10;
 
 /** Yields the tiers of each stage, from the text as typed to its loosest reading. */
 async function* generateStages(database: Database, words: string[]): AsyncGenerator<string[]> {
@@ -18,7 +20,7 @@ async function* generateStages(database: Database, words: string[]): AsyncGenera
   if (!lastWord) {
     return;
   }
-  const corrections = await findCorrections(database, words);
+  const corrections = await findCorrections(database, words.slice(0, MAX_CORRECTED_WORD_COUNT));
   yield buildDirectTiers(words, corrections);
   yield buildTypoTiers(words, corrections, []);
 

@@ -33,6 +33,8 @@ describe('matching', () => {
     ['aya sofya', 'Ayasofya'],
     ['kapalicarsi', 'Kapalı Çarşı'],
     ['bedesten', 'Kapalı Çarşı'],
+    ['saray topkapi', 'Topkapı Sarayı'],
+    ['topkapi sarayi istanbul', 'Topkapı Sarayı'],
     ['top kapi', 'Topkapı Sarayı'],
     ['alinin', "Ali'nin Teknesi"],
     ['Ali’nin', "Ali'nin Teknesi"],
@@ -63,6 +65,7 @@ describe('matching', () => {
     ['coffee moda', 'Fincan'],
     ["Moda'daki kafeler", 'Fincan'],
     ['cafes in moda', 'Fincan'],
+    ["İstanbul'daki müzeler", 'Topkapı Sarayı'],
     ['fatih müzeleri', 'Topkapı Sarayı'],
     ['sultanahmet museums', 'Topkapı Sarayı'],
     ['deniz ürünleri', "Ali'nin Teknesi"],
@@ -111,6 +114,14 @@ describe('ranking', () => {
       'Fincan',
       'Salata',
     ]);
+  });
+
+  it('ranks a category word in the name of a place of that category first', async () => {
+    await createTestPlace({ name: 'Müze Kafe', prominenceScore: 10 });
+    await createTestPlace({ name: 'Pera Müzesi', category: 'museum' });
+    await createTestPlace({ name: 'Arter', category: 'museum', prominenceScore: 20 });
+
+    expect(await listPlaceNames(guest, { q: 'müze' })).toEqual(['Pera Müzesi', 'Müze Kafe', 'Arter']);
   });
 
   it('orders equal matches by prominence, then by distance', async () => {
