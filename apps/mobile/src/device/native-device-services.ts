@@ -1,0 +1,22 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
+
+import type { DeviceServices } from './device-services';
+import { nativeLocationService } from './native-location-service';
+import { NativeMapView } from './native-map-view';
+
+// Android crashes when a map mounts without an API key. Expo Go has a key of its own.
+const isMapAvailable =
+  Platform.OS === 'ios' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
+
+export const nativeDeviceServices: DeviceServices = {
+  secureStorage: {
+    getItem: SecureStore.getItemAsync,
+    setItem: SecureStore.setItemAsync,
+    removeItem: SecureStore.deleteItemAsync,
+  },
+  location: nativeLocationService,
+  MapView: isMapAvailable ? NativeMapView : null,
+};

@@ -1,0 +1,18 @@
+import { homeSchema, type Home } from '@semt/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { queryKeys } from '@/lib/query/query-keys';
+import { getHome } from '@/services/home.service';
+
+import { useFetchUserPosition } from './use-user-location';
+
+export function useHome(): UseQueryResult<Home> {
+  const fetchUserPosition = useFetchUserPosition();
+  return useQuery({
+    // The position is not in the key, so that the stored Home shows before the phone has a fix.
+    queryKey: queryKeys.home,
+    queryFn: async () => getHome(await fetchUserPosition()),
+    refetchOnWindowFocus: 'always',
+    meta: { offline: { schema: homeSchema } },
+  });
+}

@@ -1,0 +1,33 @@
+export const common = {
+  appName: 'Semt',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  loading: 'Loading',
+  openSettings: 'Open Settings',
+  refresh: 'Refresh',
+  retry: 'Try again',
+  save: 'Save',
+  share: 'Share',
+  undo: 'Undo',
+  linkFailed: 'No app on this phone can open that.',
+  offlineMessage: '{{errorTitle}}. Check your connection and try again.',
+  tabs: { home: 'Home', explore: 'Explore', assistant: 'Assistant', rewards: 'Rewards', profile: 'Profile' },
+  stale: {
+    offline: 'You’re offline. Last updated {{age}}.',
+    failed: 'Couldn’t refresh. Last updated {{age}}.',
+  },
+  discard: {
+    title: 'Leave without saving?',
+    message: 'What you entered here will be lost.',
+    confirm: 'Leave',
+    cancel: 'Keep editing',
+  },
+  notFound: {
+    title: 'This street is a dead end',
+    message: 'The link may be old, or the page may have moved.',
+    action: 'Go to Home',
+  },
+  crash: { title: 'Something went wrong', message: 'Semt ran into a problem while showing this screen.' },
+} as const;

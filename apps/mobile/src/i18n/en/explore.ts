@@ -1,0 +1,30 @@
+export const explore = {
+  search: { label: 'Search', placeholder: 'Place, area or cuisine', clear: 'Clear search' },
+  allCategories: 'All',
+  view: { list: 'List', map: 'Map' },
+  filters: {
+    title: 'Filters',
+    titleWithCount: 'Filters ({{count}})',
+    rightNow: 'Right now',
+    openNow: 'Open now',
+    notCrowded: 'Not crowded',
+    distance: 'Distance',
+    amenities: 'Amenities',
+    showResults: 'Show results',
+  },
+  hiddenUnknown: {
+    message: 'Places with no information on {{subjects}} aren’t shown.',
+    separator: ' or ',
+    hours: 'hours',
+    amenities: 'amenities',
+    occupancy: 'occupancy',
+  },
+  map: {
+    searchArea: 'Search this area',
+    area: 'Map area',
+    clearArea: 'Remove the map area',
+    showMore: 'Show more places',
+  },
+  errorTitle: 'Places couldn’t be loaded',
+  empty: { title: 'No places found', message: 'Try another spelling, or fewer filters.', action: 'Start over' },
+} as const;

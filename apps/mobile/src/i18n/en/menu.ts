@@ -1,0 +1,18 @@
+export const menu = {
+  title: 'Menu',
+  errorTitle: 'The menu couldn’t be loaded',
+  empty: { title: 'The menu is on its way', message: 'This venue hasn’t added any dishes yet.' },
+  updated: 'Updated {{date}}',
+  notDeclared: 'Not declared',
+  noneDeclared: 'None declared',
+  allergens: 'Allergens',
+  disclaimer: 'Allergen information comes from the venue. If you have an allergy, always ask the staff.',
+  filter: {
+    title: 'Allergens to avoid',
+    titleWithCount: 'Allergens to avoid ({{count}})',
+    explanation: 'Dishes that declare any of these are hidden. Dishes with no declaration stay, and are marked.',
+    showMenu: 'Show menu',
+    hidden_one: '{{count}} dish is hidden because it contains something you avoid: {{allergens}}.',
+    hidden_other: '{{count}} dishes are hidden because they contain something you avoid: {{allergens}}.',
+  },
+} as const;

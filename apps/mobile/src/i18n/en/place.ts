@@ -1,0 +1,40 @@
+export const place = {
+  errorTitle: 'This place couldn’t be loaded',
+  notFound: { title: 'Place not found', message: 'The link may be wrong or out of date.', action: 'Explore places' },
+  archived: 'This place is no longer listed and may have closed.',
+  overview: 'Overview',
+  directions: 'Directions',
+  photo: {
+    credit: 'Photo: {{credit}}',
+    label: '{{name}}, photo {{position}} of {{total}}',
+  },
+  rating: {
+    none: 'No reviews yet',
+    label_one: 'Rated {{rating}} from {{count}} review',
+    label_other: 'Rated {{rating}} from {{count}} reviews',
+  },
+  hours: {
+    title: 'Opening hours',
+    unknown: 'Hours unknown',
+    unknownHint: 'We don’t have this place’s hours. Check before you go.',
+    open: 'Open · closes {{time}}',
+    closed: 'Closed · opens {{time}}',
+    allDay: 'Open 24 hours',
+    closedAllDay: 'Closed',
+    today: '{{weekday}} (today)',
+  },
+  occupancy: {
+    title: 'Occupancy',
+    unknown: 'Unknown',
+    unknownHint: 'No update from the venue in the last hour',
+    updated: 'Updated {{age}}',
+  },
+  amenities: 'Amenities',
+  transit: {
+    title: 'Getting there',
+    subtitle: 'Walking distances are estimates',
+    distance: '~{{distance}}',
+  },
+  contact: { title: 'Address and contact', address: 'Get directions', call: 'Call', website: 'Website' },
+  dataCredit: 'Includes data from © OpenStreetMap contributors',
+} as const;

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to Home from a screen that a link opened with nothing beneath it. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
+
+/** The path of a place in the app, and of its shared link on the server. */
+export function getPlacePath(placeId: string): string {
+  return `/place/${placeId}`;
+}
+
+export function openPlace(placeId: string): void {
+  router.navigate(getPlacePath(placeId));
+}

@@ -1,0 +1,12 @@
+import type { PlaceListQuery } from '@semt/domain';
+
+/** No key names the account: each account has a QueryClient of its own. */
+export const queryKeys = {
+  userLocation: ['user-location'],
+  home: ['home'],
+  places: {
+    list: (query: PlaceListQuery) => ['places', 'list', query] as const,
+    detail: (placeId: string) => ['places', 'detail', placeId] as const,
+    menu: (placeId: string) => ['places', 'menu', placeId] as const,
+  },
+} as const;

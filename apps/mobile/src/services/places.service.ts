@@ -1,0 +1,31 @@
+import {
+  createPageSchema,
+  menuSchema,
+  placeSchema,
+  placeSummarySchema,
+  type Menu,
+  type Page,
+  type Place,
+  type PlaceListQuery,
+  type PlaceSummary,
+} from '@semt/domain';
+
+import { apiClient } from '@/lib/api/api-client';
+
+const placePageSchema = createPageSchema(placeSummarySchema);
+
+export async function listPlaces(query: PlaceListQuery): Promise<Page<PlaceSummary>> {
+  const { data } = await apiClient.get('/places', { params: query });
+  return placePageSchema.parse(data);
+}
+
+export async function getPlace(placeId: string): Promise<Place> {
+  // `placeId` can come from a link.
+  const { data } = await apiClient.get(`/places/${encodeURIComponent(placeId)}`);
+  return placeSchema.parse(data);
+}
+
+export async function getMenu(placeId: string): Promise<Menu> {
+  const { data } = await apiClient.get(`/places/${placeId}/menu`);
+  return menuSchema.parse(data);
+}

@@ -1,0 +1,67 @@
+import type { Amenity, Category } from '@semt/domain';
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+import type { MapRegion } from '@/device/map-view';
+
+import { subscribeToSignOut } from './session-store';
+
+export interface ExploreFilters {
+  isOpenNow: boolean;
+  isNotCrowded: boolean;
+  maxDistanceMeters: number | null;
+  amenities: Amenity[];
+}
+
+export interface ExploreSearch {
+  /** `inputText`, once typing has paused. */
+  searchText: string;
+  categories: Category[];
+  filters: ExploreFilters;
+  /** Set by "Search this area". It replaces the user's position and the distance filter. */
+  area: MapRegion | null;
+}
+
+export const EMPTY_FILTERS: ExploreFilters = {
+  isOpenNow: false,
+  isNotCrowded: false,
+  maxDistanceMeters: null,
+  amenities: [],
+};
+
+export const useExploreStore = create<ExploreSearch & { inputText: string }>(() => ({
+  inputText: '',
+  searchText: '',
+  categories: [],
+  filters: EMPTY_FILTERS,
+  area: null,
+}));
+
+export function resetExploreSearch(): void {
+  useExploreStore.setState(useExploreStore.getInitialState());
+}
+
+export function updateFilters(changes: Partial<ExploreFilters>): void {
+  useExploreStore.setState(({ filters, area }) => ({
+    filters: { ...filters, ...changes },
+    area: changes.maxDistanceMeters ? null : area,
+  }));
+}
+
+export function setSearchArea(area: MapRegion | null): void {
+  useExploreStore.setState(({ filters }) => ({ area, filters: { ...filters, maxDistanceMeters: null } }));
+}
+
+/** Opens Explore on a new search. */
+export function openExplore({
+  searchText = '',
+  categories = [],
+}: Partial<Pick<ExploreSearch, 'searchText' | 'categories'>> = {}): void {
+  useExploreStore.setState({ ...useExploreStore.getInitialState(), inputText: searchText, searchText, categories });
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+  router.navigate('/explore');
+}
+
+subscribeToSignOut(resetExploreSearch);

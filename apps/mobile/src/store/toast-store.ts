@@ -1,0 +1,24 @@
+import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+interface Toast {
+  message: string;
+  /** `success` also plays the success haptic. */
+  tone?: 'neutral' | 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  if (toast.tone === 'success') {
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  }
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
