@@ -1,0 +1,25 @@
+import type { ExpoConfig } from 'expo/config';
+
+const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Semt',
+  slug: 'semt',
+  scheme: 'semt',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    'expo-localization',
+    'expo-location',
+    'expo-secure-store',
+    'expo-splash-screen',
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+  ],
+  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
+};
+
+export default config;

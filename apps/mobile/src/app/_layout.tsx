@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { ToastHost } from '@/components/ui/toast-host';
+import { useAppStartup } from '@/hooks/use-app-startup';
+import { AppProviders } from '@/providers/app-providers';
+import { renderScreenLayout, SessionBoundary } from '@/providers/session-boundary';
+import { SessionEffects } from '@/providers/session-effects';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
+
+// A screen that a link or a push opens on a cold start has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactNode {
+  const isReady = useAppStartup();
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <AppProviders>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+      <SessionBoundary>
+        <SessionEffects />
+      </SessionBoundary>
+      <ToastHost />
+    </AppProviders>
+  );
+}

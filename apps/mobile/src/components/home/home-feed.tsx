@@ -1,0 +1,24 @@
+import type { Home } from '@semt/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LocationPrimer } from '@/components/location/location-primer';
+import { EmptyState } from '@/components/ui';
+
+import { PlaceCarousel } from './place-carousel';
+
+export function HomeFeed({ home }: { home: Home }): ReactNode {
+  const { t } = useTranslation();
+
+  if (Object.values(home).every((items) => items.length === 0)) {
+    return <EmptyState icon="compass-outline" title={t('home.empty.title')} message={t('home.empty.message')} />;
+  }
+  return (
+    <>
+      <PlaceCarousel kind="recommended" places={home.recommendedPlaces} />
+      <PlaceCarousel kind="nearby" places={home.nearbyPlaces} />
+      <PlaceCarousel kind="popular" places={home.popularPlaces} />
+      <LocationPrimer />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import type { PhotoCredit, Place } from '@semt/domain';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+
+import { CoverLabel } from '@/components/places/cover-label';
+import { PlaceCover } from '@/components/places/place-cover';
+import { usePlaceText } from '@/components/places/use-place-text';
+import { Row, Touchable } from '@/components/ui';
+import { openUrl } from '@/lib/external-links';
+import { MIN_TOUCH_SIZE } from '@/theme/theme';
+
+export const PAGER_HEIGHT = 320;
+
+function CreditLabel({ credit }: { credit: PhotoCredit }): ReactNode {
+  const styles = useStyles();
+  const label = <CoverLabel label={usePlaceText().formatCredit(credit)} />;
+  const { sourceUrl } = credit;
+  if (!sourceUrl) {
+    return label;
+  }
+  return (
+    <Touchable role="link" style={styles.creditLink} onPress={() => openUrl(sourceUrl)}>
+      {label}
+    </Touchable>
+  );
+}
+
+export function PhotoPager({ place }: { place: Place }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme().theme;
+  const { width } = useWindowDimensions();
+  const name = usePlaceText().formatName(place);
+  const [pageIndex, setPageIndex] = useState(0);
+  const total = place.gallery.length;
+  const credit = place.gallery[pageIndex]?.credit;
+  const pageStyle = [styles.page, { width }];
+
+  return (
+    <View>
+      <FlatList
+        horizontal
+        pagingEnabled
+        data={place.gallery}
+        renderItem={({ item, index }) => (
+          <PlaceCover
+            accessible
+            role="img"
+            aria-label={t('place.photo.label', { name, position: index + 1, total })}
+            place={place}
+            photoUrl={item.url}
+            style={pageStyle}
+          />
+        )}
+        ListEmptyComponent={<PlaceCover place={place} style={pageStyle} />}
+        initialNumToRender={1}
+        windowSize={3}
+        scrollEnabled={total > 1}
+        showsHorizontalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
+      />
+      <LinearGradient colors={[colors.backdrop, colors.transparent]} style={styles.statusBarScrim} />
+      <Row style={styles.labels}>
+        <View style={styles.credit}>{credit && <CreditLabel credit={credit} />}</View>
+        {total > 1 && <CoverLabel icon="images-outline" label={`${pageIndex + 1}/${total}`} />}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ spacing, radius }) => ({
+  page: { height: PAGER_HEIGHT, borderRadius: 0 },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 96, pointerEvents: 'none' },
+  labels: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: radius.cover,
+    minHeight: MIN_TOUCH_SIZE,
+    pointerEvents: 'box-none',
+  },
+  credit: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  creditLink: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+}));

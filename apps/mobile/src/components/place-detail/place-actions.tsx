@@ -1,0 +1,17 @@
+import type { Place } from '@semt/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui';
+import { openDirections } from '@/lib/external-links';
+
+import { ActionTile } from './action-tile';
+
+export function PlaceActions({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row wrap align="stretch">
+      <ActionTile icon="navigate-outline" label={t('place.directions')} onPress={() => openDirections(place)} />
+    </Row>
+  );
+}
