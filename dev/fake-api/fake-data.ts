@@ -1,0 +1,33 @@
+import type { MenuItem, Place, User } from '@semt/domain';
+
+import { FakeClock } from '../server/fake-clock';
+
+/** The fake API's whole state. A test arranges it by changing these records. */
+export interface FakeData {
+  clock: FakeClock;
+  /** The account behind any bearer token. */
+  user: User;
+  places: Place[];
+  menuItems: MenuItem[];
+}
+
+export function createFakeData(): FakeData {
+  return {
+    clock: new FakeClock(),
+    user: {
+      id: '00000000-0000-4000-8000-000000000001',
+      email: 'deniz@semt.test',
+      displayName: 'Deniz',
+      tasteTags: ['quiet', 'view', 'artsy'],
+      favouritePlaceIds: [],
+      visitedPlaceIds: [],
+      dislikedPlaceIds: [],
+      dislikedTags: [],
+      locale: 'en',
+      notificationSettings: { reservationUpdates: true, reservationReminders: true, codeReminders: true },
+      createdAt: '2027-01-01T09:00:00.000Z',
+    },
+    places: [],
+    menuItems: [],
+  };
+}

@@ -1,0 +1,13 @@
+import type { DeviceServices } from '@/device/device-services';
+import { nativeDeviceServices } from '@/device/native-device-services';
+
+import { FakeLocationService } from '../fake-device/fake-location-service';
+
+/** The native services. EXPO_PUBLIC_FAKE_POSITION=LAT,LNG puts a phone that is elsewhere in Istanbul. */
+export function createPhoneServices(): DeviceServices {
+  const [lat, lng] = process.env.EXPO_PUBLIC_FAKE_POSITION?.split(',').map(Number) ?? [];
+  return {
+    ...nativeDeviceServices,
+    location: lat && lng ? new FakeLocationService({ position: { lat, lng } }) : nativeDeviceServices.location,
+  };
+}
