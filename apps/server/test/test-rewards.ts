@@ -46,11 +46,15 @@ export function createRewardFactories({
   createTestOperator,
 }) {
   /** `points` is a multiple of 50, earned as completed reservations. */
-  async function createUserWithPoints(points) {
-    const user = await createTestUser();
+  async function awardTestPoints(user, points) {
     for (let earnedPoints = 0; earnedPoints < points; earnedPoints += EARNED_POINTS.reservation) {
       await awardPoints(pool, { userId: user.id, type: 'reservation', sourceId: randomUUID() }, clock.now());
     }
+  }
+
+  async function createUserWithPoints(points) {
+    const user = await createTestUser();
+    await awardTestPoints(user, points);
     return user;
   }
 
@@ -63,5 +67,5 @@ export function createRewardFactories({
     return { campaign: response.body, venue: campaignVenues[0], staff: await createTestStaff(campaignVenues[0]) };
   }
 
-  return { createUserWithPoints, createTestCampaign };
+  return { awardTestPoints, createUserWithPoints, createTestCampaign };
 }
