@@ -1,21 +1,26 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { LOCALES, type Locale } from '@semt/domain';
 import sharp from 'sharp';
 
-import * as english from '../../apps/mobile/src/i18n/en';
-import * as turkish from '../../apps/mobile/src/i18n/tr';
+import type { Catalogue } from '@/i18n/catalogue';
+
 import { openPhonePage, scaleText, type PhoneOptions } from './phone-page';
 import type { Scene, SceneServer } from './scene';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const CATALOGUES = { en: english, tr: turkish };
 const SHEET_GAP_PIXELS = 24;
 
 interface CaptureOptions extends PhoneOptions {
   server: SceneServer;
   textScale: number;
   outputDirectory: string;
+}
+
+/** The app is a CommonJS package, whose re-exports an `import` would not see. */
+function loadCatalogue(locale: Locale): Catalogue {
+  return createRequire(import.meta.url)(`../../apps/mobile/src/i18n/${locale}`);
 }
 
 /** Returns the paths of the light and the dark screenshot. */
@@ -31,7 +36,7 @@ async function captureLocale(scene: Scene, route: string, locale: Locale, option
     await page.goto(route, { timeout: 180_000 });
     await page.locator('#root [dir="auto"]').first().waitFor({ state: 'attached' });
     await waitUntilSettled();
-    await scene.interact?.({ page, locale, texts: CATALOGUES[locale], server, disconnect });
+    await scene.interact?.({ page, locale, texts: loadCatalogue(locale), server, disconnect });
     if (textScale !== 1) {
       await waitUntilSettled();
       await scaleText(page, textScale);

@@ -6,7 +6,7 @@ import { exitWithError, SetupError } from '@semt/server/setup-error';
 import { program } from 'commander';
 
 import { findChromiumPath } from '../chromium';
-import { signInByMail, type SignedInClient } from '../server/dev-client';
+import { createDevClient, signInByMail, type SignedInClient } from '../server/dev-client';
 import { ROOT_DIRECTORY, startTemporaryDevServer } from '../server/server-process';
 import { captureScene } from './capture-scene';
 import { startPreviewServer } from './preview-server';
@@ -16,6 +16,7 @@ interface Options {
   width: number;
   height: number;
   textScale: number;
+  now?: string;
   apiUrl?: string;
   previewUrl?: string;
   outputDirectory: string;
@@ -56,6 +57,9 @@ async function captureScenes(namePatterns: string[], options: Options): Promise<
 
   for (const scene of scenes) {
     try {
+      if (options.now) {
+        await createDevClient(api.url).put('/dev/clock', { now: options.now });
+      }
       console.log(await captureScene(scene, { ...phone, server, textScale, outputDirectory }));
     } catch (error) {
       console.error(`scene=${scene.name} failed`, error);
@@ -73,6 +77,7 @@ await program
   .option('--width <dp>', 'screen width', Number, 390)
   .option('--height <dp>', 'screen height; a large one shows a whole scrolling screen', Number, 844)
   .option('--text-scale <factor>', 'text size, such as 2 for 200%', Number, 1)
+  .option('--now <instant>', "the server's time in each scene, such as 2027-01-08T15:00:00+03:00")
   .option('--api-url <url>', 'a running dev server (default: a temporary one with the sample city)')
   .option('--preview-url <url>', 'a running `EXPO_PUBLIC_API_URL=/api expo start` in dev/mobile (default: an export)')
   .option('--output-directory <path>', 'where the images go', path.join(ROOT_DIRECTORY, '.data/screenshots'))
