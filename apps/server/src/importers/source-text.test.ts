@@ -13,6 +13,10 @@ it.each([
   expect(convertToTitleCase(text)).toBe(expectedText);
 });
 
+it('keeps the joiner inside an emoji', () => {
+  expect(cleanText('👩\u200D🍳')).toBe('👩\u200D🍳');
+});
+
 it('removes invisible and unstorable characters', () => {
   expect(cleanText(' Çay\u0000\u200B\n Evi\uD800 ')).toBe('Çay Evi');
 });

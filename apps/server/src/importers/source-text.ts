@@ -8,7 +8,7 @@ const WORD = /\p{L}+(?:['’]\p{L}+)?\.?/gu;
 export function cleanText(text: string): string {
   return text
     .normalize()
-    .replace(/(?!\s)[\p{Cc}\p{Cf}\p{Cs}]/gu, '')
+    .replace(/(?![\s\p{Join_Control}])[\p{Cc}\p{Cf}\p{Cs}]/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -10,6 +10,9 @@ import { VENUE_DISTANCE_METERS } from './duplicates';
 interface Match {
   source: SourcePlace;
   stored: PlaceRecord;
+  /** `source` has the element that `stored` was created from. */
+  isOrigin: boolean;
+  distanceMeters: number;
 }
 
 /** A version 8 UUID, so that an element gets the same id in every database. */
@@ -18,17 +21,22 @@ function derivePlaceId(osmId: string): string {
   return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
+function createMatch(source: SourcePlace, stored: PlaceRecord): Match {
+  const isOrigin = source.osmIds.map(derivePlaceId).includes(stored.id);
+  return { source, stored, isOrigin, distanceMeters: calculateDistanceMeters(source.fields, stored) };
+}
+
 function isManaged({ editedFields, features }: PlaceRecord): boolean {
   return editedFields.length > 0 || Object.values(features).includes(true);
 }
 
-/** When places merge, a listed one that staff manage survives. When one splits, the nearer part keeps the id. */
+/** When places merge, a listed one that staff manage survives. When one splits, its original part keeps the id. */
 function compareMatches(first: Match, second: Match): number {
   return (
     Number(first.stored.isArchived) - Number(second.stored.isArchived) ||
     Number(isManaged(second.stored)) - Number(isManaged(first.stored)) ||
-    calculateDistanceMeters(first.source.fields, first.stored) -
-      calculateDistanceMeters(second.source.fields, second.stored)
+    Number(second.isOrigin) - Number(first.isOrigin) ||
+    first.distanceMeters - second.distanceMeters
   );
 }
 
@@ -38,7 +46,7 @@ function listNameMatches(sources: SourcePlace[], storedPlaces: PlaceRecord[]): M
   return sources.flatMap((source) =>
     (storedByName.get(createNameKey(source.fields.name)) ?? [])
       .filter((stored) => calculateDistanceMeters(stored, source.fields) <= VENUE_DISTANCE_METERS)
-      .map((stored) => ({ source, stored })),
+      .map((stored) => createMatch(source, stored)),
   );
 }
 
@@ -55,12 +63,12 @@ export function assignPlaceIds(
     }
   }
   function assignMatches(matches: Match[]): void {
-    matches.sort(compareMatches).forEach(({ source, stored }) => assignId(source, stored.id));
+    matches.sort(compareMatches).forEach(createMatch(source, stored) => assignId(source, stored.id));
   }
 
   assignMatches(
     sources.flatMap((source) =>
-      source.osmIds.flatMap((osmId) => storedByOsmId.get(osmId) ?? []).map((stored) => ({ source, stored })),
+      source.osmIds.flatMap((osmId) => storedByOsmId.get(osmId) ?? []).map((stored) => createMatch(source, stored)),
     ),
   );
   const unmatchedPlaces = [...storedByOsmId.values()].filter(({ id }) => !sourcesById.has(id));
