@@ -14,6 +14,8 @@ const SUPPORTED_YEAR = /^2\d{3}-/;
 export const idSchema = z.uuid().toLowerCase();
 export const instantSchema = z.iso
   .datetime({ offset: true })
+  // PostgreSQL refuses a timestamp with an arbitrarily long fraction.
+  .max('2000-01-01T00:00:00.000000000+00:00'.length)
   .regex(SUPPORTED_YEAR, 'must be in the years 2000 to 2999');
 export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR, 'must be in the years 2000 to 2999');
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time from 00:00 to 23:59');

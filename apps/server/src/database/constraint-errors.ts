@@ -15,6 +15,7 @@ export const CONSTRAINT_ERRORS: Record<string, { code: ErrorCode; message: strin
     code: 'hours_required',
     message: 'features.reservation=true requires at least one period in hours',
   },
+  audit_entries_actor_id_fkey: SESSION_ENDED,
   push_tokens_session_id_fkey: SESSION_ENDED,
   user_places_user_id_fkey: SESSION_ENDED,
   user_places_place_id_fkey: { code: 'not_found', message: 'placeId does not identify a place' },
