@@ -63,7 +63,7 @@ export function assignPlaceIds(
     }
   }
   function assignMatches(matches: Match[]): void {
-    matches.sort(compareMatches).forEach(createMatch(source, stored) => assignId(source, stored.id));
+    matches.sort(compareMatches).forEach(({ source, stored }) => assignId(source, stored.id));
   }
 
   assignMatches(
