@@ -1,6 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import type { Position } from '@semt/domain';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
 
@@ -27,6 +27,7 @@ export function NativeMapView({
 }: MapViewProps): ReactNode {
   const { theme } = useTheme();
   const mapRef = useRef<MapView>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
   // Apple Maps does not report whether a gesture caused a region change.
   const hasGestureRef = useRef(false);
   const cameraRegion = useMemo(
@@ -35,9 +36,12 @@ export function NativeMapView({
   );
 
   useEffect(() => {
-    hasGestureRef.current = false;
-    mapRef.current?.animateToRegion(cameraRegion);
-  }, [cameraRegion]);
+    // Android drops a camera move that arrives before the map is ready.
+    if (isMapReady) {
+      hasGestureRef.current = false;
+      mapRef.current?.animateToRegion(cameraRegion);
+    }
+  }, [cameraRegion, isMapReady]);
 
   function recordGesture(): void {
     hasGestureRef.current = true;
@@ -71,6 +75,7 @@ export function NativeMapView({
       rotateEnabled={false}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
+      onMapReady={() => setIsMapReady(true)}
       onTouchStart={recordGesture}
       onPanDrag={recordGesture}
       onPress={handleMapPress}
@@ -83,7 +88,7 @@ export function NativeMapView({
         <Marker
           key={`${marker.id}:${marker.number}`}
           coordinate={convertToLatLng(marker)}
-          accessibilityLabel={marker.title}
+          title={marker.title}
           pinColor={marker.id === selectedMarkerId ? theme.colors.error : theme.colors.primary}
           anchor={marker.number === undefined ? undefined : CENTER_ANCHOR}
           onPress={() => onSelectMarker?.(marker.id)}
