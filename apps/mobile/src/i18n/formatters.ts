@@ -82,7 +82,8 @@ function createFormatters(locale: Locale): Formatters {
       if (roundedMeters < 1000) {
         return `${roundedMeters} m`;
       }
-      return `${formatters.formatNumber(meters / 1000, meters < 9950 ? 1 : 0)} km`;
+      const kilometers = Math.round(meters / 100) / 10;
+      return `${formatters.formatNumber(kilometers, kilometers >= 10 || Number.isInteger(kilometers) ? 0 : 1)} km`;
     },
   };
   return formatters;
