@@ -1,4 +1,5 @@
-/** Returns `items` without `item` if it is present, and with it otherwise. */
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+/** Returns `items` with or without `item`. By default it is added when absent and removed when present. */
+export function toggleItem<Item>(items: readonly Item[], item: Item, isIncluded = !items.includes(item)): Item[] {
+  const otherItems = items.filter((other) => other !== item);
+  return isIncluded ? [...otherItems, item] : otherItems;
 }

@@ -12,7 +12,7 @@ import {
 
 import { apiClient } from '@/lib/api/api-client';
 
-const placePageSchema = createPageSchema(placeSummarySchema);
+export const placePageSchema = createPageSchema(placeSummarySchema);
 
 export async function listPlaces(query: PlaceListQuery): Promise<Page<PlaceSummary>> {
   const { data } = await apiClient.get('/places', { params: query });

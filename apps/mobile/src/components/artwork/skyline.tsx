@@ -25,13 +25,13 @@ const { lamplight } = MATERIAL_COLORS;
 const HILLS = 'M0 311V270Q70 252 150 282T290 288T400 272V311z';
 const REFLECTION = 'M214 316h64M226 323h44M218 331h24m9 0h20M234 340h28M228 351h14m8 0h10';
 
-/** Fills its parent. The lower half is near-black in both themes, for light text and controls. */
-export const Skyline = memo(function Skyline(): ReactElement {
+/** Fills its parent. The lower half is near-black in both themes, for light text; `isCropped` leaves it out. */
+export const Skyline = memo(function Skyline({ isCropped = false }: { isCropped?: boolean }): ReactElement {
   return (
     <Svg
       width="100%"
       height="100%"
-      viewBox="0 0 400 860"
+      viewBox={isCropped ? '0 135 400 225' : '0 0 400 860'}
       preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}
       aria-hidden

@@ -5,4 +5,5 @@ export * from './home';
 export * from './location';
 export * from './menu';
 export * from './place';
+export * from './profile';
 export * from './units';

@@ -4,6 +4,10 @@ import type { PlaceListQuery } from '@semt/domain';
 export const queryKeys = {
   userLocation: ['user-location'],
   home: ['home'],
+  user: ['user'],
+  userPlaces: (listName: string) => ['user-places', listName] as const,
+  authOptions: ['auth-options'],
+  appleAvailability: ['apple-availability'],
   places: {
     list: (query: PlaceListQuery) => ['places', 'list', query] as const,
     detail: (placeId: string) => ['places', 'detail', placeId] as const,

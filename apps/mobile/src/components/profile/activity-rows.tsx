@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, Section } from '@/components/ui';
+
+export function ActivityRows(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section variant="heading" title={t('profile.sections.activity')}>
+      <ListGroup>
+        <ListRow
+          icon="heart-outline"
+          title={t('profile.favourites.title')}
+          onPress={() => router.navigate('/profile/favourites')}
+        />
+        <ListRow
+          icon="footsteps-outline"
+          title={t('profile.visited.title')}
+          onPress={() => router.navigate('/profile/visited')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

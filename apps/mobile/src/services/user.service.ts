@@ -1,0 +1,35 @@
+import { userSchema, type Page, type PlaceSummary, type UpdateUserBody, type User } from '@semt/domain';
+
+import { apiClient } from '@/lib/api/api-client';
+
+import { placePageSchema } from './places.service';
+
+export type PlaceListName = 'favourites' | 'visited' | 'disliked-places';
+
+export async function getUser(): Promise<User> {
+  const { data } = await apiClient.get('/me');
+  return userSchema.parse(data);
+}
+
+export async function updateUser(body: UpdateUserBody): Promise<User> {
+  const { data } = await apiClient.patch('/me', body);
+  return userSchema.parse(data);
+}
+
+export async function deleteUser(): Promise<void> {
+  await apiClient.delete('/me');
+}
+
+export async function listUserPlaces(listName: PlaceListName, cursor: string | undefined): Promise<Page<PlaceSummary>> {
+  const { data } = await apiClient.get(`/me/${listName}`, { params: { cursor } });
+  return placePageSchema.parse(data);
+}
+
+/** `entry` is a place id, or a `kind:value` string for `disliked-tags`. */
+export async function setListEntry(
+  listName: PlaceListName | 'disliked-tags',
+  entry: string,
+  isListed: boolean,
+): Promise<void> {
+  await apiClient.request({ method: isListed ? 'put' : 'delete', url: `/me/${listName}/${encodeURIComponent(entry)}` });
+}
