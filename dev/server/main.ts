@@ -22,6 +22,7 @@ import { FakeClock } from './fake-clock';
 import { FakeMailer } from './fake-mailer';
 import { FakePushSender } from './fake-push-sender';
 import { getDevServerAddress } from './network-address';
+import { createPanelBuildHandler } from './panel-build';
 
 async function startDevServer(): Promise<void> {
   const { port, publicUrl } = getDevServerAddress();
@@ -47,10 +48,12 @@ async function startDevServer(): Promise<void> {
   const app = express();
   app.use(allowBrowserPreview, createDateHeader(dependencies.clock));
   app.use('/dev', createDevRouter({ ...dependencies, pushSender }), createErrorHandler(logger));
+  app.use('/panel', createPanelBuildHandler(), createErrorHandler(logger));
   app.use(createApp(dependencies));
   await startJobWorkers(dependencies);
   await listenOnPort(createHttpServer(app), port);
   console.log(`Semt API: ${publicUrl}`);
+  console.log(`Venue panel: ${publicUrl}/panel`);
   console.log(formatTestLogins());
 }
 

@@ -7,6 +7,7 @@ import { createErrorHandler, handleUnknownRoute } from './http/error-handler';
 import { createOpenApiDocument } from './http/openapi';
 import { createRequestLog } from './http/request-log';
 import { createRouteHandler } from './http/route-handler';
+import { createPanelRouter } from './panel/panel.router';
 import { API_ROUTES } from './routes';
 import { createWebPageRouter } from './web-pages/web-pages.router';
 
@@ -25,6 +26,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.get('/photos/:fileName', createPhotoFileHandler(dependencies));
   const openApiDocument = createOpenApiDocument(API_ROUTES);
   app.get('/openapi.json', (_request, response) => response.json(openApiDocument));
+  app.use('/panel', createPanelRouter());
   app.use(createWebPageRouter(dependencies));
 
   app.use(handleUnknownRoute);

@@ -4,3 +4,4 @@ import path from 'node:path';
 const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
 export const MIGRATIONS_DIRECTORY = path.join(SERVER_DIRECTORY, 'migrations');
+export const PANEL_DIRECTORY = path.join(SERVER_DIRECTORY, '../panel/dist');

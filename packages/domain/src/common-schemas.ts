@@ -35,10 +35,13 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .string()
     .trim()
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'must not contain NUL or an unpaired surrogate')
-    .refine((text) => {
-      const length = countCodePoints(text);
-      return length >= minLength && length <= maxLength;
-    }, `must have between ${minLength} and ${maxLength} characters`)
+    .refine(
+      (text) => {
+        const length = countCodePoints(text);
+        return length >= minLength && length <= maxLength;
+      },
+      { error: `must have between ${minLength} and ${maxLength} characters`, params: { maxLength } },
+    )
     .meta({ minLength, maxLength });
 }
 

@@ -1,0 +1,15 @@
+export const queryKeys = {
+  profile: ['profile'],
+  place: (placeId: string) => ['places', placeId],
+  photos: (placeId: string) => ['places', placeId, 'photos'],
+  menu: (placeId: string) => ['places', placeId, 'menu'],
+  staff: (placeId: string) => ['places', placeId, 'staff'],
+  reservations: (placeId: string, filter: object) => ['places', placeId, 'reservations', filter],
+  reservationTotals: (placeId: string, date: string) => ['places', placeId, 'reservationTotals', date],
+  placeSearch: (searchText: string) => ['placeSearch', searchText],
+  archivedPlaces: ['archivedPlaces'],
+  campaigns: ['campaigns'],
+  campaign: (campaignId: string) => ['campaigns', campaignId],
+  redemptionCounts: (campaignId: string) => ['campaigns', campaignId, 'redemptionCounts'],
+  reviews: (listName: string) => ['reviews', listName],
+};

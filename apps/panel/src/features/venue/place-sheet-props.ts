@@ -1,0 +1,6 @@
+import type { StaffPlace } from '@semt/domain';
+
+export interface PlaceSheetProps {
+  place: StaffPlace;
+  onClose(): void;
+}

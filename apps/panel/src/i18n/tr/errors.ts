@@ -1,0 +1,68 @@
+export const errors = {
+  no_connection: 'Bağlantı yok. İnternetini kontrol edip tekrar dene.',
+  internal_error: 'Bizden kaynaklanan bir sorun oldu. Birazdan tekrar dene.',
+  service_unavailable: 'Semt şu an yanıt vermiyor. Birazdan tekrar dene.',
+  forbidden: 'Hesabının artık buraya erişimi yok.',
+  not_found: 'Bu kayıt artık yok ya da adres yanlış.',
+  invalid_value: 'Bilgilerden biri kabul edilmedi. Kontrol edip tekrar dene.',
+  rate_limited: 'Çok fazla deneme yapıldı. Daha sonra tekrar dene.',
+  payload_too_large:
+    'Dosya çok büyük. Menü en fazla {{menuMegabytes}} MB, fotoğraf en fazla {{maxMegabytes}} MB ve {{maxMegapixels}} megapiksel olabilir.',
+
+  sign_in_code_invalid: 'Kod yanlış ya da süresi dolmuş. Kontrol et veya yeni kod iste.',
+  mail_unavailable: 'E-postayı gönderemedik. Birazdan tekrar dene.',
+
+  feature_disabled: 'Bu özellik kapalı. Mekân sayfasından açabilirsin.',
+  hours_required: 'Rezervasyon almak için çalışma saatleri gerekli. Saatleri ekle ya da rezervasyonu kapalı tut.',
+  position_outside_city: 'Bu konum İstanbul’un dışında. Enlemle boylam yer değiştirmiş olabilir.',
+  too_many_photos: '{{limit}} fotoğraflık yer kaldı. Daha az fotoğraf seç.',
+  photo_invalid: 'Bu dosyayı fotoğraf olarak açamadık. JPEG, PNG ya da WebP seç.',
+
+  menu_file_not_utf8: 'Dosya UTF-8 biçiminde değil. Excel’de Farklı Kaydet’ten “CSV UTF-8” türünü seç.',
+  menu_file_empty: 'Dosyada ürün yok. Başlığın altına her ürün için bir satır ekle.',
+  menu_header_missing: 'Başlık satırı bulunamadı. Sütunları şablondaki gibi Kategori, Ürün ve Fiyat diye adlandır.',
+  menu_column_duplicated: 'Aynı anlama gelen iki sütun var. Birini sil.',
+  menu_too_many_items: 'Menüde en fazla {{limit, number}} ürün olabilir. Bazı satırları çıkar.',
+  menu_quotes_malformed: 'Kapanmamış bir tırnak işareti var. Kapat ya da sil.',
+  menu_row_has_extra_cells: 'Sütun sayısından fazla hücre var. Ayırıcı içeren değerleri "95,50" gibi tırnak içine al.',
+  menu_cell_empty: '{{column}} hücresi boş. Doldur ya da satırı sil.',
+  menu_cell_too_large: '{{column}} hücresi çok uzun. Kısaltıp tekrar yükle.',
+  menu_price_invalid: '“{{value}}” bir fiyat değil. 95,50 gibi tek bir tutar yaz.',
+  menu_price_ambiguous: '“{{value}}” fiyatı iki türlü okunabiliyor. 1250 ya da 1,25 gibi yaz.',
+  menu_allergen_unknown: '“{{value}}” tanıdığımız bir alerjen değil. Şu adları kullan: {{allergens}}.',
+  menu_item_changed: 'Bu ürünü az önce başkası değiştirdi ya da sildi. Formu kapatıp menüye bak.',
+
+  reservation_status_conflict: 'Bu rezervasyon az önce değişti. Güncel durumuna listeden bak.',
+  no_show_too_early: 'Rezervasyon saati geçmeden “Gelmedi” olarak işaretleyemezsin.',
+  reason_required: 'Nedenini yaz; misafir bunu görecek.',
+  own_reservation: 'Bu senin rezervasyonun. Bir çalışma arkadaşının yanıtlaması gerekiyor.',
+
+  code_unknown: 'Böyle bir kod yok. Misafirin ekranındakiyle karşılaştır.',
+  code_used: 'Bu kod daha önce kullanılmış.',
+  code_expired: 'Kodun süresi dolmuş. Misafirin puanı iade edildi, yeni kod alabilir.',
+  code_cancelled: 'Misafir bu kodu iptal etmiş.',
+  code_wrong_venue: 'Kampanya bu mekânda geçerli değil. Geçerli mekânlar misafirin uygulamasında yazıyor.',
+  quota_full: 'Kampanyanın bu mekândaki bugünkü kontenjanı doldu. Kod misafirde kalıyor.',
+  own_code: 'Bu senin kodun. Bir çalışma arkadaşının okutması gerekiyor.',
+};
+
+export const validation = {
+  required: 'Bu alanı doldur.',
+  invalid: 'Bu değeri kontrol et.',
+  integer: '1000 gibi, yalnızca rakam yaz.',
+  tooLong: 'En fazla {{limit, number}} karakter olabilir.',
+  tooBig: 'En fazla {{limit, number}} olabilir.',
+  tooSmall: 'En az {{limit, number}} olmalı.',
+  fields: {
+    email: 'Adresi ad@ornek.com gibi eksiksiz yaz.',
+    phone: '0216 555 01 23 gibi tek bir numara yaz.',
+    website: 'ornek.com gibi bir adres yaz.',
+    lat: '41.0082 gibi yaz.',
+    lng: '28.9784 gibi yaz.',
+    hours: 'Saati gir.',
+    priceTRY: 'Binlik ayırıcı olmadan, 95,50 ya da 1250 gibi yaz.',
+    startsAt: 'Tarih ve saat seç.',
+    endsAt: 'Bitiş, başlangıçtan sonra olmalı.',
+    venueIds: 'En az bir mekân ekle.',
+  },
+};
