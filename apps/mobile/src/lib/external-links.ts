@@ -6,12 +6,17 @@ import { showToast } from '@/store/toast-store';
 
 export const OPENSTREETMAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
-export function openUrl(url: string): void {
-  Linking.openURL(url).catch(() => showToast({ message: i18n.t('common.linkFailed'), tone: 'error' }));
+/** Never rejects: a URL that no app handles shows a toast. */
+export async function openUrl(url: string): Promise<void> {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    showToast({ message: i18n.t('common.linkFailed'), tone: 'error' });
+  }
 }
 
 export function openDirections({ lat, lng }: Position): void {
-  openUrl(
+  void openUrl(
     Platform.OS === 'ios'
       ? `https://maps.apple.com/?daddr=${lat},${lng}`
       : `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}`,
@@ -19,5 +24,5 @@ export function openDirections({ lat, lng }: Position): void {
 }
 
 export function callPhone(phone: string): void {
-  openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`);
+  void openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`);
 }
