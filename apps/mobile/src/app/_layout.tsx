@@ -2,16 +2,17 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
+import { CrashScreen, RootCrashScreen } from '@/components/navigation/crash-screen';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useAppStartup } from '@/hooks/use-app-startup';
 import { AppProviders } from '@/providers/app-providers';
 import { renderScreenLayout, SessionBoundary } from '@/providers/session-boundary';
 import { SessionEffects } from '@/providers/session-effects';
 
-export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
+export const ErrorBoundary = RootCrashScreen;
 
 // A screen that a link or a push opens on a cold start has the tabs beneath it.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };
 
 void SplashScreen.preventAutoHideAsync();
 
