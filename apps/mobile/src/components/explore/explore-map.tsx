@@ -100,6 +100,8 @@ const useStyles = makeStyles(({ colors, spacing, radius, shadow }) => ({
     right: spacing.md,
     padding: spacing.sm,
     borderRadius: radius.cover,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.floatingSurface,
     boxShadow: shadow,
   },

@@ -13,11 +13,14 @@ export function HomeFeed({ home }: { home: Home }): ReactNode {
   if (Object.values(home).every((items) => items.length === 0)) {
     return <EmptyState icon="compass-outline" title={t('home.empty.title')} message={t('home.empty.message')} />;
   }
+  const isPersonalised = home.recommendedPlaces.length > 0;
+  const popularCarousel = <PlaceCarousel kind="popular" places={home.popularPlaces} />;
+
   return (
     <>
-      <PlaceCarousel kind="recommended" places={home.recommendedPlaces} />
+      {isPersonalised ? <PlaceCarousel kind="recommended" places={home.recommendedPlaces} /> : popularCarousel}
       <PlaceCarousel kind="nearby" places={home.nearbyPlaces} />
-      <PlaceCarousel kind="popular" places={home.popularPlaces} />
+      {isPersonalised && popularCarousel}
       <LocationPrimer />
     </>
   );

@@ -60,6 +60,8 @@ export function PlaceDetail({ place, notice, onRefresh }: PlaceDetailProps): Rea
           </>
         }
         refreshControl={useRefreshControl(() => Promise.all([onRefresh(), selectedTab.onRefresh?.()]))}
+        // A sheet that a row opens is a descendant of this list, which would otherwise take its first tap.
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottomInset + spacing.md }}
         onScroll={({ nativeEvent }) => setIsPastPhoto(nativeEvent.contentOffset.y > PAGER_HEIGHT / 2)}
