@@ -6,6 +6,12 @@ export default defineConfig({
   plugins: [react()],
   resolve: { tsconfigPaths: true },
   logLevel: 'warn',
-  // The Content-Security-Policy allows no data: fonts.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The Content-Security-Policy allows no data: URLs.
+    assetsInlineLimit: 0,
+    // React changes less often than the panel, so its chunk stays cached across releases.
+    rolldownOptions: {
+      output: { codeSplitting: { groups: [{ name: 'react', test: /node_modules[\\/]react(-dom)?[\\/]/ }] } },
+    },
+  },
 });
