@@ -12,6 +12,7 @@ await build({
   // Splitting keeps each dynamically imported adapter, and its SDK, unloaded until it is configured.
   splitting: true,
   format: 'esm',
+  sourcemap: true,
   platform: 'node',
   target: 'node20',
   // @semt/domain is TypeScript source, so it is the one dependency that is bundled.
