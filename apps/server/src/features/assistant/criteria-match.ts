@@ -1,7 +1,7 @@
 import type { Category, Criteria, Cuisine, PlaceSummary } from '@semt/domain';
 
 /** The requested criteria that a place's stored facts do not confirm. */
-export type UnconfirmedCriteria = Pick<Criteria, 'cuisines' | 'tags' | 'amenities' | 'isOpenNow'>;
+type UnconfirmedCriteria = Pick<Criteria, 'cuisines' | 'tags' | 'amenities' | 'isOpenNow'>;
 
 /** Returns the cuisines that satisfy the requested diet. A vegan place also serves a vegetarian. */
 export function listDietCuisines({ cuisines }: Criteria): Cuisine[] {

@@ -27,7 +27,7 @@ export function findLandmark(database: Database, lookupKeys: string[]): Promise<
   );
 }
 
-/** Returns the middle of the area's busiest grid cell. The geometric centre of a district may be a forest or the sea. */
+/** Returns the middle of the busiest grid cell, for an area that places name but no import has described. */
 export function findAreaHub(database: Database, areaKey: string): Promise<Location | undefined> {
   return queryOptionalRow<Location>(
     database,

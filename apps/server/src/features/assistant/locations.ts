@@ -16,7 +16,7 @@ interface LocatedArea {
 export async function locateArea(database: Database, name: string): Promise<LocatedArea> {
   const area = await findArea(database, name);
   const areaKey = createNameKey(area?.name ?? name);
-  return { areaKey, hub: (await findAreaHub(database, areaKey)) ?? area };
+  return { areaKey, hub: area ?? (await findAreaHub(database, areaKey)) };
 }
 
 export async function locateLandmark(

@@ -92,10 +92,7 @@ function buildScopeSql(parameters: SqlParameters, search: Search, scope: SearchS
 }
 
 function buildFilterSql(parameters: SqlParameters, { criteria, profile, now }: Search): string {
-  const conditions = [
-    buildMandatorySql(parameters, criteria, profile),
-    `places.id is distinct from ${parameters.add(criteria.landmark?.id, 'uuid')}`,
-  ];
+  const conditions = [buildMandatorySql(parameters, criteria, profile)];
   if (countKinds(criteria) > 0) {
     conditions.push(buildKindSql(parameters, listSufficientCategories(criteria), listSufficientCuisines(criteria)));
   }

@@ -11,7 +11,7 @@ const CARD_COUNT = 5;
 const MAX_CARDS_PER_CATEGORY = 3;
 const SEARCH_RADII_METERS = [1000, 3000, 10_000];
 
-export interface Recommendation {
+interface Recommendation {
   places: PlaceSummary[];
   /** Where the places were found, when the requested location had none. */
   widenedScope?: SearchScope;

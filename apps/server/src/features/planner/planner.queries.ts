@@ -15,14 +15,13 @@ const CANDIDATES_PER_CATEGORY = 12;
 const POINTS_PER_KILOMETER = 2.25;
 const MIN_CHAIN_BRANCH_COUNT = 4;
 
-/** Where a route is planned: around `center`, close to any of `anchors`, and preferably in the area. */
+/** Where a route is planned: close to any of `anchors`, and preferably in the area. */
 export interface PlanningRegion {
-  center: Location;
   anchors: Location[];
   area?: { key: string; hub: Location };
 }
 
-export interface StopCandidate {
+interface StopCandidate {
   summary: StoredPlaceSummary;
   /** What a visit is worth, in the points of stop-score.ts. */
   appealScore: number;
@@ -31,7 +30,7 @@ export interface StopCandidate {
 
 /** Fame counts most for a sight, and size for a park. A sit-down meal beats a snack, and a chain is a last resort. */
 function buildAppealSql(parameters: SqlParameters, criteria: Criteria, profile: TasteProfile): string {
-  return `least(prominence_score, 120) / 20.0
+  return `prominence_score / 20.0 + greatest(prominence_score - 100, 0) / 40.0
     + case when category = 'park' then least(radius_meters, 250) / 100.0 - 1 else 0.5 end
     - (category = 'restaurant' and 'budget' = any(tags))::integer * 0.75
     + (rating_score - 3000) / 1000.0
@@ -56,6 +55,7 @@ export function listStopCandidates(
 ): Promise<StopCandidate[]> {
   const parameters = new SqlParameters();
   const distances = region.anchors.map((anchor) => `projected_position <-> ${buildPositionSql(parameters, anchor)}`);
+  const circles = region.anchors.map((anchor) => buildReachableSql(parameters, anchor, SEARCH_RADIUS_METERS));
   return queryRows<StopCandidate>(
     database,
     `with scored as materialized (
@@ -64,7 +64,7 @@ export function listStopCandidates(
               area_keys && ${parameters.add(region.area ? [region.area.key] : [], 'text[]')} as is_in_area
        from places
        where not is_archived
-         and ${buildReachableSql(parameters, region.center, SEARCH_RADIUS_METERS)}
+         and (${circles.join(' or ')})
          and (not isempty(open_minutes) or category = any(${parameters.add(OPEN_AIR_CATEGORIES, 'text[]')}))
          and ${buildMandatorySql(parameters, criteria, profile)}
      )

@@ -40,10 +40,6 @@ function assertOneLandmass(landmass: string, requiredPlaces: PlaceSummary[]): vo
   }
 }
 
-function calculateMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value) / values.length;
-}
-
 /** Plans around the named place or area and the user's own stops; without any, around the user or a famous sight. */
 export async function getPlanningRegion(
   database: Database,
@@ -59,11 +55,5 @@ export async function getPlanningRegion(
     (await getDefaultAnchor(database, search));
   assertOneLandmass(firstAnchor.landmass, requiredPlaces);
 
-  const anchors = [...new Set([firstAnchor, ...requiredPlaces])];
-  const center = {
-    lat: calculateMean(anchors.map(({ lat }) => lat)),
-    lng: calculateMean(anchors.map(({ lng }) => lng)),
-    landmass: firstAnchor.landmass,
-  };
-  return { center, anchors, area };
+  return { anchors: [...new Set([firstAnchor, ...requiredPlaces])], area };
 }

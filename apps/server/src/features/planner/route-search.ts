@@ -1,4 +1,4 @@
-import { calculateRouteLeg, roundUpStartMinute, ROUTE_LIMITS, type Criteria } from '@semt/domain';
+import { calculateRouteLeg, MINUTES_PER_DAY, roundUpStartMinute, ROUTE_LIMITS, type Criteria } from '@semt/domain';
 
 import { calculateMissedMealShare } from './meals';
 import { scheduleVisit, type PlannedStop, type PlanningDay, type StopOption } from './stop-options';
@@ -82,6 +82,7 @@ function isComplete({ stops, missingRequiredCount }: Draft): boolean {
   const isFilledByUser = options.filter(({ isRequired }) => isRequired).length === ROUTE_LIMITS.maxStopCount;
   return (
     stops.length >= MIN_PLANNED_STOP_COUNT &&
+    (stops[0]?.start ?? 0) < MINUTES_PER_DAY &&
     missingRequiredCount === 0 &&
     (isMixed || isFilledByUser) &&
     options.some(({ isAtArea }) => isAtArea)

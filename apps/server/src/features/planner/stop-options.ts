@@ -14,7 +14,7 @@ import {
 export const OPEN_AIR_CATEGORIES: Category[] = ['park', 'beach', 'viewpoint'];
 
 /** When an open-air place without hours counts as open. */
-export const DAYTIME: MinuteRange = { start: 8 * 60, end: 19 * 60 };
+const DAYTIME: MinuteRange = { start: 8 * 60, end: 19 * 60 };
 
 /** Every minute in the planner counts from the midnight that begins `date`. */
 export interface PlanningDay {

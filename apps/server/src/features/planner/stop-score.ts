@@ -12,7 +12,7 @@ const POINTS = {
   meal: 4,
   wrongTime: -6,
   consecutiveVenue: -1.25,
-  consecutiveCategory: -10,
+  consecutiveCategory: -6,
   walkingMinute: -0.06,
   longWalkMinute: -0.1,
   waitingMinute: -0.06,
@@ -24,7 +24,8 @@ const REPEAT_POINTS: Partial<Record<Category, number>> = {
   gallery: -1,
   restaurant: -3.5,
 };
-const DEFAULT_REPEAT_POINTS = -3;
+const DEFAULT_REPEAT_POINTS = -4;
+const BREAK_CATEGORIES: (Category | undefined)[] = ['cafe', 'dessert'];
 
 const LONG_WALK_MINUTES = 20;
 const BREAKFAST_END_MINUTE = 11 * 60;
@@ -57,10 +58,12 @@ function scoreTimeOfDay(earlierStops: PlannedStop[], stop: PlannedStop, date: st
 function scoreVariety(earlierPlaces: PlaceSummary[], place: PlaceSummary): number {
   const repeatCount = earlierPlaces.filter(({ category }) => category === place.category).length;
   const precedingVenueCount = earlierPlaces.length - 1 - earlierPlaces.findLastIndex(({ kind }) => kind === 'sight');
+  const previousCategory = earlierPlaces.at(-1)?.category;
+  const isSecondBreak = BREAK_CATEGORIES.includes(previousCategory) && BREAK_CATEGORIES.includes(place.category);
   return (
     repeatCount * (REPEAT_POINTS[place.category] ?? DEFAULT_REPEAT_POINTS) +
     (place.kind === 'venue' ? precedingVenueCount ** 2 * POINTS.consecutiveVenue : 0) +
-    (earlierPlaces.at(-1)?.category === place.category ? POINTS.consecutiveCategory : 0)
+    (previousCategory === place.category || isSecondBreak ? POINTS.consecutiveCategory : 0)
   );
 }
 

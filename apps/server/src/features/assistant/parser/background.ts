@@ -1,5 +1,3 @@
-import { SIGHT_CATEGORIES } from '@semt/domain';
-
 import {
   findNeighbour,
   getCueDirection,
@@ -7,14 +5,12 @@ import {
   isTerm,
   KIND_SELECTORS,
   listNeighbours,
+  SIGHT_SELECTORS,
   type ConceptSelector,
   type Term,
 } from './terms';
 
-const REFERENCE_SELECTORS: ConceptSelector[] = [
-  ...SIGHT_CATEGORIES.map((category) => `category:${category}` as const),
-  'offTopic:service',
-];
+const REFERENCE_SELECTORS: ConceptSelector[] = [...SIGHT_SELECTORS, 'offTopic:service'];
 const CLAUSE_END_SELECTORS: ConceptSelector[] = [
   'boundary',
   'link:comma',

@@ -64,11 +64,11 @@ function continuesAfterComma(cue: Term, scope: Item[], item: Item, followingItem
 
 /** Without a link, two items are a list ("kebap döner istemem") or a modifier and its noun ("no loud bars"). */
 function continuesWithoutLink(cue: Term, lastItem: Item, item: Item): boolean {
-  if (lastItem.group === 'other') {
-    return isTerm(cue, 'dislike');
-  }
   if (hasInGap(item, 'preposition', 'near', 'placeNoun', 'time')) {
     return false;
+  }
+  if (lastItem.group === 'other' || (item.group === 'other' && getCueDirection(cue) === 1)) {
+    return isTerm(cue, 'dislike');
   }
   const [modifier, noun] = getCueDirection(cue) === 1 ? [lastItem, item] : [item, lastItem];
   if (modifier.group === noun.group) {

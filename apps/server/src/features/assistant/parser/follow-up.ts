@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Criteria } from '@semt/domain';
+import type { AssistantIntent, Criteria } from '@semt/domain';
 
 import { listRequestedTags } from './criteria';
 import { hasRequested, isTerm, KIND_SELECTORS, type Term } from './terms';
@@ -8,8 +8,8 @@ import { hasRequested, isTerm, KIND_SELECTORS, type Term } from './terms';
 const CONFLICTING_TAGS: Record<string, string> = { 'tag:quiet': 'tag:lively', 'tag:lively': 'tag:quiet' };
 
 /** Whether the text adjusts the previous request ("daha ucuz", "what about Moda?", "more") or starts a new one. */
-export function isFollowUp(terms: Term[]): boolean {
-  if (hasRequested(terms, 'offTopic', 'route')) {
+export function isFollowUp(terms: Term[], intentAlone: AssistantIntent): boolean {
+  if (intentAlone === 'plan_route' || (intentAlone === 'out_of_scope' && hasRequested(terms, 'offTopic', 'unknown'))) {
     return false;
   }
   if (hasRequested(terms, ...KIND_SELECTORS)) {
@@ -22,11 +22,12 @@ export function isFollowUp(terms: Term[]): boolean {
     );
   }
   const hasDetail = terms.some((term) => isTerm(term, ...KIND_SELECTORS, 'tag', 'amenity', 'area', 'flag', 'drawback'));
-  if (hasRequested(terms, 'followUp', 'flag:closer')) {
-    return hasDetail || !hasRequested(terms, 'unknown');
-  }
   const hasComparative = terms.some((term) => isTerm(term, 'tag') && /[^l]er$/.test(term.tokens[0]?.text ?? ''));
-  return hasComparative || (hasDetail && !hasRequested(terms, 'placeNoun', 'request:outing'));
+  return (
+    hasComparative ||
+    hasRequested(terms, 'followUp', 'flag:closer') ||
+    (hasDetail && !hasRequested(terms, 'placeNoun', 'request:outing'))
+  );
 }
 
 function selectLocation(previous: Criteria, current: Criteria, terms: Term[]): Partial<Criteria> {

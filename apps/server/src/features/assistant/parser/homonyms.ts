@@ -1,33 +1,7 @@
 import type { Concept, Homonym } from '../vocabulary/concepts';
+import { getContext, getTextContext, type Context } from './homonym-context';
 import { hasAblativeEnding, hasDativeEnding } from './stems';
-import {
-  findNeighbour,
-  getLastWord,
-  hasRequested,
-  isTerm,
-  KIND_SELECTORS,
-  listNeighbours,
-  VENUE_SELECTORS,
-  type Term,
-} from './terms';
-
-interface TextContext {
-  hasKind: boolean;
-  hasVenue: boolean;
-  hasPlaceNoun: boolean;
-  hasWish: boolean;
-  hasTime: boolean;
-  hasOuting: boolean;
-}
-
-interface Context extends TextContext {
-  previous: Term | undefined;
-  next: Term | undefined;
-  /** The following term, even if it is a filler. */
-  adjacent: Term | undefined;
-  /** The noun that the word would modify as an adjective. */
-  head: Term | undefined;
-}
+import { getLastWord, isTerm, KIND_SELECTORS, VENUE_SELECTORS, type Term } from './terms';
 
 /** Whether the word completes the previous one, as in "metroya yakın" and "çocuklar için uygun". */
 function isComplement({ previous }: Context): boolean {
@@ -56,14 +30,19 @@ function resolveHistoric({ head, hasVenue, hasOuting }: Context): Concept {
     : 'category:historic';
 }
 
-function resolveOutdoors({ next, hasKind, hasVenue, hasPlaceNoun }: Context): Concept {
+function resolveOutdoors({ word, next, hasKind, hasVenue, hasPlaceNoun }: Context): Concept {
+  if (word === 'outside' && isTerm(next, 'area')) {
+    return 'refuse:next';
+  }
   if (hasVenue || (hasPlaceNoun && !hasKind)) {
     return 'amenity:outdoor_seating';
   }
   return isTerm(next, 'category') ? 'filler' : 'commonWord';
 }
 
-const RESOLVERS: Record<`homonym:${Homonym}`, (context: Context) => Concept> = {
+type Resolver = (context: Context) => Concept;
+
+const RESOLVERS: Record<`homonym:${Homonym}`, Resolver> & Partial<Record<Concept, Resolver>> = {
   'homonym:eat': ({ previous, next }) =>
     [previous, next].some((term) => isTerm(term, 'cuisine', 'food', 'category:dessert'))
       ? 'filler'
@@ -79,6 +58,12 @@ const RESOLVERS: Record<`homonym:${Homonym}`, (context: Context) => Concept> = {
   'homonym:close': (context) => (isComplement(context) ? 'near:previous' : 'flag:nearby'),
   'homonym:quite': ({ adjacent }) =>
     isTerm(adjacent, ...KIND_SELECTORS, 'placeNoun', 'link', 'preposition') ? 'tag:quiet' : 'filler',
+  'homonym:bored': ({ precedingWords }) =>
+    precedingWords.some(hasAblativeEnding) ? 'dislike:previous' : 'request:outing',
+  'homonym:pastaOrCake': ({ isTurkish, previous, next }) =>
+    isTurkish && ![previous, next].some((term) => isTerm(term, 'cuisine', 'homonym:italian'))
+      ? 'category:dessert'
+      : 'cuisine:italian',
   'homonym:suitable': (context) => (isComplement(context) ? 'filler' : 'tag:budget'),
   'homonym:marketOrSunday': ({ hasKind, hasVenue, hasOuting, hasPlaceNoun, previous, next }) => {
     const isListed = [previous, next].some((term) => isTerm(term, 'link:and', 'link:or'));
@@ -89,15 +74,12 @@ const RESOLVERS: Record<`homonym:${Homonym}`, (context: Context) => Concept> = {
   'homonym:italian': (context) => resolveNationality('cuisine:italian', context),
   'homonym:asian': (context) => resolveNationality('cuisine:asian', context),
   'homonym:foreign': (context) => resolveNationality('food:other', context),
-};
-
-/** Turkish postpositions that change meaning after the ablative: "kebaptan başka" is "other than kebab". */
-const POSTPOSITION_RESOLVERS: Partial<Record<Concept, (context: Context, word: string) => Concept>> = {
+  // Turkish postpositions that change meaning after the ablative: "kebaptan başka" is "other than kebab".
   'followUp:more': ({ previous }) =>
     hasAblativeEnding(getLastWord(previous)) && isTerm(previous, ...KIND_SELECTORS, 'area')
       ? 'refuse:previous'
       : 'followUp:more',
-  'after:previous': ({ previous }, word) =>
+  'after:previous': ({ previous, word }) =>
     (word === 'sonra' && !hasAblativeEnding(getLastWord(previous))) || isTerm(previous, 'link', 'boundary')
       ? 'route:then'
       : 'after:previous',
@@ -105,34 +87,9 @@ const POSTPOSITION_RESOLVERS: Partial<Record<Concept, (context: Context, word: s
 
 /** Replaces each ambiguous concept with the one that its neighbours and the rest of the text suggest. */
 export function resolveHomonyms(terms: Term[]): Term[] {
-  const resolvers = { ...POSTPOSITION_RESOLVERS, ...RESOLVERS } as typeof POSTPOSITION_RESOLVERS;
-  const textContext: TextContext = {
-    hasKind: hasRequested(terms, ...KIND_SELECTORS),
-    hasVenue: hasRequested(terms, ...VENUE_SELECTORS, 'homonym:eat', 'homonym:drink'),
-    hasPlaceNoun: hasRequested(terms, 'placeNoun'),
-    hasWish: hasRequested(terms, 'request', 'area', 'flag'),
-    hasTime: hasRequested(
-      terms,
-      'time:today',
-      'time:dayPart',
-      'time:other',
-      'tag:late_night',
-      'homonym:marketOrSunday',
-    ),
-    hasOuting: hasRequested(terms, 'route', 'request:outing', 'after:previous'),
-  };
+  const textContext = getTextContext(terms);
   return terms.map((term, index) => {
-    const resolveConcept = resolvers[term.concept];
-    if (!resolveConcept) {
-      return term;
-    }
-    const context: Context = {
-      ...textContext,
-      previous: findNeighbour(terms, index, -1),
-      adjacent: terms[index + 1],
-      next: findNeighbour(terms, index, 1),
-      head: listNeighbours(terms, index, 1).find((other) => !isTerm(other, 'filler', 'tag', 'homonym:turkish', 'area')),
-    };
-    return { ...term, concept: resolveConcept(context, getLastWord(term)) };
+    const resolveConcept = RESOLVERS[term.concept];
+    return resolveConcept ? { ...term, concept: resolveConcept(getContext(terms, index, textContext)) } : term;
   });
 }

@@ -53,9 +53,7 @@ function hasRequestBesideDislike(terms: Term[]): boolean {
   if (hasRequested(terms, 'request:wish')) {
     return hasKind || hasDetail || hasRequested(terms, 'placeNoun') || !hasRequested(terms, 'time:lasting', 'unknown');
   }
-  return (
-    (hasKind || (hasDetail && hasRequested(terms, 'placeNoun', 'followUp:more'))) && !hasRequested(terms, 'liking')
-  );
+  return (hasKind || hasRequested(terms, 'placeNoun')) && !hasRequested(terms, 'liking');
 }
 
 /** Meat is no saved dislike: "et yemiyorum" gets vegetarian places instead. */
@@ -91,7 +89,7 @@ function isPlaceRequest(terms: Term[]): boolean {
   if (countTerms(terms, ...KIND_SELECTORS, 'placeNoun', 'request:outing') > 0) {
     return true;
   }
-  const detailCount = countTerms(terms, ...DETAIL_SELECTORS, 'request:suggestion');
+  const detailCount = countTerms(terms, ...DETAIL_SELECTORS, 'request:suggestion', 'request:booking');
   return detailCount > countTerms(terms, 'unknown') || (detailCount > 0 && hasRequested(terms, 'request', 'refuse'));
 }
 

@@ -2,7 +2,15 @@ import type { Criteria } from '@semt/domain';
 
 import type { Area } from '../../geography/areas.queries';
 import { hasLocativeEnding, listTurkishStems } from './stems';
-import { getCueDirection, getLastWord, isTerm, listNeighbours, type ConceptSelector, type Term } from './terms';
+import {
+  getCueDirection,
+  getLastWord,
+  isTerm,
+  listNeighbours,
+  SIGHT_SELECTORS,
+  type ConceptSelector,
+  type Term,
+} from './terms';
 
 const MAX_AREA_TERM_COUNT = 3;
 const MAX_LANDMARK_TERM_COUNT = 6;
@@ -92,19 +100,29 @@ function listRunsBesideCue(terms: Term[], cue: Term, index: number): Term[][] {
     .map((run) => (direction === 1 ? run : run.toReversed()));
 }
 
-/** Returns what may name a place beside "near" or "yakınında", and then each famous sight. */
+/** Whether the whole text may be the name of a sight, as "Dolmabahçe Sarayı" is. */
+function isSightName(terms: Term[]): boolean {
+  const hasProperName = isTerm(terms[0], 'unknown', 'commonWord', 'area');
+  return terms.length <= MAX_LANDMARK_TERM_COUNT && hasProperName && isTerm(terms.at(-1), ...SIGHT_SELECTORS);
+}
+
+/** Returns what may name a place: the words beside "near" or "yakınında", a famous sight, or the whole text. */
 export function listLandmarkSpans(terms: Term[]): NameSpan[] {
   const runs = [
     ...terms.flatMap((term, index) =>
       isTerm(term, 'near', 'homonym:close') ? listRunsBesideCue(terms, term, index) : [],
     ),
     ...terms.filter((term) => isTerm(term, 'landmark')).map((term) => [term]),
+    ...(isSightName(terms) ? [terms] : []),
   ];
   return runs.slice(0, MAX_LANDMARK_SPAN_COUNT).map(createSpan);
 }
 
-/** The words of a place's name request nothing, except that "Galata Kulesi" still names the quarter Galata. */
+/** Inside a request, the words of a name ask for nothing, except that "Galata Kulesi" still names the quarter Galata. */
 export function markLandmark(terms: Term[], span: NameSpan): Term[] {
+  if (span.terms.length >= terms.length) {
+    return terms;
+  }
   return terms.map((term) =>
     span.terms.includes(term) && !isTerm(term, 'area') ? { ...term, concept: 'landmark' } : term,
   );

@@ -48,10 +48,10 @@ function listDoubleNegatives(terms: Term[], cue: Term, cueIndex: number): Term[]
   return neighbour?.polarity === 'refused' ? [neighbour] : [];
 }
 
-/** A dislike may stand on the other side of its object: "sevmiyorum barları", "Museums? Hate them". */
-function listNegatedTerms(terms: Term[], cue: Term, cueIndex: number): Term[] {
+/** Without a request, a dislike may stand on the other side of its object: "sevmiyorum barları", "Museums? Hate them". */
+function listNegatedTerms(terms: Term[], cue: Term, cueIndex: number, hasRequest: boolean): Term[] {
   const scope = listCueScope(terms, cue, cueIndex);
-  if (scope.length > 0 || !isTerm(cue, 'dislike')) {
+  if (scope.length > 0 || hasRequest || !isTerm(cue, 'dislike')) {
     return scope;
   }
   const followingScope = listCueScope(terms, { ...cue, concept: 'dislike:next' }, cueIndex);
@@ -80,8 +80,14 @@ function listComplaints(terms: Term[]): Term[] {
 /** The "places" of "kebab places" or "places that are loud" belongs to the dislike, and is no request. */
 function includePlaceNouns(terms: Term[]): Term[] {
   return terms.map((term, index) => {
-    const previous = isTerm(term, 'placeNoun') ? findNeighbour(terms, index, -1) : undefined;
-    const isDisliked = previous?.polarity === 'disliked' || isTerm(previous, 'dislike:next');
+    if (!isTerm(term, 'placeNoun')) {
+      return term;
+    }
+    const previous = findNeighbour(terms, index, -1);
+    const isDisliked =
+      previous?.polarity === 'disliked' ||
+      isTerm(previous, 'dislike:next') ||
+      isTerm(findNeighbour(terms, index, 1), 'dislike:previous', 'time:lasting');
     return isDisliked ? { ...term, polarity: 'disliked' } : term;
   });
 }
@@ -106,12 +112,15 @@ function ignoreModifiedNouns(terms: Term[]): Term[] {
 /** Sets the polarity of each term that the text refuses, dislikes or calls unimportant. */
 export function applyNegation(terms: Term[]): Term[] {
   const duration = { isLasting: hasRequested(terms, 'time:lasting'), isTemporary: hasRequested(terms, 'time:today') };
+  const hasRequest = hasRequested(terms, 'request');
   const polarities = new Map<Term, Polarity>(
     [...listNeitherNorItems(terms), ...listComplaints(terms)].map((term) => [term, 'refused']),
   );
   for (const [index, cue] of terms.entries()) {
     if (isTerm(cue, 'lack', 'refuse', 'dislike', 'unimportant')) {
-      listNegatedTerms(terms, cue, index).forEach((term) => polarities.set(term, getCuePolarity(cue, duration)));
+      listNegatedTerms(terms, cue, index, hasRequest).forEach((term) =>
+        polarities.set(term, getCuePolarity(cue, duration)),
+      );
       listDoubleNegatives(terms, cue, index).forEach((term) => polarities.set(term, 'requested'));
     }
   }

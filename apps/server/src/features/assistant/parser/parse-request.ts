@@ -66,7 +66,7 @@ export async function parseRequest(
   }
 
   const criteria = { ...buildRequestCriteria(terms), ...location };
-  if (previousCriteria && isFollowUp(terms)) {
+  if (previousCriteria && isFollowUp(terms, intent)) {
     return { intent: 'recommend', criteria: mergeCriteria(previousCriteria, criteria, terms) };
   }
   return { intent, criteria: intent === 'out_of_scope' ? EMPTY_CRITERIA : criteria };

@@ -1,7 +1,16 @@
 import { isOneTypoApart, listSpellingVariants } from '../../search/spelling';
 
 /** The shortest vocabulary word in which each kind of typo is accepted. Shorter words have too many real neighbours. */
-const MIN_WORD_LENGTHS = { doubled: 4, swapped: 4, missing: 6, extra: 6, similarLetter: 6, otherLetter: 9, vowels: 9 };
+const MIN_WORD_LENGTHS = {
+  doubled: 4,
+  swapped: 4,
+  missingVowel: 5,
+  missing: 6,
+  extra: 6,
+  similarLetter: 6,
+  otherLetter: 9,
+  vowels: 9,
+};
 
 type Typo = keyof typeof MIN_WORD_LENGTHS;
 
@@ -46,7 +55,7 @@ function classifyTypo(typedWord: string, word: string): Typo | undefined {
     return typedWord[index] === typedWord[index - 1] ? 'doubled' : 'extra';
   }
   if (typedWord.length < word.length) {
-    return 'missing';
+    return /[aeiou]/.test(word.charAt(index)) ? 'missingVowel' : 'missing';
   }
   if (typedWord[index + 1] !== word[index + 1]) {
     return 'swapped';

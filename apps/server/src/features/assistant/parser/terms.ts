@@ -1,4 +1,4 @@
-import { VENUE_CATEGORIES } from '@semt/domain';
+import { SIGHT_CATEGORIES, VENUE_CATEGORIES } from '@semt/domain';
 
 import type { Concept } from '../vocabulary/concepts';
 import type { Token } from './tokens';
@@ -18,7 +18,7 @@ type GroupOf<Value> = Value extends `${infer Group}:${string}` ? Group : never;
 /** A concept, or the part before its colon, which selects the whole group. */
 export type ConceptSelector = Concept | GroupOf<Concept>;
 
-export type Direction = 1 | -1;
+type Direction = 1 | -1;
 
 /** What the user can go to or consume, as opposed to its qualities. */
 export const KIND_SELECTORS: ConceptSelector[] = ['category', 'cuisine', 'food'];
@@ -27,6 +27,7 @@ export const VENUE_SELECTORS: ConceptSelector[] = [
   'cuisine',
   'food',
 ];
+export const SIGHT_SELECTORS: ConceptSelector[] = SIGHT_CATEGORIES.map((category) => `category:${category}` as const);
 
 // Bounds every search around a term, which keeps parsing linear in the length of the text.
 const MAX_NEIGHBOUR_COUNT = 24;

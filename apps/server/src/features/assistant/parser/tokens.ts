@@ -23,6 +23,8 @@ const REWRITES: [RegExp, string][] = [
   [/(?<=\d)[.,](?=\d)/g, ' '],
   [/\b(do|does|is|are|would|should|have) not\b/gi, '$1nt'],
   [/\bcan ?not\b/gi, 'cant'],
+  // The Turkish echo word: "bar mar" is "bars and such".
+  [/(?<!\p{L})([^\P{L}aeiou](\p{L}{2,12})) m\2(?!\p{L})/giu, '$1'],
 ];
 
 const TOKEN_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’‘`´]*|,|[.;!?…\n]/gu;

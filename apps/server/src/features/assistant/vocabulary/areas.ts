@@ -27,7 +27,7 @@ const OTHER_NAMES: Record<string, string> = {
   Eyüpsultan: `eyüp sultan?`,
   Fatih: `tarihi yarımada, historic|historical peninsula, old city|town`,
   Heybeliada: `heybeli ada?`,
-  Kadıköy: `kadı köy, chalcedon`,
+  Kadıköy: `kadı köy, chalcedon, bağdat cadde`,
   Sultanahmet: `sultan ahmet|ahmed`,
   Üsküdar: `scutari`,
 };
@@ -43,7 +43,7 @@ export const AREA_PHRASES: PhraseTable = Object.fromEntries(
 /** Sights whose names have no category word, or one that is not a request for that category. */
 export const LANDMARK_PHRASES: PhraseTable = {
   landmark: {
-    tr: `ayasofya, aya sofya, kız kulesi, galataport, miniatürk, pierre|piyer loti, istanbul modern!`,
-    en: `hagia|haghia|aya sophia|sofia, maidens tower`,
+    tr: `ayasofya, aya sofya, kız kulesi, galataport, miniatürk, pierre|piyer loti, istanbul modern!, topkapı saray`,
+    en: `hagia|haghia|aya sophia|sofia, maidens tower, topkapi palace`,
   },
 };

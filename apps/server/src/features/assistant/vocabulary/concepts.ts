@@ -12,6 +12,8 @@ export type Homonym =
   | 'open'
   | 'close'
   | 'quite'
+  | 'bored'
+  | 'pastaOrCake'
   | 'suitable'
   | 'marketOrSunday'
   | 'neighbourhood'
@@ -34,7 +36,7 @@ export type Concept =
   | `drawback:${'crowded' | 'expensive' | 'touristy'}`
   | `homonym:${Homonym}`
   | `${CueEffect}:${'next' | 'previous'}`
-  | `request:${'outing' | 'suggestion' | 'wish'}`
+  | `request:${'outing' | 'booking' | 'suggestion' | 'wish'}`
   | `route:${'explicit' | 'plan' | 'dayOut' | 'then'}`
   | `time:${'now' | 'today' | 'dayPart' | 'other' | 'lasting'}`
   | `followUp:${'more' | 'refine'}`

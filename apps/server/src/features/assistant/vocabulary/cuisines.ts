@@ -2,18 +2,20 @@ import type { PhraseTable } from './concepts';
 
 export const CUISINE_PHRASES: PhraseTable = {
   'cuisine:turkish': {
-    tr: `ev|anne|tencere|sulu yemek, osmanlı|saray|anadolu|karadeniz|ege|antep|hatay mutfak|yemek|lezzet, esnaf lokanta,
-      kuru fasulye, kurufasulye, mantı, köfte, pide, lahmacun, zeytinyağlı, dolma, sarma, karnıyarık, hünkar beğendi, güveç`,
+    tr: `ev|anne|tencere|sulu yemek, osmanlı|saray|anadolu|karadeniz|ege|antep|hatay mutfak|yemek|lezzet,
+      osmanlı restoran|lokanta, esnaf lokanta, kuru fasulye, kurufasulye, mantı, köfte, pide, lahmacun, zeytinyağlı,
+      dolma, sarma, karnıyarık, hünkar beğendi, güveç`,
     en: `home cooking|cooked, homecooked, homestyle, home style, homemade food|meal|dish, home made food, meatball,
-      ottoman|anatolian|palace cuisine|food|dish|cooking|kitchen`,
+      ottoman|anatolian|palace cuisine|food|dish|cooking|kitchen, ottoman restaurant`,
   },
   'cuisine:kebab': {
-    tr: `kebap, kebapçı, dönerci, kebab, döner, dürüm, ocakbaşı, ocak başı, iskender, tantuni, şiş!, cağ kebap, beyti, adana!, urfa!, ciğerci`,
+    tr: `kebap, kebapçı, dönerci, kebab, döner, dürüm, ocakbaşı, ocak başı, iskender, tantuni, şiş!, cağ kebap, beyti,
+      adana!, urfa!, ciğerci`,
     en: `kebab shop|house?, kabob, kebob, kabab, donner, shawarma, shish, gyro`,
   },
   'cuisine:seafood': {
-    tr: `balık, balıkçı, balık ekmek, deniz ürün|mahsul, midye, kalamar, karides, ahtapot, hamsi, levrek, çipura, lüfer, palamut,
-      istavrit, somon, istiridye, ıstakoz`,
+    tr: `balık, balıkçı, balık ekmek, deniz ürün|mahsul, midye, kalamar, karides, ahtapot, hamsi, levrek, çipura,
+      lüfer, palamut, istavrit, somon, istiridye, ıstakoz`,
     en: `seafood, sea food, fish, shellfish, mussel, oyster, shrimp, prawn, calamari, squid, octopus, lobster, crab,
       sea bass|bream, salmon, anchovy, anchovies`,
   },
@@ -28,8 +30,8 @@ export const CUISINE_PHRASES: PhraseTable = {
   'cuisine:pizza': { tr: `pizza, piza, pitsa`, en: `pizza, pizzeria, margherita, pepperoni, calzone` },
   'cuisine:italian': {
     tr: `makarna, spagetti, lazanya, rizotto`,
-    en: `pasta, spaghetti, lasagna, lasagne, risotto, ravioli, gnocchi, carbonara, tagliatelle, fettuccine, penne,
-      bolognese, trattoria, osteria`,
+    en: `spaghetti, lasagna, lasagne, risotto, ravioli, gnocchi, carbonara, tagliatelle, fettuccine, penne, bolognese,
+      trattoria, osteria`,
   },
   'cuisine:burger': { tr: `burger, hamburger, çizburger`, en: `burger bar?, hamburger, cheeseburger, smashburger` },
   'cuisine:asian': {
@@ -48,9 +50,10 @@ export const CUISINE_PHRASES: PhraseTable = {
   'food:meat': { tr: `et!, eti!, etli, etçi, etten, kırmızı et`, en: `meat, meaty, red meat` },
   'food:alcohol': { tr: `alkol, içkili`, en: `alcohol, alcoholic, liquor` },
   'food:other': {
-    tr: `çorba, işkembe, kelle paça, kokoreç, kumpir, börek, gözleme, tost, sandviç, tavuk, kanat, pilav, ızgara, mangal,
-      biftek, bonfile, ciğer, sakatat, salata, çiğ köfte, çiğköfte, sokak lezzet|yemek, büfe, açık büfe, simit`,
-    en: `soup, steak, steakhouse, grill, bbq, barbecue, chicken, wings, ribs, sandwich, salad bar?, taco, burrito, curry,
-      falafel, hummus, tapas, fries, hot dog, fast|street|junk food, fastfood, offal`,
+    tr: `çorba, işkembe, kelle paça, kokoreç, kumpir, börek, gözleme, tost, sandviç, tavuk, kanat, pilav, ızgara,
+      mangal, biftek, bonfile, ciğer, sakatat, salata, çiğ köfte, çiğköfte, sokak lezzet|yemek, büfe, açık büfe,
+      simit`,
+    en: `soup, steak, steakhouse, grill, bbq, barbecue, chicken, wings, ribs, sandwich, salad bar?, taco, burrito,
+      curry, falafel, hummus, tapas, fries, hot dog, fast|street|junk food, fastfood, offal`,
   },
 };

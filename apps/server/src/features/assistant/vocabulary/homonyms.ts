@@ -2,26 +2,29 @@ import type { PhraseTable } from './concepts';
 
 export const HOMONYM_PHRASES: PhraseTable = {
   'homonym:eat': {
-    tr: `yemek, yemelik, yemeye, yemeyi, yiyece*, yiyebil*, yiyel*, yiyey*, yiyip, yiycek, yicek, yesek, yesem, yenir, yenecek,
-      yenil*, yenebil*, yerim!, yeriz, yemeli, atıştır*, mutfak, lezzetler`,
+    tr: `yemek, yemelik, yemeye, yemeyi, yiyece*, yiyebil*, yiyel*, yiyey*, yiyip, yiycek, yicek, yesek, yesem, yenir,
+      yenecek, yenil*, yenebil*, yerim!, yeriz, yemeli, atıştır*, mutfak, lezzetler`,
     en: `eat, eating, food, foodie, meal, bite, grub, snack, cuisine, dish`,
   },
   'homonym:drink': {
-    tr: `içmek, içmeye, içmeyi, içmelik, içece*, içebil*, içel*, içey*, içip, içsek, içsem, içilir, içilecek, içilebil*`,
+    tr: `içmek, içmeye, içmeyi, içmelik, içece*, içebil*, içel*, içey*, içip, içsek, içsem, içilir, içilecek,
+      içilebil*`,
     en: `drink!, drinking`,
   },
   'homonym:garden': { tr: `bahçe`, en: `garden!` },
   'homonym:outdoors': { tr: `açık hava|alan, açıkhava, temiz hava`, en: `outdoor, outside, open|fresh air` },
-  'homonym:historic': { tr: `tarih, tarihsel`, en: `historic, historical, history, ancient` },
+  'homonym:historic': { tr: `tarih, tarihsel, osmanlı`, en: `historic, historical, history, ancient, ottoman` },
   'homonym:old': { tr: `eski!`, en: `old, oldest, vintage` },
   'homonym:art': { tr: `sanat`, en: `art, artwork, painting` },
   'homonym:open': { tr: `açık!, açıktır, açıksa`, en: `open!` },
   'homonym:close': { tr: `yakın!, uzak|uzakta olmayan|olmasın`, en: `close!, not too? far` },
   'homonym:quite': { en: `quite!` },
+  'homonym:bored': { tr: `sıkıldı*, sıkılıyor*, bunaldı*, bunalıyor*` },
+  'homonym:pastaOrCake': { tr: `pasta` },
   'homonym:suitable': { tr: `uygun` },
   'homonym:marketOrSunday': { tr: `pazar!, pazarları!` },
   'homonym:neighbourhood': { tr: `mahalle!, semt!`, en: `neighbourhood!, neighborhood!` },
-  'homonym:turkish': { tr: `türk!, osmanlı, yöresel`, en: `turkish, ottoman, anatolian` },
+  'homonym:turkish': { tr: `türk!, yöresel`, en: `turkish, anatolian` },
   'homonym:italian': { tr: `italyan`, en: `italian` },
   'homonym:asian': {
     tr: `asya, çin, japon, kore, tayland, tay!, vietnam, endonezya, malezya, singapur, kanton, uygur`,
@@ -30,8 +33,8 @@ export const HOMONYM_PHRASES: PhraseTable = {
   },
   'homonym:foreign': {
     tr: `hint, meksika, fransız, ispanyol, yunan, lübnan, arap!, suriye, iran, gürcü, rus, ingiliz, amerikan, akdeniz`,
-    en: `indian, mexican, french, spanish, greek, lebanese, arabic, syrian, persian, georgian, russian, british, american,
-      mediterranean, middle eastern, ethiopian, moroccan, brazilian`,
+    en: `indian, mexican, french, spanish, greek, lebanese, arabic, syrian, persian, georgian, russian, british,
+      american, mediterranean, middle eastern, ethiopian, moroccan, brazilian`,
   },
 };
 
