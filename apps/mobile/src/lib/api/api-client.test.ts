@@ -1,0 +1,38 @@
+import { translateError } from '@/i18n/translate-error';
+import { startSession, useSessionStore } from '@/store/session-store';
+
+import { serveFakeApi } from '../../../test/fake-api-server';
+import '../../../test/network';
+import { apiClient } from './api-client';
+
+const api = serveFakeApi();
+
+it('has a timeout of 15 seconds', async () => {
+  const { config } = await apiClient.get('/health');
+
+  expect(config.timeout).toBe(15_000);
+});
+
+it('reports a timeout as "No connection"', async () => {
+  api.overrides.get('/health', () => undefined);
+
+  expect(await apiClient.get('/health', { timeout: 10 }).catch(translateError)).toBe('No connection');
+});
+
+it.each([
+  ['code_expired', 'This code has expired.'],
+  ['code_of_a_newer_server', 'Something went wrong on our side. Please try again.'],
+])('translates the error code %s', async (code, expectedText) => {
+  api.overrides.get('/health', (_request, response) => response.status(409).json({ error: { code, message: 'id=7' } }));
+
+  expect(await apiClient.get('/health').catch(translateError)).toBe(expectedText);
+});
+
+it('keeps the session after a 401 that did not come from the API', async () => {
+  api.overrides.get('/health', (_request, response) => response.status(401).send('<h1>Hotel Wi-Fi</h1>'));
+  startSession(api.session);
+
+  await expect(apiClient.get('/health')).rejects.toMatchObject({ code: 'service_unavailable' });
+
+  expect(useSessionStore.getState().session).toEqual(api.session);
+});
