@@ -2,9 +2,16 @@ import { VOCABULARY_LABELS } from '@semt/domain';
 
 import { getSamplePlaceId } from '../../seed/sample-place-id';
 import { TEST_LOGINS } from '../../seed/test-logins';
-import type { Scene, SceneContext } from '../scene';
+import { createDevClient } from '../../server/dev-client';
+import type { Scene, SceneContext, SceneServer } from '../scene';
 
 const VENUE_PATH = `/place/${getSamplePlaceId('mavna-meyhanesi')}`;
+
+/** Searches by name, so that the scene also works on an imported city. */
+async function findSightPath({ url }: SceneServer): Promise<string> {
+  const { data } = await createDevClient(url).get('/places', { params: { q: 'Topkapı Sarayı' } });
+  return `/place/${data.items[0].id}`;
+}
 
 async function selectFilters({ page, texts, locale }: SceneContext): Promise<void> {
   await page.getByRole('button', { name: texts.explore.filters.title }).click();
@@ -43,7 +50,7 @@ export default [
     },
   },
   { name: 'place-venue', path: VENUE_PATH },
-  { name: 'place-sight', path: `/place/${getSamplePlaceId('ayasofya')}` },
+  { name: 'place-sight', path: findSightPath },
   {
     name: 'place-menu',
     path: `${VENUE_PATH}?tab=menu`,
