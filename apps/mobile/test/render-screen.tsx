@@ -18,6 +18,7 @@ export { setAirplaneMode } from './network';
 
 // A cover has hundreds of SVG nodes, which every query would have to search.
 jest.mock('@/components/artwork/place-scene', () => ({ PlaceScene: () => null }));
+jest.mock('@/components/artwork/taste-scene', () => ({ TasteScene: () => null }));
 
 const APP_DIRECTORY = path.resolve(__dirname, '../src/app');
 

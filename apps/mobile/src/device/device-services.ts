@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { AppleSignIn } from './apple-sign-in';
 import type { LocationService } from './location-service';
 import type { MapViewProps } from './map-view';
 
@@ -12,6 +13,7 @@ export interface SecureStorage {
 /** What only a phone can supply. An entry point chooses the implementations. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
+  appleSignIn: AppleSignIn;
   location: LocationService;
   /** Null when this build cannot show a map. */
   MapView: ComponentType<MapViewProps> | null;

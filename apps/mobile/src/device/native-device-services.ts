@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
 import type { DeviceServices } from './device-services';
+import { nativeAppleSignIn } from './native-apple-sign-in';
 import { nativeLocationService } from './native-location-service';
 import { NativeMapView } from './native-map-view';
 
@@ -17,6 +18,7 @@ export const nativeDeviceServices: DeviceServices = {
     setItem: SecureStore.setItemAsync,
     removeItem: SecureStore.deleteItemAsync,
   },
+  appleSignIn: nativeAppleSignIn,
   location: nativeLocationService,
   MapView: isMapAvailable ? NativeMapView : null,
 };

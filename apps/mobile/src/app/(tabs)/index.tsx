@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountPrompt } from '@/components/home/account-prompt';
 import { ExploreShortcuts } from '@/components/home/explore-shortcuts';
 import { HomeFeed } from '@/components/home/home-feed';
 import { HomeHeader } from '@/components/home/home-header';
@@ -18,6 +19,7 @@ export default function HomeScreen(): ReactNode {
     <ScrollScreen onRefresh={() => queryClient.invalidateQueries()}>
       <HomeHeader />
       <ExploreShortcuts />
+      <AccountPrompt />
       <QueryState query={homeQuery} skeleton={<PlaceCarouselSkeleton />} errorTitle={t('home.errorTitle')}>
         {(home) => <HomeFeed home={home} />}
       </QueryState>

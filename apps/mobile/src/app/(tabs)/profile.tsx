@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountRows } from '@/components/profile/account-rows';
 import { ActivityRows } from '@/components/profile/activity-rows';
 import { AppRows } from '@/components/profile/app-rows';
 import { GuestInvitation } from '@/components/profile/guest-invitation';
@@ -35,6 +36,7 @@ export default function ProfileScreen(): ReactNode {
       <ActivityRows />
       <PreferenceRows />
       <AppRows />
+      <AccountRows />
     </ScrollScreen>
   );
 }

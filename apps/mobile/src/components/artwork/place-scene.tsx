@@ -1,9 +1,7 @@
 import type { Category } from '@semt/domain';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { G } from 'react-native-svg';
 
-import { Sky } from './parts/sky';
+import { SceneCanvas } from './scene-canvas';
 import { selectSceneVariant } from './scene-variant';
 
 interface PlaceSceneProps {
@@ -19,20 +17,5 @@ export const PlaceScene = memo(function PlaceScene({
   placeId,
   placeName = '',
 }: PlaceSceneProps): ReactElement {
-  const { Scene, palette, landmark, isMirrored } = selectSceneVariant(category, placeId, placeName);
-  return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox="0 0 400 280"
-      preserveAspectRatio="xMidYMid slice"
-      style={StyleSheet.absoluteFill}
-      aria-hidden
-    >
-      <G transform={isMirrored ? 'translate(400 0) scale(-1 1)' : undefined}>
-        <Sky palette={palette} />
-        <Scene palette={palette} landmark={landmark} />
-      </G>
-    </Svg>
-  );
+  return <SceneCanvas {...selectSceneVariant(category, placeId, placeName)} />;
 });

@@ -25,7 +25,7 @@ import { RooftopBarScene } from './scenes/rooftop-bar-scene';
 import { StreetCafeScene } from './scenes/street-cafe-scene';
 import { TeaWindowScene } from './scenes/tea-window-scene';
 
-interface SceneVariant extends SceneProps {
+export interface SceneVariant extends SceneProps {
   Scene: ComponentType<SceneProps>;
   isMirrored: boolean;
 }

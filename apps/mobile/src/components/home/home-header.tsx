@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/ui';
+import { useUser } from '@/hooks/queries/use-user';
 import { useNow } from '@/hooks/use-now';
 
 function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
@@ -17,12 +18,13 @@ function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const greeting = t(`home.greeting.${getDayPeriod(useNow())}`);
+  const displayName = useUser().data?.displayName;
 
   return (
     <Row wrap justify="space-between">
       <Column gap="xxs" style={styles.titles}>
         <Text variant="bodyStrong" color="accent">
-          {greeting}
+          {displayName ? `${greeting}, ${displayName}` : greeting}
         </Text>
         <Text role="heading" variant="display">
           {t('home.headline')}

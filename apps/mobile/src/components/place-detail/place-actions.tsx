@@ -6,12 +6,14 @@ import { Row } from '@/components/ui';
 import { openDirections } from '@/lib/external-links';
 
 import { ActionTile } from './action-tile';
+import { VisitedTile } from './visited-tile';
 
 export function PlaceActions({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   return (
     <Row wrap align="stretch">
       <ActionTile icon="navigate-outline" label={t('place.directions')} onPress={() => openDirections(place)} />
+      <VisitedTile placeId={place.id} />
     </Row>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Share, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { usePlaceText } from '@/components/places/use-place-text';
 import { BackButton, IconButton, Row, Text } from '@/components/ui';
 import { getServerUrl } from '@/lib/api/server-url';
@@ -38,6 +39,7 @@ export function PlaceTopBar({ place, isOpaque }: { place: Place; isOpaque: boole
           )}
         </View>
         <IconButton icon="share-outline" label={t('common.share')} onPress={sharePlace} />
+        <FavouriteButton place={place} />
       </Row>
     </View>
   );

@@ -7,6 +7,7 @@ import { AboutSection } from './about-section';
 import { AmenitiesSection } from './amenities-section';
 import { ContactSection } from './contact-section';
 import { DataCredit } from './data-credit';
+import { DislikeSection } from './dislike-section';
 import { HoursSection } from './hours-section';
 import type { PlaceTab } from './place-tab';
 import { TransitSection } from './transit-section';
@@ -20,6 +21,7 @@ export function useOverviewTab(place: Place): PlaceTab {
       <HoursSection hours={place.hours} />
       <TransitSection stops={place.transit} />
       <ContactSection place={place} />
+      <DislikeSection placeId={place.id} />
       <DataCredit />
     </Column>
   );

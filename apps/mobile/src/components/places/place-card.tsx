@@ -3,6 +3,7 @@ import type { PlaceSummary, Position } from '@semt/domain';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { Column, Row, Text, Touchable } from '@/components/ui';
 import { openPlace } from '@/lib/navigation';
 
@@ -28,32 +29,37 @@ export const PlaceCard = memo(function PlaceCard({ place, reason, position }: Pl
   const credit = place.coverPhoto?.credit;
 
   return (
-    <Touchable style={styles.card} onPress={() => openPlace(place.id)}>
-      <Column gap="xxs">
-        <Row align="flex-start" justify="space-between">
-          <Text variant="heading" numberOfLines={2}>
-            {formatName(place)}
+    <View>
+      <Touchable style={styles.card} onPress={() => openPlace(place.id)}>
+        <Column gap="xxs">
+          <Row align="flex-start" justify="space-between">
+            <Text variant="heading" numberOfLines={2}>
+              {formatName(place)}
+            </Text>
+            {place.ratingCount > 0 && <PlaceRating place={place} />}
+          </Row>
+          <Text variant="detail" color="textMuted" numberOfLines={2}>
+            {formatSubtitle(place)}
           </Text>
-          {place.ratingCount > 0 && <PlaceRating place={place} />}
-        </Row>
-        <Text variant="detail" color="textMuted" numberOfLines={2}>
-          {formatSubtitle(place)}
-        </Text>
-        {reason ? (
-          <Text variant="label" color="accent">
-            {reason}
-          </Text>
-        ) : (
-          <OpeningStatusText hours={place.hours} />
-        )}
-      </Column>
-      <PlaceCover place={place} style={styles.cover}>
-        <View style={styles.labels}>
-          <View>{distance !== undefined && <CoverLabel icon="location" label={distance} />}</View>
-          {credit && <CoverLabel label={formatCredit(credit)} />}
-        </View>
-      </PlaceCover>
-    </Touchable>
+          {reason ? (
+            <Text variant="label" color="accent">
+              {reason}
+            </Text>
+          ) : (
+            <OpeningStatusText hours={place.hours} />
+          )}
+        </Column>
+        <PlaceCover place={place} style={styles.cover}>
+          <View style={styles.labels}>
+            <View>{distance !== undefined && <CoverLabel icon="location" label={distance} />}</View>
+            {credit && <CoverLabel label={formatCredit(credit)} />}
+          </View>
+        </PlaceCover>
+      </Touchable>
+      <View style={styles.favourite}>
+        <FavouriteButton place={place} background="floatingSurface" />
+      </View>
+    </View>
   );
 });
 
@@ -61,5 +67,6 @@ const useStyles = makeStyles(({ spacing, radius }) => ({
   // Reversed, so that a screen reader starts with the name instead of the labels on the cover.
   card: { flexDirection: 'column-reverse', gap: spacing.sm },
   cover: { aspectRatio: 10 / 7, borderRadius: radius.cover },
+  favourite: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   labels: { flex: 1, alignItems: 'flex-start', justifyContent: 'space-between', padding: spacing.sm },
 }));

@@ -12,12 +12,12 @@ export function useUpdateUser({ hasInlineError = false } = {}): UseMutationResul
     // Serial, so that an earlier reply cannot overwrite a later one.
     scope: { id: 'user' },
     meta: { hasInlineError },
-    onSuccess(user, { locale, tasteTags }) {
-      updateCachedUser(queryClient, () => user);
-      if (locale) {
+    onSuccess({ displayName, tasteTags, locale, notificationSettings }, changes) {
+      updateCachedUser(queryClient, () => ({ displayName, tasteTags, locale, notificationSettings }));
+      if (changes.locale) {
         // The server words its texts in the account's locale.
         void queryClient.invalidateQueries();
-      } else if (tasteTags) {
+      } else if (changes.tasteTags) {
         void queryClient.invalidateQueries({ queryKey: queryKeys.home });
       }
     },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { queryKeys } from '@/lib/query/query-keys';
 import { updateCachedUser } from '@/lib/query/update-cached-user';
 import { toggleItem } from '@/lib/toggle-item';
-import { setListEntry, type PlaceListName } from '@/services/user.service';
+import { setListEntry } from '@/services/user.service';
 import { showToast } from '@/store/toast-store';
 
 interface PlaceListChange {
@@ -14,15 +14,14 @@ interface PlaceListChange {
 type PlaceListMutation = UseMutationResult<void, Error, PlaceListChange>;
 
 const USER_FIELDS = {
-  favourites: 'favouritePlaceIds',
   visited: 'visitedPlaceIds',
   'disliked-places': 'dislikedPlaceIds',
 } as const;
 
 /** Sends the change, then updates the profile, the list and Home. */
-export async function savePlaceListChange(
+async function savePlaceListChange(
   queryClient: QueryClient,
-  listName: PlaceListName,
+  listName: keyof typeof USER_FIELDS,
   { placeId, isListed }: PlaceListChange,
 ): Promise<void> {
   await setListEntry(listName, placeId, isListed);
@@ -32,9 +31,13 @@ export async function savePlaceListChange(
   void queryClient.invalidateQueries({ queryKey: queryKeys.home });
 }
 
-export function useSetPlaceInList(listName: 'visited' | 'disliked-places'): PlaceListMutation {
+export function useSetPlaceInList(listName: keyof typeof USER_FIELDS): PlaceListMutation {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn: (change) => savePlaceListChange(queryClient, listName, change) });
+  return useMutation({
+    mutationFn: (change) => savePlaceListChange(queryClient, listName, change),
+    // Serial, so that two quick presses reach the server in order.
+    scope: { id: listName },
+  });
 }
 
 /** "Not for me": a new dislike is confirmed by a toast that can undo it. */

@@ -4,6 +4,8 @@ export * from './explore';
 export * from './home';
 export * from './location';
 export * from './menu';
+export * from './onboarding';
 export * from './place';
 export * from './profile';
+export * from './sign-in';
 export * from './units';

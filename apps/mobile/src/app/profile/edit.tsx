@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountGate } from '@/components/profile/account-gate';
+import { ProfileEditor } from '@/components/profile/profile-editor';
+
+export default function EditProfileScreen(): ReactNode {
+  const title = useTranslation().t('profile.edit');
+  return (
+    <AccountGate title={title}>
+      <ProfileEditor title={title} />
+    </AccountGate>
+  );
+}

@@ -1,0 +1,25 @@
+export const signIn = {
+  tagline: 'Find your Istanbul, one quarter at a time.',
+  email: { label: 'E-mail', placeholder: 'you@example.com', invalid: 'Enter an address like you@example.com.' },
+  submit: 'Continue with e-mail',
+  browse: 'Browse as a guest',
+  consent: 'By continuing you accept the terms of use.',
+  code: {
+    title: 'Check your mail',
+    message: 'We sent a link and a code to {{email}}. Tap the link, or type the code here within {{minutes}} minutes.',
+    label: 'Sign-in code',
+    incomplete: 'The code has {{length}} letters and digits.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Check your spam folder too.',
+  },
+  link: {
+    verifying: 'Signing you in…',
+    failed: 'We couldn’t sign you in',
+    requestNew: 'Get a new link',
+    signedInTitle: 'You’re already signed in',
+    signedInMessage: 'This phone is signed in as {{email}}.',
+    continue: 'Continue',
+    switchAccount: 'Sign out and use this link',
+  },
+} as const;

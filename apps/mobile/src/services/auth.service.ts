@@ -1,0 +1,39 @@
+import {
+  appleNonceSchema,
+  authOptionsSchema,
+  signInResultSchema,
+  type AppleSignInBody,
+  type AuthOptions,
+  type SignInResult,
+  type VerifySignInBody,
+} from '@semt/domain';
+
+import { apiClient } from '@/lib/api/api-client';
+
+export async function getAuthOptions(): Promise<AuthOptions> {
+  const { data } = await apiClient.get('/auth/options');
+  return authOptionsSchema.parse(data);
+}
+
+export async function requestSignInMail(email: string): Promise<void> {
+  await apiClient.post('/auth/magic-link', { email });
+}
+
+export async function verifySignIn(body: VerifySignInBody): Promise<SignInResult> {
+  const { data } = await apiClient.post('/auth/verify', body);
+  return signInResultSchema.parse(data);
+}
+
+export async function createAppleNonce(): Promise<string> {
+  const { data } = await apiClient.post('/auth/apple/nonce');
+  return appleNonceSchema.parse(data).nonce;
+}
+
+export async function exchangeAppleCredential(body: AppleSignInBody): Promise<SignInResult> {
+  const { data } = await apiClient.post('/auth/apple', body);
+  return signInResultSchema.parse(data);
+}
+
+export async function deleteSession(): Promise<void> {
+  await apiClient.delete('/auth/session');
+}
