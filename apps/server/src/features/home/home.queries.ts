@@ -8,7 +8,7 @@ import { buildPositionSql, type StoredPlaceSummary } from '../places/place-colum
 import { buildIsOpenSql } from '../places/place-filters';
 
 /** More than a carousel shows, so that the variety rule has a choice. */
-const CANDIDATE_COUNT = 24;
+const CANDIDATE_COUNT = 20;
 const MAX_CANDIDATES_PER_CATEGORY = 10;
 const RANKED_PLACE_COUNT = 40;
 /** Taste reorders nearby places only within a band of distance. */
