@@ -1,8 +1,17 @@
 import pg from 'pg';
 
-/** SQLSTATE classes: connection exception, insufficient resources, and operator intervention (shutdown, timeout). */
-const OUTAGE_SQLSTATE = /^(08|53|57)/;
-const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
+/** SQLSTATE classes: connection exception, rollback (deadlock), insufficient resources, and shutdown or timeout. */
+const OUTAGE_SQLSTATE = /^(08|40|53|57)/;
+const SOCKET_ERROR_CODES = [
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+];
 /** pg gives the errors of its own connection handling no code. */
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
