@@ -19,6 +19,7 @@ const publicUrlSchema = z
 /** The environment variables of the production server. `.env.example` describes each. */
 export const configurationSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
+  LISTEN_HOST: z.string().optional(),
   PORT: portSchema.default(3000),
   PUBLIC_URL: publicUrlSchema,
   SUPPORT_EMAIL: emailSchema,

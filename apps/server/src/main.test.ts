@@ -10,6 +10,7 @@ const { databaseUrl, pool } = await startTestServer();
 async function startProductionServer(environment = {}) {
   const server = await startServerProcess(['--import', 'tsx', 'apps/server/src/main.ts'], {
     DATABASE_URL: databaseUrl,
+    LISTEN_HOST: '127.0.0.1',
     SUPPORT_EMAIL: 'destek@semt.test',
     DATA_CONTROLLER: 'Semt A.Ş.',
     SMTP_URL: `smtp://127.0.0.1:${await findFreePort()}`,

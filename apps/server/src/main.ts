@@ -25,7 +25,7 @@ async function runServer(): Promise<void> {
   if (configuration.METRICS_PORT) {
     await listenOnPort(createMetricsServer(server, pool), configuration.METRICS_PORT, configuration.METRICS_HOST);
   }
-  await listenOnPort(server, configuration.PORT);
+  await listenOnPort(server, configuration.PORT, configuration.LISTEN_HOST);
   logger.info({ port: configuration.PORT }, 'Server listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
