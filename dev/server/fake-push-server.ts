@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import http from 'node:http';
 import http2 from 'node:http2';
-import type { AddressInfo, Server } from 'node:net';
+import type { AddressInfo, Server, Socket } from 'node:net';
 import { json } from 'node:stream/consumers';
 
 import selfsigned from 'selfsigned';
@@ -26,16 +26,19 @@ export class FakePushServer {
   responses: ScriptedResponse[] = [];
   port = 0;
   private readonly requestEvents = new EventEmitter().setMaxListeners(0);
+  private readonly sockets: Socket[] = [];
 
   constructor(
     private readonly server: Server,
     private readonly successBody?: object,
   ) {
-    server.on('request', (request, response) => this.handleRequest(request, response));
+    server.on('request', (request, response) => this.handleRequest(request, response).catch(() => response.destroy()));
+    server.on('connection', (socket) => this.sockets.push(socket));
   }
 
+  /** After a stop, it listens on the same port again. */
   async startListening(): Promise<this> {
-    await once(this.server.listen(0, '127.0.0.1'), 'listening');
+    await once(this.server.listen(this.port, '127.0.0.1'), 'listening');
     this.port = (this.server.address() as AddressInfo).port;
     return this;
   }
@@ -46,6 +49,7 @@ export class FakePushServer {
 
   stopListening(): void {
     this.server.close();
+    this.sockets.splice(0).forEach((socket) => socket.destroy());
   }
 
   private async handleRequest(request: http.IncomingMessage, response: http.ServerResponse): Promise<void> {
