@@ -9,6 +9,17 @@ it('answers an unknown path with not_found', async () => {
   expect(await guest.get('/unknown')).toBeApiError(404, 'not_found');
 });
 
+it('sets the security headers', async () => {
+  const { headers } = await guest.get('/health');
+
+  expect(headers).toMatchObject({
+    'cache-control': 'no-store',
+    'referrer-policy': 'no-referrer',
+    'strict-transport-security': 'max-age=31536000; includeSubDomains',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 it('identifies each response with a request id', async () => {
   const response = await guest.get('/health');
 

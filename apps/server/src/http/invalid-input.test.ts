@@ -1,0 +1,50 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { applyChange, createInputChanges } from '../../test/input-changes';
+import { getRouteName, sendRouteRequest, startRouteTestServer } from '../../test/route-requests';
+import { API_ROUTES } from '../routes';
+
+const RANDOM_RUNS_PER_FIELD = 2;
+
+const ROUTES = [
+  ...API_ROUTES,
+  { method: 'get', path: '/auth/link' },
+  { method: 'get', path: '/place/:id' },
+  { method: 'get', path: '/photos/:fileName' },
+  { method: 'get', path: '/panel/:fileName' },
+  { method: 'get', path: '/terms' },
+  { method: 'get', path: '/privacy' },
+  { method: 'get', path: '/support' },
+  { method: 'get', path: '/delete-account' },
+  { method: 'post', path: '/delete-account' },
+];
+
+const { createValidRequest } = await startRouteTestServer();
+
+it.each(ROUTES.map((route) => [getRouteName(route), route]))(
+  '%s answers below 500 whichever field is wrong',
+  async (_routeName, route) => {
+    let validRequest = await createValidRequest(route);
+    const { fieldCount, edgeChanges, randomChange } = createInputChanges(route, validRequest.input);
+
+    const property = fc.asyncProperty(randomChange, async (change) => {
+      const { permittedUser, input } = validRequest;
+      const response = await sendRouteRequest(permittedUser, route, applyChange(input, change));
+
+      expect(response.status).toBeLessThan(500);
+      // After a successful write, the same records would only give conflicts.
+      if (response.ok && route.method !== 'get') {
+        validRequest = await createValidRequest(route);
+      }
+    });
+
+    await fc.assert(property, {
+      // Routes have different seeds, so that together they cover every header value.
+      seed: ROUTES.indexOf(route),
+      examples: edgeChanges.map((change) => [change]),
+      numRuns: edgeChanges.length + RANDOM_RUNS_PER_FIELD * fieldCount,
+      endOnFailure: true,
+    });
+  },
+);
