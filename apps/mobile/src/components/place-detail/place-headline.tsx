@@ -21,7 +21,7 @@ export function PlaceHeadline({ place }: { place: Place }): ReactNode {
       {place.isArchived && <Banner tone="warning" message={t('place.archived')} />}
       <Column>
         <Column gap="xxs">
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="display">
             {name}
           </Text>
           {/* Signs and taxi drivers use the Turkish name. */}

@@ -26,7 +26,7 @@ export function ScreenHeader({ title, actions }: { title: string; actions?: Reac
         role="heading"
         variant={isTab ? 'display' : 'title'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+
         style={styles.title}
       >
         {title}
