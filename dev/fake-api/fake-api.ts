@@ -8,6 +8,7 @@ import type { FakeData } from './fake-data';
 import { createAccountsRouter } from './features/accounts';
 import { createHomeRouter } from './features/home';
 import { createPlacesRouter } from './features/places';
+import { createReservationsRouter } from './features/reservations';
 
 /** The explorer's endpoints over the arrays in `data`. */
 export function createFakeApi(data: FakeData): Express {
@@ -20,6 +21,7 @@ export function createFakeApi(data: FakeData): Express {
   app.use(createAccountsRouter(data));
   app.use(createHomeRouter(data));
   app.use(createPlacesRouter(data));
+  app.use(createReservationsRouter(data));
 
   app.use(handleUnknownRoute, createErrorHandler(pino({ errorKey: 'error', serializers: { error: String } })));
   return app;

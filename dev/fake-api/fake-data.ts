@@ -1,4 +1,4 @@
-import type { MenuItem, Place, User } from '@semt/domain';
+import type { MenuItem, Place, Reservation, User } from '@semt/domain';
 
 import { FakeClock } from '../server/fake-clock';
 
@@ -9,6 +9,7 @@ export interface FakeData {
   user: User;
   places: Place[];
   menuItems: MenuItem[];
+  reservations: Reservation[];
 }
 
 export function createFakeData(): FakeData {
@@ -29,5 +30,6 @@ export function createFakeData(): FakeData {
     },
     places: [],
     menuItems: [],
+    reservations: [],
   };
 }

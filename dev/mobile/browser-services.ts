@@ -12,7 +12,7 @@ declare global {
 }
 
 export async function createBrowserServices(): Promise<DeviceServices> {
-  const { device, session } = globalThis.previewOptions ?? {};
+  const { device, session } = globalThis.previewOptions ?? { device: { hasDevServerPushes: true } };
   // In a browser AsyncStorage is localStorage, which keeps the session across a reload.
   const secureStorage = AsyncStorage;
   if (session) {

@@ -3,6 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { AppleSignIn } from './apple-sign-in';
 import type { LocationService } from './location-service';
 import type { MapViewProps } from './map-view';
+import type { PushService } from './push-service';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -15,6 +16,7 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   appleSignIn: AppleSignIn;
   location: LocationService;
+  push: PushService;
   /** Null when this build cannot show a map. */
   MapView: ComponentType<MapViewProps> | null;
 }

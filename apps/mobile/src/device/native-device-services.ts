@@ -12,7 +12,8 @@ import { NativeMapView } from './native-map-view';
 const isMapAvailable =
   Platform.OS === 'ios' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
 
-export const nativeDeviceServices: DeviceServices = {
+/** Without `push`, so that importing this module does not load expo-notifications, which Expo Go does not support. */
+export const nativeDeviceServices: Omit<DeviceServices, 'push'> = {
   secureStorage: {
     getItem: SecureStore.getItemAsync,
     setItem: SecureStore.setItemAsync,

@@ -11,6 +11,8 @@ import { i18n } from './i18n';
 const DATE_LOCALES = { en: enGB, tr };
 
 const DATE_PATTERNS = {
+  day: { en: 'd', tr: 'd' },
+  month: { en: 'MMM', tr: 'MMM' },
   short: { en: 'd MMM', tr: 'd MMM' },
   long: { en: 'd MMMM yyyy', tr: 'd MMMM yyyy' },
   weekday: { en: 'EEEE d MMMM', tr: 'd MMMM EEEE' },

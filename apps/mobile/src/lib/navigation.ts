@@ -17,3 +17,7 @@ export function getPlacePath(placeId: string): string {
 export function openPlace(placeId: string): void {
   router.navigate(getPlacePath(placeId));
 }
+
+export function getReservationPath(reservationId: string): string {
+  return `/reservations/${reservationId}`;
+}

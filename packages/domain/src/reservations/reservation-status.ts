@@ -4,6 +4,12 @@ import type { Reservation, ReservationStatus } from './reservation-schemas';
 
 export const CANCELLATION_LIMIT_HOURS = 2;
 
+/** The least time between a user's open reservations at one venue. */
+export const MIN_RESERVATION_GAP_HOURS = 2;
+
+/** A guest who is running late still finds the reservation under upcoming. */
+export const UPCOMING_HOURS_AFTER_START = 1;
+
 export const OPEN_RESERVATION_STATUSES: ReservationStatus[] = ['pending', 'confirmed'];
 
 export type ReservationActor = 'guest' | 'staff';
@@ -15,8 +21,16 @@ const ALLOWED_STATUS_CHANGES: Record<ReservationActor, Partial<Record<Reservatio
   staff: { pending: ['confirmed', 'declined'], confirmed: ['completed', 'noShow', 'cancelled'] },
 };
 
+export function isUpcomingReservation({ status, dateTime }: ReservationState, now: Date): boolean {
+  return OPEN_RESERVATION_STATUSES.includes(status) && new Date(dateTime) > subHours(now, UPCOMING_HOURS_AFTER_START);
+}
+
+export function getCancellationDeadline(dateTime: string): Date {
+  return subHours(dateTime, CANCELLATION_LIMIT_HOURS);
+}
+
 export function isTooLateToCancel(dateTime: string, now: Date): boolean {
-  return now > subHours(dateTime, CANCELLATION_LIMIT_HOURS);
+  return now > getCancellationDeadline(dateTime);
 }
 
 /** Returns the error code that refuses the change, or null when `actor` may make it. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Text } from '@/components/ui';
+import { PermissionPrimer } from '@/components/ui';
 import { useRequestLocation } from '@/hooks/mutations/use-request-location';
 import { useUserLocation } from '@/hooks/queries/use-user-location';
 
@@ -15,20 +15,12 @@ export function LocationPrimer(): ReactNode {
     return null;
   }
   return (
-    <Card>
-      <Text role="heading" variant="heading">
-        {t('location.primer.title')}
-      </Text>
-      <Text variant="detail" color="textMuted">
-        {t('location.primer.message')}
-      </Text>
-      <Button
-        variant="secondary"
-        icon="navigate-outline"
-        label={t('location.primer.action')}
-        isLoading={isPending}
-        onPress={requestLocation}
-      />
-    </Card>
+    <PermissionPrimer
+      icon="navigate-outline"
+      title={t('location.primer.title')}
+      message={t('location.primer.message')}
+      action={{ label: t('location.primer.action'), onPress: requestLocation }}
+      isLoading={isPending}
+    />
   );
 }

@@ -12,6 +12,7 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
+  staleTime?: number;
   /** Keeps the loaded pages on the phone. */
   offlineItemSchema?: z.ZodType<Item>;
 }
@@ -27,16 +28,15 @@ function createOfflinePolicy(itemSchema: z.ZodType): OfflinePolicy {
 }
 
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuery<Item> {
-  const { queryKey, fetchPage, enabled, offlineItemSchema } = options;
+  const { fetchPage, offlineItemSchema, ...queryOptions } = options;
   const offline = useMemo(() => offlineItemSchema && createOfflinePolicy(offlineItemSchema), [offlineItemSchema]);
 
   return useInfiniteQuery({
-    queryKey,
+    ...queryOptions,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: flattenPages<Item>,
-    enabled,
     meta: { offline },
   });
 }

@@ -13,6 +13,7 @@ export const common = {
   undo: 'Undo',
   linkFailed: 'No app on this phone can open that.',
   offlineMessage: '{{errorTitle}}. Check your connection and try again.',
+  dates: { today: 'Today', tomorrow: 'Tomorrow', closed: 'Closed' },
   tabs: { home: 'Home', explore: 'Explore', assistant: 'Assistant', rewards: 'Rewards', profile: 'Profile' },
   stale: {
     offline: 'You’re offline. Last updated {{age}}.',

@@ -15,6 +15,7 @@ export const common: Catalogue['common'] = {
   undo: 'Geri al',
   linkFailed: 'Telefonunda bunu açabilecek bir uygulama yok.',
   offlineMessage: '{{errorTitle}}. Bağlantını kontrol edip tekrar dene.',
+  dates: { today: 'Bugün', tomorrow: 'Yarın', closed: 'Kapalı' },
   tabs: { home: 'Ana sayfa', explore: 'Keşfet', assistant: 'Asistan', rewards: 'Ödüller', profile: 'Profil' },
   stale: {
     offline: 'Çevrimdışısın. En son {{age}} güncellendi.',

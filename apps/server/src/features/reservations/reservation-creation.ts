@@ -1,6 +1,7 @@
 import {
   findSlot,
   listSlots,
+  MIN_RESERVATION_GAP_HOURS,
   type OpeningPeriod,
   type Reservation,
   type ReservationRequest,
@@ -23,8 +24,6 @@ import {
   getReservationSettings,
   insertReservation,
 } from './reservations.queries';
-
-const MIN_GAP_HOURS = 2;
 
 async function getReservableHours(database: Database, placeId: string): Promise<OpeningPeriod[]> {
   const { hours, isEnabled } = await getReservationSettings(database, placeId);
@@ -55,11 +54,11 @@ async function getRequestedSlot(
 }
 
 async function assertNoOverlap(client: PoolClient, userId: string, request: ReservationRequest): Promise<void> {
-  const existing = await findOverlappingReservation(client, userId, request, MIN_GAP_HOURS);
+  const existing = await findOverlappingReservation(client, userId, request, MIN_RESERVATION_GAP_HOURS);
   if (existing) {
     throw new ApiError(
       'reservation_overlap',
-      `dateTime=${request.dateTime} is less than ${MIN_GAP_HOURS} hours from reservationId=${existing.id}`,
+      `dateTime=${request.dateTime} is less than ${MIN_RESERVATION_GAP_HOURS} hours from reservationId=${existing.id}`,
       { reservationId: existing.id, dateTime: existing.dateTime },
     );
   }

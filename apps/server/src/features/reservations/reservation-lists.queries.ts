@@ -3,6 +3,7 @@ import {
   getIstanbulDate,
   MINUTES_PER_DAY,
   OPEN_RESERVATION_STATUSES,
+  UPCOMING_HOURS_AFTER_START,
   type GuestTotal,
   type Reservation,
   type ReservationStatus,
@@ -13,9 +14,6 @@ import { queryRow, queryRows, type Database } from '../../database/query';
 import { SqlParameters } from '../../database/sql-parameters';
 import type { InstantCursor } from '../../http/paging';
 import { SELECT_RESERVATIONS_SQL } from './reservations.queries';
-
-/** A guest who is running late still finds the reservation under upcoming. */
-const UPCOMING_HOURS_AFTER_START = 1;
 
 export interface ReservationFilter {
   userId?: string;

@@ -1,0 +1,85 @@
+import { CANCELLATION_LIMIT_HOURS, MAX_PARTY_SIZE, TEXT_LIMITS, type Place } from '@semt/domain';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Column, DiscardGuard, ScrollScreen, Section, Stepper, Text, TextField } from '@/components/ui';
+import { useFormatters } from '@/i18n/use-formatters';
+import { getReservationPath } from '@/lib/navigation';
+
+import { ReservationFormFooter } from './reservation-form-footer';
+import { SlotPicker } from './slot-picker';
+import { useReservationForm, type ReservationFormState } from './use-reservation-form';
+import { VenueSummary } from './venue-summary';
+
+function PartySizeField({ form: { values, changeValues } }: { form: ReservationFormState }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section variant="heading" title={t('reservations.form.party')}>
+      <Stepper
+        label={t('reservations.partySize', { count: values.partySize })}
+        decreaseLabel={t('reservations.form.decreaseParty')}
+        increaseLabel={t('reservations.form.increaseParty')}
+        value={values.partySize}
+        min={1}
+        max={MAX_PARTY_SIZE}
+        onChange={(partySize) => changeValues({ partySize })}
+      />
+      {values.partySize === MAX_PARTY_SIZE && (
+        <Banner message={t('reservations.form.partyLimit', { limit: MAX_PARTY_SIZE })} />
+      )}
+    </Section>
+  );
+}
+
+function ContactFields({ form: { values, invalidFields, changeValues } }: { form: ReservationFormState }): ReactNode {
+  const { t } = useTranslation();
+  const noteLimit = useFormatters().formatNumber(TEXT_LIMITS.note);
+  return (
+    <Column gap="md">
+      <TextField
+        label={t('reservations.form.phone')}
+        hint={t('reservations.form.phoneHint')}
+        error={invalidFields.includes('phone') ? t('reservations.form.phoneError') : undefined}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+        value={values.phone}
+        onChangeText={(phone) => changeValues({ phone })}
+      />
+      <TextField
+        label={t('reservations.form.note')}
+        placeholder={t('reservations.form.notePlaceholder')}
+        error={invalidFields.includes('note') ? t('reservations.form.noteError', { limit: noteLimit }) : undefined}
+        multiline
+        value={values.note}
+        onChangeText={(note) => changeValues({ note })}
+      />
+    </Column>
+  );
+}
+
+export function ReservationForm({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation();
+  const form = useReservationForm(place);
+  const { values, creation } = form;
+
+  return (
+    <>
+      <ScrollScreen title={t('reservations.form.title')} footer={<ReservationFormFooter form={form} />}>
+        <VenueSummary place={place} />
+        <SlotPicker form={form} hours={place.hours} />
+        <PartySizeField form={form} />
+        <ContactFields form={form} />
+        <Text variant="detail" color="textMuted">
+          {t('reservations.form.policy', { hours: CANCELLATION_LIMIT_HOURS })}
+        </Text>
+      </ScrollScreen>
+      {creation.isSuccess ? (
+        <Redirect href={getReservationPath(creation.data.id)} />
+      ) : (
+        <DiscardGuard hasUnsavedInput={values.phone !== '' || values.note !== ''} />
+      )}
+    </>
+  );
+}

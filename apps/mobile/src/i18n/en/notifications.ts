@@ -1,0 +1,17 @@
+export const notifications = {
+  title: 'Notifications',
+  errorTitle: 'Your settings could not be loaded',
+  channelName: 'Reservations and codes',
+  footnote: 'These choices apply on every phone where you’re signed in.',
+  primer: {
+    title: 'Hear back right away',
+    message: 'We’ll notify you when a venue answers, and remind you before you go. No advertising.',
+    action: 'Turn on notifications',
+  },
+  denied: 'Notifications are off on this phone. You’ll see a venue’s answer when you open Semt.',
+  settings: {
+    reservationUpdates: { title: 'Reservation updates', subtitle: 'When a venue confirms, declines or cancels' },
+    reservationReminders: { title: 'Reservation reminders', subtitle: '3 hours before a confirmed reservation' },
+    codeReminders: { title: 'Code reminders', subtitle: '1 hour before a code expires' },
+  },
+} as const;
