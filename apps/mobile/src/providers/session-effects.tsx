@@ -1,11 +1,17 @@
+import { useReservations } from '@/hooks/queries/use-reservations';
 import { useAccountLocaleSync } from '@/hooks/use-account-locale-sync';
 import { useExpiredSessionRedirect } from '@/hooks/use-expired-session-redirect';
 import { useFavouritesSync } from '@/hooks/use-favourites-sync';
+import { usePushMessages, usePushRegistration } from '@/hooks/use-push';
 
 /** Runs the hooks that belong to no screen. It is mounted afresh for each session, a guest's too. */
 export function SessionEffects(): null {
   useExpiredSessionRedirect();
   useAccountLocaleSync();
   useFavouritesSync();
+  usePushRegistration();
+  usePushMessages();
+  // Keeps the offline copy current, whichever screen is open.
+  useReservations({ period: 'upcoming' });
   return null;
 }

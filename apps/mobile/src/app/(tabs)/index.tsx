@@ -7,6 +7,7 @@ import { ExploreShortcuts } from '@/components/home/explore-shortcuts';
 import { HomeFeed } from '@/components/home/home-feed';
 import { HomeHeader } from '@/components/home/home-header';
 import { PlaceCarouselSkeleton } from '@/components/home/place-carousel';
+import { NextReservation } from '@/components/reservations/next-reservation';
 import { QueryState, ScrollScreen } from '@/components/ui';
 import { useHome } from '@/hooks/queries/use-home';
 
@@ -20,6 +21,7 @@ export default function HomeScreen(): ReactNode {
       <HomeHeader />
       <ExploreShortcuts />
       <AccountPrompt />
+      <NextReservation />
       <QueryState query={homeQuery} skeleton={<PlaceCarouselSkeleton />} errorTitle={t('home.errorTitle')}>
         {(home) => <HomeFeed home={home} />}
       </QueryState>

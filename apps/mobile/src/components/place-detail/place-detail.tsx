@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ReserveFooter } from '@/components/reservations/reserve-button';
 import { Column, SegmentedTabs } from '@/components/ui';
 import { useMenuTab } from '@/components/menu/use-menu-tab';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
@@ -67,6 +68,7 @@ export function PlaceDetail({ place, notice, onRefresh }: PlaceDetailProps): Rea
         onScroll={({ nativeEvent }) => setIsPastPhoto(nativeEvent.contentOffset.y > PAGER_HEIGHT / 2)}
         onEndReached={selectedTab.onEndReached}
       />
+      <ReserveFooter place={place} />
     </View>
   );
 }

@@ -10,6 +10,11 @@ export function ActivityRows(): ReactNode {
     <Section variant="heading" title={t('profile.sections.activity')}>
       <ListGroup>
         <ListRow
+          icon="calendar-outline"
+          title={t('reservations.list.title')}
+          onPress={() => router.navigate('/reservations')}
+        />
+        <ListRow
           icon="heart-outline"
           title={t('profile.favourites.title')}
           onPress={() => router.navigate('/profile/favourites')}

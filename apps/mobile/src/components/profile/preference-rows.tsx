@@ -26,6 +26,11 @@ export function PreferenceRows(): ReactNode {
           subtitle={t('profile.dislikes.subtitle')}
           onPress={() => router.navigate('/profile/dislikes')}
         />
+        <ListRow
+          icon="notifications-outline"
+          title={t('notifications.title')}
+          onPress={() => router.navigate('/profile/notifications')}
+        />
       </ListGroup>
     </Section>
   );
