@@ -66,7 +66,7 @@ function selectArea(terms: Term[]): string | null {
 
 function selectNameKeywords(terms: Term[]): Pick<Criteria, 'nameKeywords'> {
   const kindTerms = listRequested(terms, ...KIND_SELECTORS).filter((term) => !isTerm(term, 'category:restaurant'));
-  const words = kindTerms.flatMap(({ tokens }) => tokens.map(({ text }) => text));
+  const words = [...new Set(kindTerms.flatMap(({ tokens }) => tokens.map(({ text }) => text)))];
   const nameKeywords = NAME_KEYWORD_GROUPS.filter((group) =>
     group.some((keyword) => words.some((word) => word.startsWith(keyword))),
   ).flat();

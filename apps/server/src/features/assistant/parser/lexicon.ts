@@ -48,8 +48,11 @@ function expandPhrase([slot, ...laterSlots]: string[], defaultEndings: Endings):
     return [[]];
   }
   const tails = expandPhrase(laterSlots, defaultEndings);
-  const words = slot.replace('?', '').split('|');
-  const sequences = words.flatMap((word) => tails.map((tail) => [parseWord(word, defaultEndings), ...tail]));
+  const words = slot
+    .replace('?', '')
+    .split('|')
+    .map((word) => parseWord(word, defaultEndings));
+  const sequences = words.flatMap((word) => tails.map((tail) => [word, ...tail]));
   return slot.endsWith('?') ? [...sequences, ...tails] : sequences;
 }
 
@@ -96,7 +99,18 @@ const allPhrases = [
 
 export const PHRASE_TRIE = createPhraseTrie(allPhrases);
 
-export const PATTERN_KEYS = new Set(allPhrases.flatMap(({ words }) => words.map(getPatternKey)));
+function collectStems(endings: Endings): Set<string> {
+  return new Set(
+    allPhrases.flatMap(({ words }) => words.filter((word) => word.endings === endings).map(({ stem }) => stem)),
+  );
+}
+
+export const STEMS_BY_ENDINGS = {
+  tr: collectStems('tr'),
+  en: collectStems('en'),
+  any: collectStems('any'),
+  none: collectStems('none'),
+};
 
 function listCorrectableWords({ words }: Phrase): string[] {
   return words

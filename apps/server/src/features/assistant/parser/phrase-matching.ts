@@ -2,9 +2,9 @@ import type { Concept } from '../vocabulary/concepts';
 import { ACCENT_HOMONYM } from '../vocabulary/homonyms';
 import {
   getPatternKey,
-  PATTERN_KEYS,
   PHRASE_TRIE,
   SPELLING_INDEX,
+  STEMS_BY_ENDINGS,
   type Endings,
   type PhraseNode,
   type WordPattern,
@@ -42,9 +42,9 @@ function listPatterns(word: string): WordPattern[] {
     ['en', [...listEnglishStems(word), ...turkishStems.filter((stem) => stem.length >= MIN_LOANWORD_LENGTH)]],
     ['any', listPrefixes(word)],
   ];
-  return stemsByEndings
-    .flatMap(([endings, stems]) => stems.map((stem) => ({ stem, endings })))
-    .filter((pattern) => PATTERN_KEYS.has(getPatternKey(pattern)));
+  return stemsByEndings.flatMap(([endings, stems]) =>
+    stems.filter((stem) => STEMS_BY_ENDINGS[endings].has(stem)).map((stem) => ({ stem, endings })),
+  );
 }
 
 function listCorrectedPatterns(word: string): WordPattern[] {
