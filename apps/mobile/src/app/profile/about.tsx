@@ -21,7 +21,7 @@ export default function AboutScreen(): ReactNode {
       <Column align="center" style={{ paddingVertical: spacing.md }}>
         <Wordmark color={colors.text} />
         <Text variant="detail" color="textMuted">
-          {t('profile.about.version', { version: Constants.expoConfig?.version })}
+          {t('profile.about.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </Column>
       <ListGroup>

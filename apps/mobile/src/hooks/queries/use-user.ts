@@ -8,6 +8,7 @@ import { useIsSignedIn } from '@/store/session-store';
 export const userQueryOptions = queryOptions({
   queryKey: queryKeys.user,
   queryFn: getUser,
+  refetchOnReconnect: 'always',
   meta: { offline: { schema: userSchema } },
 });
 
