@@ -16,7 +16,6 @@ create table areas (
   bounding_box box not null,
   place_count integer not null default 0
 );
-create index on areas using gin (lookup_keys);
 create index on areas using gist (bounding_box);
 
 create table stops (

@@ -34,6 +34,7 @@ type Columns = Record<string, CsvColumn>;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_CHARACTER_COUNT = 65_536;
 
 function findColumnIndexes(cells: string[], key: string, { aliases = [], keywords = [] }: CsvColumn): number[] {
   const headers = [key, ...aliases].map(createNameKey);
@@ -45,8 +46,9 @@ function findColumnIndexes(cells: string[], key: string, { aliases = [], keyword
 /** The header is the first row that has every required column; it also decides the delimiter. */
 function findHeader(text: string, columns: Columns): { delimiter: string; rowIndex: number; cells: string[] } {
   const requiredColumns = Object.entries(columns).filter(([, column]) => !column.isOptional);
+  const leadingText = text.slice(0, HEADER_SEARCH_CHARACTER_COUNT);
   for (const delimiter of DELIMITERS) {
-    const { data: rows } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    const { data: rows } = Papa.parse<string[]>(leadingText, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
     const cells = rows.find((row) =>
       requiredColumns.every(([key, column]) => findColumnIndexes(row, key, column).length > 0),
     );

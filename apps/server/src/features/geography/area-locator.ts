@@ -9,7 +9,7 @@ import { getLandmass } from './landmass';
 /** Piers and Kız Kulesi lie up to this far outside every boundary. */
 export const MAX_OFFSHORE_METERS = 500;
 
-export interface AreaMatch {
+interface AreaMatch {
   landmass: string;
   district: AreaRecord | undefined;
   neighbourhood: AreaRecord | undefined;

@@ -48,12 +48,13 @@ export async function replaceAreas(database: Database, areas: AreaRecord[]): Pro
 
 /** Returns one area for each known key of `lookupKeys` (see `createNameKey`): of homonyms, that with most places. */
 export function findAreasByKeys(database: Database, lookupKeys: string[]): Promise<Area[]> {
+  // The city has about a thousand areas; for hundreds of keys a hash join over all of them is faster than an index.
   return queryRows<Area>(
     database,
     `select distinct on (lookup_key)
        lookup_key as "lookupKey", name, kind, district, lat, lng, landmass, place_count as "placeCount"
      from areas, unnest(lookup_keys) as lookup_key
-     where lookup_keys && $1 and lookup_key = any($1)
+     where lookup_key in (select unnest($1::text[]))
      order by lookup_key, lookup_key = lookup_keys[1] desc, place_count desc, name`,
     [lookupKeys],
   );
