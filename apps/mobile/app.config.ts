@@ -10,11 +10,14 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  // Without the Firebase project's file, the Android app gets no pushes.
+  android: { googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-localization',
     'expo-location',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#cd8a42' }],
     'expo-secure-store',
     'expo-splash-screen',
     ['react-native-maps', { androidGoogleMapsApiKey }],
