@@ -1,0 +1,35 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromiumPath } from './dev/chromium';
+
+const CLOCK_TESTS = '**/*.clock.test.ts';
+
+export default defineConfig({
+  testDir: 'e2e/browser',
+  globalSetup: './e2e/browser/support/global-setup.ts',
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'dot',
+  timeout: 60_000,
+  // Longer than the panel's poll interval.
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      // Gives the dev server a second origin that is not a secure context, like an address on a local network.
+      args: ['--host-resolver-rules=MAP panel.semt.test 127.0.0.1', '--no-proxy-server'],
+    },
+    viewport: { width: 360, height: 740 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-GB',
+    // A test fails if the panel uses the browser's zone instead of Istanbul's.
+    timezoneId: 'America/New_York',
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+  projects: [
+    { name: 'panel', testIgnore: CLOCK_TESTS },
+    // These move the server's clock, so they run last and one at a time.
+    { name: 'clock', testMatch: CLOCK_TESTS, dependencies: ['panel'], workers: 1 },
+  ],
+});
