@@ -20,4 +20,18 @@ export const queryKeys = {
     detail: (reservationId: string) => ['reservations', 'detail', reservationId] as const,
     slots: (placeId: string, date: string) => ['reservations', 'slots', placeId, date] as const,
   },
+  rewards: {
+    /** Invalidate it after anything that can change points, badges or codes. */
+    all: ['rewards'],
+    summary: ['rewards', 'summary'],
+    badges: ['rewards', 'badges'],
+    history: ['rewards', 'history'],
+    activeCodes: ['rewards', 'active-codes'],
+    pastCodes: ['rewards', 'past-codes'],
+    code: (codeId: string) => ['rewards', 'code', codeId] as const,
+  },
+  campaigns: {
+    list: ['campaigns', 'list'],
+    detail: (campaignId: string) => ['campaigns', 'detail', campaignId] as const,
+  },
 } as const;
