@@ -14,7 +14,7 @@ const RANKED_PLACE_COUNT = 40;
 /** Taste reorders nearby places only within a band of distance. */
 const DISTANCE_BAND_METERS = 1000;
 
-export type HomeCandidates = Record<'popular' | 'recommended' | 'nearby', StoredPlaceSummary[]>;
+type HomeCandidates = Record<'popular' | 'recommended' | 'nearby', StoredPlaceSummary[]>;
 
 /** Places without any signal follow by prominence; PostgreSQL reads them only when the first branch runs short. */
 function buildPopularSql(notDisliked: string): string {

@@ -8,7 +8,7 @@ const MIN_FACT_COUNT = 2;
 const MAX_FACT_COUNT = 3;
 
 /** What a request asked for. These facts lead the reason when the place has them. */
-export type RequestedFacts = Pick<PlaceSummary, 'tags' | 'amenities' | 'cuisines'>;
+type RequestedFacts = Pick<PlaceSummary, 'tags' | 'amenities' | 'cuisines'>;
 const NO_REQUESTED_FACTS: RequestedFacts = { tags: [], amenities: [], cuisines: [] };
 
 /** Words those of `facts` that `place` has. A cuisine keeps its capital, because several are proper adjectives. */
