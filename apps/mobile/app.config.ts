@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   android: { googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
   plugins: [
     ['expo-router', { sitemap: false }],
+    'expo-apple-authentication',
     'expo-font',
     'expo-localization',
     'expo-location',

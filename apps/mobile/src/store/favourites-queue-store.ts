@@ -24,8 +24,8 @@ export function enqueueFavouriteChange(place: PlaceSummary, isFavourite: boolean
 }
 
 /** Compares by identity: a change that was replaced while its request was in flight stays queued. */
-export function removeFavouriteChanges(settledChanges: FavouriteChange[]): void {
+export function removeFavouriteChange(settledChange: FavouriteChange): void {
   useFavouritesQueueStore.setState(({ changes }) => ({
-    changes: changes.filter((change) => !settledChanges.includes(change)),
+    changes: changes.filter((change) => change !== settledChange),
   }));
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -87,6 +88,35 @@ it('lists stored and queued favourites after a restart offline, and syncs later'
   setAirplaneMode(false);
   await waitUntilSynced();
   expect(api.data.user.favouritePlaceIds).toHaveLength(2);
+});
+
+it('stores every page of the list without the list being opened', async () => {
+  api.data.user.favouritePlaceIds = Array.from(
+    { length: 45 },
+    (_, index) => addPlace(api.data, { name: `Favourite ${index + 1}` }).id,
+  );
+
+  await renderScreen('/profile/about', { session: api.session });
+
+  await waitFor(async () => {
+    const listKey = (await AsyncStorage.getAllKeys()).find((key) => key.includes('user-places'));
+    expect((await AsyncStorage.getItem(listKey)).match(/Favourite \d+/g)).toHaveLength(45);
+  });
+});
+
+it('syncs every queued place in order', async () => {
+  const places = ['Limonluk', 'Mavna'].map((name) => addPlace(api.data, { name }));
+  api.data.user.visitedPlaceIds = places.map(({ id }) => id);
+  await renderScreen('/profile/visited', { session: api.session });
+  await screen.findByText('Mavna');
+  setAirplaneMode(true);
+
+  await press('Add to favourites');
+  await press('Add to favourites');
+  setAirplaneMode(false);
+
+  await waitUntilSynced();
+  expect(api.data.user.favouritePlaceIds).toEqual([places[0].id, places[1].id]);
 });
 
 it('sends a change made during a request only after that request', async () => {

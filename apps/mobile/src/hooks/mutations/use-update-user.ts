@@ -2,7 +2,7 @@ import type { UpdateUserBody, User } from '@semt/domain';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { queryKeys } from '@/lib/query/query-keys';
-import { updateCachedUser } from '@/lib/query/update-cached-user';
+import { updateCachedUser } from '@/lib/query/update-cached-data';
 import { updateUser } from '@/services/user.service';
 
 export function useUpdateUser({ hasInlineError = false } = {}): UseMutationResult<User, Error, UpdateUserBody> {

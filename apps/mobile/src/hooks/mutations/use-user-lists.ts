@@ -2,7 +2,7 @@ import { useMutation, useQueryClient, type QueryClient, type UseMutationResult }
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from '@/lib/query/query-keys';
-import { updateCachedUser } from '@/lib/query/update-cached-user';
+import { updateCachedUser } from '@/lib/query/update-cached-data';
 import { toggleItem } from '@/lib/toggle-item';
 import { setListEntry } from '@/services/user.service';
 import { showToast } from '@/store/toast-store';

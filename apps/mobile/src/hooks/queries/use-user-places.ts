@@ -10,12 +10,13 @@ import { useIsSignedIn } from '@/store/session-store';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 import { userQueryOptions } from './use-user';
 
-export function useUserPlaces(listName: PlaceListName): PagedQuery<PlaceSummary> {
+export function useUserPlaces(listName: PlaceListName, options?: { staleTime: number }): PagedQuery<PlaceSummary> {
   return usePagedQuery({
     queryKey: queryKeys.userPlaces(listName),
     fetchPage: (cursor) => listUserPlaces(listName, cursor),
     enabled: useIsSignedIn(),
     offlineItemSchema: listName === 'favourites' ? placeSummarySchema : undefined,
+    ...options,
   });
 }
 

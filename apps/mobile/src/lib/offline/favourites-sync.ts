@@ -1,68 +1,63 @@
-import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import type { Page, PlaceSummary } from '@semt/domain';
+import { focusManager, onlineManager, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 
 import { i18n } from '@/i18n/i18n';
 import { RequestError } from '@/lib/api/request-error';
 import { queryKeys } from '@/lib/query/query-keys';
-import { updateCachedUser } from '@/lib/query/update-cached-user';
+import { updateCachedData, updateCachedUser } from '@/lib/query/update-cached-data';
 import { toggleItem } from '@/lib/toggle-item';
 import { setListEntry } from '@/services/user.service';
-import { removeFavouriteChanges, useFavouritesQueueStore, type FavouriteChange } from '@/store/favourites-queue-store';
+import { removeFavouriteChange, useFavouritesQueueStore, type FavouriteChange } from '@/store/favourites-queue-store';
 import { showToast } from '@/store/toast-store';
 
 const RETRY_INTERVAL_MS = 30_000;
 const REFUSAL_STATUSES = [400, 403, 404, 409, 422];
 
+function cacheAcceptedChange(queryClient: QueryClient, { place, isFavourite }: FavouriteChange): void {
+  updateCachedUser(queryClient, (user) => ({
+    favouritePlaceIds: toggleItem(user.favouritePlaceIds, place.id, isFavourite),
+  }));
+  updateCachedData<InfiniteData<Page<PlaceSummary>>>(queryClient, queryKeys.userPlaces('favourites'), (list) => ({
+    ...list,
+    pages: list.pages.map((page, pageIndex) => {
+      const otherPlaces = page.items.filter(({ id }) => id !== place.id);
+      return { ...page, items: isFavourite && pageIndex === 0 ? [place, ...otherPlaces] : otherPlaces };
+    }),
+  }));
+  // Home is refetched at its next focus, so that its cards do not move while one is being pressed.
+  void queryClient.invalidateQueries({ queryKey: queryKeys.home, refetchType: 'none' });
+}
+
 /** Returns whether the change is settled: accepted, or refused so that a retry cannot succeed. */
-async function sendChange(queryClient: QueryClient, { place, isFavourite }: FavouriteChange): Promise<boolean> {
+async function sendChange(queryClient: QueryClient, change: FavouriteChange): Promise<boolean> {
   try {
-    await setListEntry('favourites', place.id, isFavourite);
-    updateCachedUser(queryClient, (user) => ({
-      favouritePlaceIds: toggleItem(user.favouritePlaceIds, place.id, isFavourite),
-    }));
+    await setListEntry('favourites', change.place.id, change.isFavourite);
+    cacheAcceptedChange(queryClient, change);
     return true;
   } catch (error) {
     const isRefused = error instanceof RequestError && REFUSAL_STATUSES.some((status) => status === error.status);
     if (isRefused) {
-      showToast({ message: i18n.t('profile.favourites.refused', { name: place.name }), tone: 'error' });
+      showToast({ message: i18n.t('profile.favourites.refused', { name: change.place.name }), tone: 'error' });
     }
     return isRefused;
   }
 }
 
-/** Sends `changes` in order, up to the first that must be retried. Returns whether all are settled. */
-async function sendChanges(queryClient: QueryClient, changes: FavouriteChange[]): Promise<boolean> {
-  const settledChanges = [];
-  for (const change of changes) {
-    if (!(await sendChange(queryClient, change))) {
-      break;
-    }
-    settledChanges.push(change);
-  }
-  if (settledChanges.length > 0) {
-    // Home is refetched at its next focus, so that its cards do not move under the user's finger.
-    void queryClient.invalidateQueries({ queryKey: queryKeys.home, refetchType: 'none' });
-    // Awaited, so that a row does not disappear between the queue and the server's list.
-    await queryClient.invalidateQueries({ queryKey: queryKeys.userPlaces('favourites') });
-    removeFavouriteChanges(settledChanges);
-  }
-  return settledChanges.length === changes.length;
-}
-
-/** Flushes the queue, one flush at a time, until the returned function is called. */
+/** Sends the queued changes, one at a time, until the returned function is called. */
 export function startFavouritesSync(queryClient: QueryClient): () => void {
   let isFlushing = false;
-  let isStopped = false;
 
   async function flushQueue(): Promise<void> {
-    const { changes } = useFavouritesQueueStore.getState();
-    if (isFlushing || isStopped || changes.length === 0 || !onlineManager.isOnline()) {
+    const [change] = useFavouritesQueueStore.getState().changes;
+    if (!change || isFlushing || !onlineManager.isOnline()) {
       return;
     }
     isFlushing = true;
-    const areAllSettled = await sendChanges(queryClient, changes);
+    const isSettled = await sendChange(queryClient, change);
     isFlushing = false;
-    if (areAllSettled) {
-      await flushQueue();
+    if (isSettled) {
+      // This notifies the store's subscribers, and so starts the next flush.
+      removeFavouriteChange(change);
     }
   }
 
@@ -75,7 +70,6 @@ export function startFavouritesSync(queryClient: QueryClient): () => void {
   void flushQueue();
 
   return () => {
-    isStopped = true;
     clearInterval(retryTimer);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
