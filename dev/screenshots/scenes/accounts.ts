@@ -12,7 +12,7 @@ const DISLIKED_PLACE_ID = getSamplePlaceId('mavna-meyhanesi');
 /** The dev server has no Apple configuration. */
 async function enableAppleSignIn({ page }: SceneContext): Promise<void> {
   const json = { isAppleSignInEnabled: true, supportEmail: 'destek@semt.test' };
-  await page.route('**/auth/options', async (route) => route.fulfill({ response: await route.fetch(), json }));
+  await page.route('**/auth/options', (route) => route.fulfill({ json }));
   await page.reload();
   await page.getByText('Continue with Apple').waitFor();
 }

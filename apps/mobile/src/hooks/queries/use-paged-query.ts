@@ -13,7 +13,6 @@ interface PagedQueryOptions<Item> {
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
   staleTime?: number;
-  staleTime?: number;
   /** Keeps the loaded pages on the phone. */
   offlineItemSchema?: z.ZodType<Item>;
 }
