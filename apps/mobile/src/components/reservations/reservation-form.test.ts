@@ -52,6 +52,13 @@ it("lists the rest of yesterday's period under its night", async () => {
   expect(screen.getByText('10 Jan · Sunday night, 01:00 · 2 people')).toBeOnTheScreen();
 });
 
+it('offers to add a name to an account without one', async () => {
+  api.data.user.displayName = '';
+  await openForm();
+
+  expect(await screen.findByText('Add name')).toBeOnTheScreen();
+});
+
 it('keeps the party size from 1 to 20', async () => {
   await openForm();
 

@@ -1,9 +1,10 @@
 import { CANCELLATION_LIMIT_HOURS, MAX_PARTY_SIZE, TEXT_LIMITS, type Place } from '@semt/domain';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Column, DiscardGuard, ScrollScreen, Section, Stepper, Text, TextField } from '@/components/ui';
+import { useUser } from '@/hooks/queries/use-user';
 import { useFormatters } from '@/i18n/use-formatters';
 import { getReservationPath } from '@/lib/navigation';
 
@@ -35,8 +36,16 @@ function PartySizeField({ form: { values, changeValues } }: { form: ReservationF
 function ContactFields({ form: { values, invalidFields, changeValues } }: { form: ReservationFormState }): ReactNode {
   const { t } = useTranslation();
   const noteLimit = useFormatters().formatNumber(TEXT_LIMITS.note);
+  const isNameMissing = useUser().data?.displayName === '';
   return (
     <Column gap="md">
+      {isNameMissing && (
+        <Banner
+          icon="person-outline"
+          message={t('reservations.form.nameMissing')}
+          action={{ label: t('reservations.form.addName'), onPress: () => router.push('/profile/edit') }}
+        />
+      )}
       <TextField
         label={t('reservations.form.phone')}
         hint={t('reservations.form.phoneHint')}
@@ -68,7 +77,13 @@ export function ReservationForm({ place }: { place: Place }): ReactNode {
     <>
       <ScrollScreen title={t('reservations.form.title')} footer={<ReservationFormFooter form={form} />}>
         <VenueSummary place={place} />
-        <SlotPicker form={form} hours={place.hours} />
+        <SlotPicker
+          place={place}
+          date={values.date}
+          dateTime={values.dateTime}
+          now={form.now}
+          onChange={form.changeValues}
+        />
         <PartySizeField form={form} />
         <ContactFields form={form} />
         <Text variant="detail" color="textMuted">

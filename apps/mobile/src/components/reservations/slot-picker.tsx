@@ -1,66 +1,61 @@
-import {
-  addDaysToDate,
-  getIstanbulDate,
-  MAX_RESERVATION_DAYS_AHEAD,
-  type OpeningPeriod,
-  type Slot,
-} from '@semt/domain';
-import type { ReactNode } from 'react';
+import { addDaysToDate, getIstanbulDate, MAX_RESERVATION_DAYS_AHEAD, type Place, type Slot } from '@semt/domain';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Column, DateStrip, QueryState, Section, Skeleton, Text } from '@/components/ui';
+import { useSlots } from '@/hooks/queries/use-reservations';
 import { useFormatters } from '@/i18n/use-formatters';
 import { findDateWithSlots, groupSlots, isClosedDate } from '@/lib/reservation-slots';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { SlotGrid } from './slot-grid';
-import type { ReservationFormState } from './use-reservation-form';
 import { useReservationText } from './use-reservation-text';
 
 const SKELETON_ROW_WIDTHS = ['100%', '100%', '100%', '50%'] as const;
 
 interface SlotPickerProps {
-  form: ReservationFormState;
-  hours: OpeningPeriod[];
+  place: Place;
+  date: string;
+  dateTime: string | undefined;
+  now: Date;
+  onChange: (changes: Partial<Slot>) => void;
 }
 
-function NoSlotsNotice({ form: { values, now, changeValues }, hours }: SlotPickerProps): ReactNode {
+function NoSlotsNotice({ place: { hours }, date, now, onChange }: SlotPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const nextDate = findDateWithSlots(hours, addDaysToDate(values.date, 1), now);
-  const message = t(
-    isClosedDate(hours, values.date, now) ? 'reservations.slots.closed' : 'reservations.slots.finished',
-  );
+  const nextDate = findDateWithSlots(hours, addDaysToDate(date, 1), now);
+  const message = t(isClosedDate(hours, date, now) ? 'reservations.slots.closed' : 'reservations.slots.finished');
 
   if (!nextDate) {
     return <Banner icon="moon-outline" message={message} />;
   }
-  const label = t('reservations.slots.nextDate', { date: formatDate(nextDate, 'weekday') });
-  return (
-    <Banner icon="moon-outline" message={message} action={{ label, onPress: () => changeValues({ date: nextDate }) }} />
-  );
+  const action = {
+    label: t('reservations.slots.nextDate', { date: formatDate(nextDate, 'weekday') }),
+    onPress: () => onChange({ date: nextDate }),
+  };
+  return <Banner icon="moon-outline" message={message} action={action} />;
 }
 
 function SlotGroups({
-  form: { values, changeValues },
   slots,
-}: {
-  form: ReservationFormState;
-  slots: Slot[];
-}): ReactNode {
+  date,
+  dateTime: selectedDateTime,
+  onChange,
+}: SlotPickerProps & { slots: Slot[] }): ReactNode {
   const { t } = useTranslation();
-  const previousNight = useReservationText().formatNight(addDaysToDate(values.date, -1));
+  const previousNight = useReservationText().formatNight(addDaysToDate(date, -1));
   return (
     <Column gap="md">
-      {groupSlots(slots, values.date).map((group) => (
+      {groupSlots(slots, date).map((group) => (
         <Column key={group.key}>
           <Text role="heading" variant="label" color="textMuted">
             {group.key === 'previousNight' ? previousNight : t(`reservations.slots.groups.${group.key}`)}
           </Text>
           <SlotGrid
             slots={group.slots}
-            selectedDateTime={values.dateTime}
-            onSelect={(dateTime) => changeValues({ dateTime })}
+            selectedDateTime={selectedDateTime}
+            onSelect={(dateTime) => onChange({ dateTime })}
           />
         </Column>
       ))}
@@ -68,8 +63,11 @@ function SlotGroups({
   );
 }
 
-export function SlotPicker({ form, hours }: SlotPickerProps): ReactNode {
+// Memoised, so that a keystroke in the form does not render every date and slot again.
+export const SlotPicker = memo(function SlotPicker(props: SlotPickerProps): ReactNode {
+  const { place, date: selectedDate, now, onChange } = props;
   const { t } = useTranslation();
+  const slotsQuery = useSlots(place.id, selectedDate);
   const skeleton = SKELETON_ROW_WIDTHS.map((width, index) => (
     <Skeleton key={index} width={width} height={MIN_TOUCH_SIZE} radius="card" />
   ));
@@ -78,20 +76,18 @@ export function SlotPicker({ form, hours }: SlotPickerProps): ReactNode {
     <>
       <Section variant="heading" title={t('reservations.form.date')}>
         <DateStrip
-          today={getIstanbulDate(form.now)}
+          today={getIstanbulDate(now)}
           maxDaysAhead={MAX_RESERVATION_DAYS_AHEAD}
-          selectedDate={form.values.date}
-          isClosed={(date) => isClosedDate(hours, date, form.now)}
-          onSelect={(date) => form.changeValues({ date })}
+          selectedDate={selectedDate}
+          isClosed={(date) => isClosedDate(place.hours, date, now)}
+          onSelect={(date) => onChange({ date })}
         />
       </Section>
       <Section variant="heading" title={t('reservations.form.time')}>
-        <QueryState query={form.slotsQuery} skeleton={skeleton} errorTitle={t('reservations.slots.errorTitle')}>
-          {(slots) =>
-            slots.length > 0 ? <SlotGroups form={form} slots={slots} /> : <NoSlotsNotice form={form} hours={hours} />
-          }
+        <QueryState query={slotsQuery} skeleton={skeleton} errorTitle={t('reservations.slots.errorTitle')}>
+          {(slots) => (slots.length > 0 ? <SlotGroups {...props} slots={slots} /> : <NoSlotsNotice {...props} />)}
         </QueryState>
       </Section>
     </>
   );
-}
+});

@@ -1,6 +1,5 @@
 import { getIstanbulDate, reservationRequestSchema, type Place, type Slot } from '@semt/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useCreateReservation } from '@/hooks/mutations/use-reservation-mutations';
@@ -22,7 +21,6 @@ interface FormValues {
 export interface ReservationFormState {
   values: FormValues;
   now: Date;
-  slotsQuery: UseQueryResult<Slot[]>;
   /** Undefined once the server no longer lists the chosen time. */
   selectedSlot: Slot | undefined;
   /** Empty until the first attempt to submit. */
@@ -44,19 +42,22 @@ export function useReservationForm({ id: placeId, hours }: Place): ReservationFo
   }));
   // Midnight can pass while the form is open.
   const values = enteredValues.date < today ? { ...enteredValues, date: today } : enteredValues;
-  const slotsQuery = useSlots(placeId, values.date);
-  const selectedSlot = slotsQuery.data?.find(({ dateTime }) => dateTime === values.dateTime);
+  const selectedSlot = useSlots(placeId, values.date).data?.find(({ dateTime }) => dateTime === values.dateTime);
   const creation = useCreateReservation();
   const invalidFields = (['phone', 'note'] as const).filter(
     (field) => hasSubmitted && !reservationRequestSchema.shape[field].safeParse(values[field]).success,
   );
 
-  function changeValues(changes: Partial<FormValues>): void {
-    setEnteredValues((previousValues) => ({ ...previousValues, ...changes }));
-    if (creation.isError) {
-      creation.reset();
-    }
-  }
+  const { isError: isRefused, reset: clearRefusal } = creation;
+  const changeValues = useCallback(
+    (changes: Partial<FormValues>) => {
+      setEnteredValues((previousValues) => ({ ...previousValues, ...changes }));
+      if (isRefused) {
+        clearRefusal();
+      }
+    },
+    [isRefused, clearRefusal],
+  );
 
   function submitRequest(): void {
     Keyboard.dismiss();
@@ -67,5 +68,5 @@ export function useReservationForm({ id: placeId, hours }: Place): ReservationFo
     }
   }
 
-  return { values, now, slotsQuery, selectedSlot, invalidFields, creation, changeValues, submitRequest };
+  return { values, now, selectedSlot, invalidFields, creation, changeValues, submitRequest };
 }

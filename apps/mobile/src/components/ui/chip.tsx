@@ -1,5 +1,5 @@
 import { Chip as ElementsChip, makeStyles } from '@rneui/themed';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
@@ -44,10 +44,11 @@ export function ChipGroup({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Scrolls chips on one line inside padded content. It runs to the screen's edges. */
-export function ChipStrip({ children }: PropsWithChildren): ReactNode {
+export function ChipStrip({ children, ref }: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,9 @@
 import { makeStyles } from '@rneui/themed';
 import { addDaysToDate, getWeekday } from '@semt/domain';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useFormatters } from '@/i18n/use-formatters';
 
@@ -14,21 +16,32 @@ interface DateTileProps {
   isToday: boolean;
   isSelected: boolean;
   isClosed: boolean;
+  stripRef: RefObject<ScrollView | null>;
   onPress: () => void;
 }
 
-function DateTile({ date, isToday, isSelected, isClosed, onPress }: DateTileProps): ReactNode {
+function DateTile({ date, isToday, isSelected, isClosed, stripRef, onPress }: DateTileProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate, formatWeekday } = useFormatters();
+  const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const [centerX, setCenterX] = useState(0);
   const label = formatDate(date, 'weekday');
   const captionColor = isSelected ? 'onPrimary' : 'textMuted';
+
+  useEffect(() => {
+    if (isSelected) {
+      stripRef.current?.scrollTo({ x: Math.max(centerX - windowWidth / 2, 0), animated: !isMotionReduced });
+    }
+  }, [centerX, isMotionReduced, isSelected, stripRef, windowWidth]);
 
   return (
     <Touchable
       aria-label={isClosed ? `${label}, ${t('common.dates.closed')}` : label}
       aria-selected={isSelected}
       style={[styles.tile, isClosed && styles.closedTile, isSelected && styles.selectedTile]}
+      onLayout={({ nativeEvent: { layout } }) => setCenterX(layout.x + layout.width / 2)}
       onPress={onPress}
     >
       <Text variant="caption" color={captionColor}>
@@ -55,9 +68,10 @@ interface DateStripProps {
 }
 
 export function DateStrip({ today, maxDaysAhead, selectedDate, isClosed, onSelect }: DateStripProps): ReactNode {
+  const stripRef = useRef<ScrollView>(null);
   const dates = Array.from({ length: maxDaysAhead + 1 }, (_, index) => addDaysToDate(today, index));
   return (
-    <ChipStrip>
+    <ChipStrip ref={stripRef}>
       {dates.map((date) => (
         <DateTile
           key={date}
@@ -65,6 +79,7 @@ export function DateStrip({ today, maxDaysAhead, selectedDate, isClosed, onSelec
           isToday={date === today}
           isSelected={date === selectedDate}
           isClosed={isClosed?.(date) ?? false}
+          stripRef={stripRef}
           onPress={() => onSelect(date)}
         />
       ))}

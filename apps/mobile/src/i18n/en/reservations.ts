@@ -15,6 +15,8 @@ export const reservations = {
     decreaseParty: 'Fewer people',
     increaseParty: 'More people',
     partyLimit: 'For more than {{limit}} people, contact the venue.',
+    nameMissing: 'Add your name, so that the venue knows who to expect.',
+    addName: 'Add name',
     phone: 'Phone (optional)',
     phoneHint: 'The venue sees it, in case they need to reach you.',
     phoneError: 'Enter a phone number of 7 to 15 digits.',

@@ -17,6 +17,8 @@ export const reservations: Catalogue['reservations'] = {
     decreaseParty: 'Kişi sayısını azalt',
     increaseParty: 'Kişi sayısını artır',
     partyLimit: '{{limit}} kişiden kalabalıksanız mekânla görüş.',
+    nameMissing: 'Adını ekle ki mekân kimi beklediğini bilsin.',
+    addName: 'Ad ekle',
     phone: 'Telefon (isteğe bağlı)',
     phoneHint: 'Gerekirse sana ulaşabilmesi için mekânla paylaşılır.',
     phoneError: '7 ile 15 rakam arasında bir telefon numarası yaz.',
