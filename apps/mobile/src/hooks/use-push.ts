@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useDeviceServices } from '@/device/device-services';
-import { startTokenRemoval, startTokenUpload, usePushRegistrationStore } from '@/lib/push-token-sync';
 import { getReservationPath } from '@/lib/navigation';
+import { startTokenRemoval, startTokenUpload, usePushRegistrationStore } from '@/lib/push-token-sync';
+import { queryKeys } from '@/lib/query/query-keys';
 import { useIsSignedIn } from '@/store/session-store';
 
 import { usePushPermission } from './queries/use-push-permission';
@@ -34,8 +35,8 @@ export function usePushMessages(): void {
   useEffect(
     () =>
       push.onMessage(({ data, isTapped }) => {
-        // A completed reservation also changes points, badges and visited places.
-        void queryClient.invalidateQueries();
+        void queryClient.invalidateQueries({ queryKey: queryKeys.reservations.all });
+        void queryClient.invalidateQueries({ queryKey: queryKeys.rewards.all });
         if (isTapped && isSignedIn) {
           router.navigate(getPushPath(data));
         }

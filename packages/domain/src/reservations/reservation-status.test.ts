@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { listAllowedStatuses } from './reservation-status';
+import { isUpcomingReservation, listAllowedStatuses } from './reservation-status';
 
 it.each([
   ['guest', 'pending', '16:59:00', ['cancelled']],
@@ -18,4 +18,14 @@ it.each([
   const reservation = { status, dateTime: '2027-01-08T16:00:00.000Z' };
 
   expect(listAllowedStatuses(reservation, actor, new Date(`2027-01-08T${time}+03:00`))).toEqual(expectedStatuses);
+});
+
+it.each([
+  ['confirmed', '19:59:00', true],
+  ['confirmed', '20:00:00', false],
+  ['cancelled', '12:00:00', false],
+])('gives a %s reservation for 19:00 at %s isUpcoming=%s', (status, time, expectedResult) => {
+  const reservation = { status, dateTime: '2027-01-08T16:00:00.000Z' };
+
+  expect(isUpcomingReservation(reservation, new Date(`2027-01-08T${time}+03:00`))).toBe(expectedResult);
 });
