@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { exitWithError } from '@semt/server/setup-error';
 
-import type { CheckResult } from '../bench/harness/bench-context';
+import { formatCheckResult, type CheckResult } from '../bench/harness/bench-context';
 import { buildServer } from '../bench/harness/production-build';
 import { checkDeliveries } from './checks/deliveries';
 import { checkRecords } from './checks/records';
@@ -47,9 +47,7 @@ async function runFaults(): Promise<void> {
   const results = await runOnDeployment(programs, runDirectory, (deployment) =>
     runChecks(programs, runDirectory, deployment),
   );
-  for (const { name, isPassed, detail } of results) {
-    console.log(`${isPassed ? 'PASS' : 'FAIL'}  ${name}: ${detail}`);
-  }
+  console.log(results.map(formatCheckResult).join('\n'));
   if (results.every(({ isPassed }) => isPassed)) {
     await rm(runDirectory, { recursive: true });
   } else {

@@ -31,3 +31,15 @@ it('classifies an exhausted pool as unavailable', async () => {
 
   expect(isDatabaseUnavailable(error)).toBe(true);
 });
+
+it('classifies a connection without responses as unavailable, and replaces it', async () => {
+  const pool = createPool(databaseUrl, logger, { max: 1, statement_timeout: 1000 });
+  onTestFinished(() => pool.end());
+  // Without its own timeout, a sleeping backend is as silent as a frozen host.
+  await pool.query('set statement_timeout = 0');
+
+  const error = await pool.query('select pg_sleep(6)').catch((queryError) => queryError);
+
+  expect(isDatabaseUnavailable(error)).toBe(true);
+  expect(await pool.query('show statement_timeout')).toMatchObject({ rows: [{ statement_timeout: '1s' }] });
+});

@@ -14,7 +14,7 @@ const SOCKET_ERROR_CODES = [
 ];
 /** pg gives the errors of its own connection handling no code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying|Query read timeout)/;
 
 /** Whether `error` means that PostgreSQL is down or overloaded, so that the same request can succeed later. */
 export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {

@@ -11,10 +11,13 @@ setTypeParser(builtins.INT8, Number);
 setTypeParser(builtins.NUMERIC, Number);
 
 export function createPool(databaseUrl: string, logger: Logger, overrides: pg.PoolConfig = {}): pg.Pool {
+  const { statement_timeout: statementTimeoutMs = 10_000 } = overrides;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 5_000,
-    statement_timeout: 10_000,
+    statement_timeout: statementTimeoutMs,
+    // A frozen or disconnected host cannot enforce statement_timeout, so its queries would never end.
+    query_timeout: statementTimeoutMs ? statementTimeoutMs + 2_000 : undefined,
     idle_in_transaction_session_timeout: 30_000,
     // Statements are short and their data is in memory or on SSD, so JIT compilation and sequential scans rarely pay.
     options: '-c jit=off -c random_page_cost=1.1',
