@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountGate } from '@/components/profile/account-gate';
+import { SignedInOnly } from '@/components/navigation/signed-in-only';
 import { ProfileEditor } from '@/components/profile/profile-editor';
 
 export default function OnboardingScreen(): ReactNode {
-  const title = useTranslation().t('onboarding.title');
+  const { t } = useTranslation();
   return (
-    <AccountGate title={title}>
-      <ProfileEditor title={title} isOnboarding />
-    </AccountGate>
+    <SignedInOnly>
+      <ProfileEditor title={t('onboarding.title')} isOnboarding />
+    </SignedInOnly>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountGate } from '@/components/profile/account-gate';
+import { SignedInOnly } from '@/components/navigation/signed-in-only';
 import { Button, ConfirmDialog, ListGroup, ListRow, ScrollScreen, SectionHeader } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/mutations/use-delete-account';
 import { checkConnection } from '@/lib/check-connection';
@@ -19,13 +19,12 @@ export default function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useDeleteAccount();
-  const title = t('profile.deletion.title');
   const closeDialog = (): void => setIsConfirming(false);
 
   return (
-    <AccountGate title={title}>
+    <SignedInOnly>
       <ScrollScreen
-        title={title}
+        title={t('profile.deletion.title')}
         footer={
           <>
             <Button
@@ -54,6 +53,6 @@ export default function DeleteAccountScreen(): ReactNode {
           onCancel={closeDialog}
         />
       </ScrollScreen>
-    </AccountGate>
+    </SignedInOnly>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignedInOnly } from '@/components/navigation/signed-in-only';
 import { PlaceListSkeleton } from '@/components/places/place-list-skeleton';
-import { AccountGate } from '@/components/profile/account-gate';
 import { DislikedPlaceRow } from '@/components/profile/disliked-place-row';
 import { DislikedTags } from '@/components/profile/disliked-tags';
 import { Column, EmptyState, PagedList, Screen, SectionHeader, Text } from '@/components/ui';
@@ -15,11 +15,10 @@ export default function DislikesScreen(): ReactNode {
   const tags = useUser().data?.dislikedTags ?? [];
   const hasTags = tags.length > 0;
   const hasPlaces = Boolean(placesQuery.data?.length);
-  const title = t('profile.dislikes.title');
 
   return (
-    <AccountGate title={title}>
-      <Screen title={title}>
+    <SignedInOnly>
+      <Screen title={t('profile.dislikes.title')}>
         <PagedList
           query={placesQuery}
           header={
@@ -45,6 +44,6 @@ export default function DislikesScreen(): ReactNode {
           }
         />
       </Screen>
-    </AccountGate>
+    </SignedInOnly>
   );
 }

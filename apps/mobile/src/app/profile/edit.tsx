@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountGate } from '@/components/profile/account-gate';
+import { SignedInOnly } from '@/components/navigation/signed-in-only';
 import { ProfileEditor } from '@/components/profile/profile-editor';
 
 export default function EditProfileScreen(): ReactNode {
-  const title = useTranslation().t('profile.edit');
+  const { t } = useTranslation();
   return (
-    <AccountGate title={title}>
-      <ProfileEditor title={title} />
-    </AccountGate>
+    <SignedInOnly>
+      <ProfileEditor title={t('profile.edit')} />
+    </SignedInOnly>
   );
 }

@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignedInOnly } from '@/components/navigation/signed-in-only';
 import { PlaceListSkeleton } from '@/components/places/place-list-skeleton';
 import { PlaceRow } from '@/components/places/place-row';
 import { EmptyState, PagedList, Screen, type IconName } from '@/components/ui';
 import type { PagedQuery } from '@/hooks/queries/use-paged-query';
 import { useUserLocation } from '@/hooks/queries/use-user-location';
-
-import { AccountGate } from './account-gate';
 
 interface SavedPlacesProps {
   listName: 'favourites' | 'visited';
@@ -21,11 +20,10 @@ interface SavedPlacesProps {
 export function SavedPlaces({ listName, query, emptyIcon, header }: SavedPlacesProps): ReactNode {
   const { t } = useTranslation();
   const { position } = useUserLocation();
-  const title = t(`profile.${listName}.title`);
 
   return (
-    <AccountGate title={title}>
-      <Screen title={title}>
+    <SignedInOnly>
+      <Screen title={t(`profile.${listName}.title`)}>
         <PagedList
           query={query}
           header={header}
@@ -42,6 +40,6 @@ export function SavedPlaces({ listName, query, emptyIcon, header }: SavedPlacesP
           }
         />
       </Screen>
-    </AccountGate>
+    </SignedInOnly>
   );
 }
