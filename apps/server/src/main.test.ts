@@ -40,7 +40,7 @@ it('counts requests by route pattern on the metrics port', async () => {
   );
 });
 
-it('answers a request in flight before it exits on SIGTERM', async () => {
+it('answers a request in flight before it exits on a repeated SIGTERM', async () => {
   const server = await startProductionServer();
   let pendingResponse, pendingExit;
 
@@ -50,6 +50,7 @@ it('answers a request in flight before it exits on SIGTERM', async () => {
     await waitForBlockedConnections(pool, 1);
     pendingExit = server.stop('SIGTERM');
     await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow(), { timeout: 5000 });
+    server.process.kill('SIGTERM');
   });
   await pendingExit;
 

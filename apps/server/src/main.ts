@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { createApp } from './app';
 import { configurationSchema } from './configuration';
 import { assertDatabaseReachable } from './database/connection-check';
@@ -28,7 +26,8 @@ async function runServer(): Promise<void> {
   await listenOnPort(server, configuration.PORT, configuration.LISTEN_HOST);
   logger.info({ port: configuration.PORT }, 'Server listening');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay, because npm repeats a signal that a supervisor sends to the whole process group.
+  await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info('Shutting down');
   setTimeout(() => exitWithError(new Error(`Shutdown exceeded timeoutMs=${SHUTDOWN_TIMEOUT_MS}`)), SHUTDOWN_TIMEOUT_MS);
   await Promise.all([closeHttpServer(server), stopJobWorkers()]);
