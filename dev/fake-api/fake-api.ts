@@ -6,9 +6,12 @@ import { allowBrowserPreview } from '../server/browser-preview-cors';
 import { createDateHeader } from '../server/date-header';
 import type { FakeData } from './fake-data';
 import { createAccountsRouter } from './features/accounts';
+import { createCampaignsRouter } from './features/campaigns';
+import { createCodesRouter } from './features/codes';
 import { createHomeRouter } from './features/home';
 import { createPlacesRouter } from './features/places';
 import { createReservationsRouter } from './features/reservations';
+import { createRewardsRouter } from './features/rewards';
 
 /** The explorer's endpoints over the arrays in `data`. */
 export function createFakeApi(data: FakeData): Express {
@@ -19,9 +22,12 @@ export function createFakeApi(data: FakeData): Express {
   app.get('/reachability', (_request, response) => response.sendStatus(204));
 
   app.use(createAccountsRouter(data));
+  app.use(createCampaignsRouter(data));
+  app.use(createCodesRouter(data));
   app.use(createHomeRouter(data));
   app.use(createPlacesRouter(data));
   app.use(createReservationsRouter(data));
+  app.use(createRewardsRouter(data));
 
   app.use(handleUnknownRoute, createErrorHandler(pino({ errorKey: 'error', serializers: { error: String } })));
   return app;

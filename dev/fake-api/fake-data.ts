@@ -1,4 +1,4 @@
-import type { MenuItem, Place, Reservation, User } from '@semt/domain';
+import type { Badge, Campaign, Code, MenuItem, Place, PointTransaction, Reservation, Streak, User } from '@semt/domain';
 
 import { FakeClock } from '../server/fake-clock';
 
@@ -10,6 +10,11 @@ export interface FakeData {
   places: Place[];
   menuItems: MenuItem[];
   reservations: Reservation[];
+  campaigns: Campaign[];
+  codes: Code[];
+  pointTransactions: PointTransaction[];
+  badges: Badge[];
+  streak?: Streak;
 }
 
 export function createFakeData(): FakeData {
@@ -31,5 +36,9 @@ export function createFakeData(): FakeData {
     places: [],
     menuItems: [],
     reservations: [],
+    campaigns: [],
+    codes: [],
+    pointTransactions: [],
+    badges: [],
   };
 }

@@ -7,7 +7,9 @@ import { listSampleMenuItems } from '../seed/seed-menus';
 import { getDevServerAddress } from '../server/network-address';
 import { createFakeApi } from './fake-api';
 import { createFakeData, type FakeData } from './fake-data';
+import { addCampaign } from './features/campaigns';
 import { addMenuItem, addPlace } from './features/places';
+import { addPointTransaction } from './features/rewards';
 
 function createSampleData(): FakeData {
   const data = createFakeData();
@@ -17,6 +19,9 @@ function createSampleData(): FakeData {
     addPlace(data, { ...venue, occupancy: venue.features.occupancy ? occupancy : null });
     listSampleMenuItems(venue).forEach((item) => addMenuItem(data, venue.id, item));
   }
+  const cafes = data.places.filter(({ category }) => category === 'cafe');
+  addCampaign(data, cafes, { costPoints: 50 });
+  addPointTransaction(data, { type: 'reservation', amount: 50 });
   return data;
 }
 

@@ -11,6 +11,7 @@ import { Router } from 'express';
 
 import type { FakeData } from '../fake-data';
 import { isSignedIn } from '../requests';
+import { listActiveCampaigns } from './campaigns';
 import { sortPlaces } from './places';
 
 const CAROUSEL_SIZE = 10;
@@ -30,7 +31,7 @@ export function createHomeRouter(data: FakeData): Router {
       popularPlaces: places.slice(0, CAROUSEL_SIZE),
       recommendedPlaces: isSignedIn(request) ? matchingPlaces.slice(0, CAROUSEL_SIZE).map(addReason) : [],
       nearbyPlaces: position ? sortPlaces(places, position).slice(0, CAROUSEL_SIZE).map(addReason) : [],
-      nearbyCampaigns: [],
+      nearbyCampaigns: listActiveCampaigns(data).slice(0, CAROUSEL_SIZE),
     } satisfies Home);
   });
 }

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { CrashScreen, RootCrashScreen } from '@/components/navigation/crash-screen';
+import { CelebrationHost } from '@/components/rewards/celebration-host';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useAppStartup } from '@/hooks/use-app-startup';
 import { AppProviders } from '@/providers/app-providers';
@@ -33,6 +34,7 @@ export default function RootLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
       <SessionBoundary>
         <SessionEffects />
+        <CelebrationHost />
       </SessionBoundary>
       <ToastHost />
     </AppProviders>

@@ -21,3 +21,11 @@ export function openPlace(placeId: string): void {
 export function getReservationPath(reservationId: string): string {
   return `/reservations/${reservationId}`;
 }
+
+export function openCampaign(campaignId: string): void {
+  router.navigate(`/campaigns/${campaignId}`);
+}
+
+export function openCode(codeId: string): void {
+  router.navigate(`/codes/${codeId}`);
+}

@@ -1,5 +1,7 @@
+import { useActiveCodes } from '@/hooks/queries/use-codes';
 import { useReservations } from '@/hooks/queries/use-reservations';
 import { useAccountLocaleSync } from '@/hooks/use-account-locale-sync';
+import { useDailyVisit } from '@/hooks/use-daily-visit';
 import { useExpiredSessionRedirect } from '@/hooks/use-expired-session-redirect';
 import { useFavouritesSync } from '@/hooks/use-favourites-sync';
 import { usePushMessages, usePushRegistration } from '@/hooks/use-push';
@@ -11,7 +13,9 @@ export function SessionEffects(): null {
   useFavouritesSync();
   usePushRegistration();
   usePushMessages();
-  // Keeps the offline copy current, whichever screen is open.
+  useDailyVisit();
+  // Keeps the offline copies current, whichever screen is open.
   useReservations({ period: 'upcoming' });
+  useActiveCodes();
   return null;
 }

@@ -1,6 +1,7 @@
-import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+
+import { playSuccessHaptic } from '@/lib/haptics';
 
 interface Toast {
   message: string;
@@ -15,7 +16,7 @@ export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
   if (toast.tone === 'success') {
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    playSuccessHaptic();
   }
 }
 

@@ -186,3 +186,11 @@ export const ENAMEL_COLORS = {
   olive: '#5c6a2c',
   grey: '#6f6964',
 };
+
+export const LEVEL_METAL_COLORS = {
+  bronze: { light: '#f2b78c', dark: '#a85f32' },
+  silver: { light: '#f4f5f7', dark: '#8f959e' },
+  gold: { light: '#ffe79c', dark: '#c48d1e' },
+  platinum: { light: '#e9e4ff', dark: '#8a82b8' },
+  diamond: { light: '#d3f8ff', dark: '#3fa3c4' },
+};

@@ -9,6 +9,7 @@ const COLOR_PAIRS = [
     [foreground, 'text', 'textMuted', 'accent'].map((text) => [text, background]),
   ),
   ...['primaryLight', 'primary', 'primaryDark'].map((gold) => ['onPrimary', gold]),
+  ...['primaryLight', 'primary', 'onImage'].map((text) => [text, 'inkSurface']),
 ];
 
 /** WCAG 2 relative luminance of `#rrggbb`. */

@@ -4,6 +4,11 @@ const sharedColors = {
   primaryLight: '#f3cf9b',
   primaryDark: '#cd8a42',
   onPrimary: '#1f1408',
+  /** The dark band of a gold card, and a progress track on it. */
+  inkSurface: '#2a1c0e',
+  inkTrack: '#55412a',
+  qrForeground: '#000000',
+  qrBackground: '#ffffff',
   onImage: '#ffffff',
   imageScrim: '#0c0a09b8',
   transparent: '#0c0a0900',

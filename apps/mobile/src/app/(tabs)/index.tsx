@@ -8,6 +8,7 @@ import { HomeFeed } from '@/components/home/home-feed';
 import { HomeHeader } from '@/components/home/home-header';
 import { PlaceCarouselSkeleton } from '@/components/home/place-carousel';
 import { NextReservation } from '@/components/reservations/next-reservation';
+import { HomePointsCard } from '@/components/rewards/home-points-card';
 import { QueryState, ScrollScreen } from '@/components/ui';
 import { useHome } from '@/hooks/queries/use-home';
 
@@ -19,6 +20,7 @@ export default function HomeScreen(): ReactNode {
   return (
     <ScrollScreen onRefresh={() => queryClient.invalidateQueries()}>
       <HomeHeader />
+      <HomePointsCard />
       <ExploreShortcuts />
       <AccountPrompt />
       <NextReservation />

@@ -2,6 +2,7 @@ import type { Home } from '@semt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CampaignCarousel } from '@/components/campaigns/campaign-carousel';
 import { LocationPrimer } from '@/components/location/location-primer';
 import { EmptyState } from '@/components/ui';
 
@@ -20,6 +21,7 @@ export function HomeFeed({ home }: { home: Home }): ReactNode {
     <>
       {isPersonalised ? <PlaceCarousel kind="recommended" places={home.recommendedPlaces} /> : popularCarousel}
       <PlaceCarousel kind="nearby" places={home.nearbyPlaces} />
+      <CampaignCarousel campaigns={home.nearbyCampaigns} />
       {isPersonalised && popularCarousel}
       <LocationPrimer />
     </>

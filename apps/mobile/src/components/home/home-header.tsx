@@ -1,8 +1,8 @@
 import { getIstanbulTime } from '@semt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { StreakChip } from '@/components/rewards/streak-chip';
 import { Column, Row, Text } from '@/components/ui';
 import { useUser } from '@/hooks/queries/use-user';
 import { useNow } from '@/hooks/use-now';
@@ -21,17 +21,16 @@ export function HomeHeader(): ReactNode {
   const displayName = useUser().data?.displayName;
 
   return (
-    <Row wrap justify="space-between">
-      <Column gap="xxs" style={styles.titles}>
+    <Column gap="xxs">
+      <Row wrap justify="space-between">
         <Text variant="bodyStrong" color="accent">
           {displayName ? `${greeting}, ${displayName}` : greeting}
         </Text>
-        <Text role="heading" variant="display">
-          {t('home.headline')}
-        </Text>
-      </Column>
-    </Row>
+        <StreakChip />
+      </Row>
+      <Text role="heading" variant="display">
+        {t('home.headline')}
+      </Text>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ titles: { flexShrink: 1 } });

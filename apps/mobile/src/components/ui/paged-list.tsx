@@ -56,42 +56,46 @@ interface PagedListProps<Item> extends QueryFallbackProps<Item[]> {
   empty: ReactNode;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactNode;
+  /** Shown instead of the rows, as for another tab under the same header. The scroll position stays. */
+  replacement?: ReactNode;
+  /** For a pull that refreshes more than `query`. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A padded, virtualised list that fills a Screen, with paging, pull to refresh and every state of its query. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
-  const { query, renderItem, skeleton, errorTitle, empty, header } = props;
+  const { query, renderItem, skeleton, errorTitle, empty, header, replacement, onRefresh = query.refetch } = props;
   const styles = useStyles();
   const { spacing } = useTheme().theme;
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+  const fallback = query.data ? empty : <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />;
+  const isStale = query.isRefetchError && !replacement;
 
   return (
     <Animated.View entering={FadeIn} style={styles.container}>
       <FlashList
         ref={listRef}
-        data={query.data}
+        data={replacement ? [] : query.data}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={
-          <Column style={(Boolean(header) || query.isRefetchError) && styles.header}>
+          <Column style={(Boolean(header) || isStale) && styles.header}>
             {header}
-            {query.isRefetchError && <StaleDataBanner query={query} />}
+            {isStale && <StaleDataBanner query={query} />}
           </Column>
         }
-        ListEmptyComponent={
-          <>{query.data ? empty : <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />}</>
-        }
-        ListFooterComponent={<NextPageState query={query} />}
-        refreshControl={useRefreshControl(query.refetch)}
+        ListEmptyComponent={<>{replacement ?? fallback}</>}
+        ListFooterComponent={replacement ? null : <NextPageState query={query} />}
+        refreshControl={useRefreshControl(onRefresh)}
         // Enabled, it would hold a new first row out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset + spacing.lg }}
-        onEndReached={() => loadNextPage(query)}
+        onEndReached={replacement ? null : () => loadNextPage(query)}
       />
     </Animated.View>
   );

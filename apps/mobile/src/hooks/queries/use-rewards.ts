@@ -1,5 +1,6 @@
 import { rewardsSummarySchema, type BadgeProgress, type PointTransaction, type RewardsSummary } from '@semt/domain';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { queryKeys } from '@/lib/query/query-keys';
 import { getRewardsSummary, listBadgeProgress, listPointTransactions } from '@/services/rewards.service';
@@ -24,4 +25,10 @@ export function useBadgeProgress(): UseQueryResult<BadgeProgress[]> {
 
 export function usePointTransactions(): PagedQuery<PointTransaction> {
   return usePagedQuery({ queryKey: queryKeys.rewards.history, fetchPage: listPointTransactions, staleTime: 0 });
+}
+
+/** Returns a stable function that refetches points, badges, history and codes. */
+export function useRefreshRewards(): () => void {
+  const queryClient = useQueryClient();
+  return useCallback(() => void queryClient.invalidateQueries({ queryKey: queryKeys.rewards.all }), [queryClient]);
 }

@@ -1,3 +1,5 @@
+export * from './campaigns';
+export * from './codes';
 export * from './common';
 export * from './errors';
 export * from './explore';
@@ -9,5 +11,6 @@ export * from './onboarding';
 export * from './place';
 export * from './profile';
 export * from './reservations';
+export * from './rewards';
 export * from './sign-in';
 export * from './units';

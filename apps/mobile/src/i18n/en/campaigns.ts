@@ -1,0 +1,23 @@
+export const campaigns = {
+  title: 'Campaign',
+  errorTitle: 'The campaign couldn’t be loaded',
+  listErrorTitle: 'Campaigns couldn’t be loaded',
+  nearby: { title: 'Campaigns near you', subtitle: 'Turn your points into treats' },
+  empty: { title: 'No campaigns right now', message: 'Keep collecting points. New campaigns will show up here.' },
+  moreVenues: '{{name}} and {{count}} more',
+  period: { scheduled: 'Starts {{date}}', active: 'Runs until {{date}}', ended: 'Ended {{date}}' },
+  codeLifetime_one: 'A code is valid for {{count}} hour',
+  codeLifetime_other: 'A code is valid for {{count}} hours',
+  refundNote: 'If you don’t use it, your points come back.',
+  venues: {
+    title: 'Where to use it',
+    full: 'Full today',
+    allFull: 'Every venue has used up today’s quota. Quotas renew at midnight.',
+    showAll: 'Show all {{count}} venues',
+  },
+  balance: 'You have {{points}}',
+  missing: 'You need {{points}} more',
+  getCode: 'Get code',
+  showCode: 'Show my code',
+  confirmation: { title: 'Get this code for {{points}}?', confirm: 'Yes, get the code' },
+} as const;

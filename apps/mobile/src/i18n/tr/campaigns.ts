@@ -1,0 +1,25 @@
+import type { Catalogue } from '../catalogue';
+
+export const campaigns: Catalogue['campaigns'] = {
+  title: 'Kampanya',
+  errorTitle: 'Kampanya yüklenemedi',
+  listErrorTitle: 'Kampanyalar yüklenemedi',
+  nearby: { title: 'Yakınındaki kampanyalar', subtitle: 'Puanlarını ikrama çevir' },
+  empty: { title: 'Şu an kampanya yok', message: 'Puan biriktirmeye devam et. Yeni kampanyalar burada görünecek.' },
+  moreVenues: '{{name}} ve {{count}} mekân daha',
+  period: { scheduled: 'Başlangıç: {{date}}', active: 'Bitiş: {{date}}', ended: 'Sona erdi: {{date}}' },
+  codeLifetime_one: 'Kod {{count}} saat geçerli',
+  codeLifetime_other: 'Kod {{count}} saat geçerli',
+  refundNote: 'Kullanmazsan puanların geri gelir.',
+  venues: {
+    title: 'Geçerli olduğu mekânlar',
+    full: 'Bugün doldu',
+    allFull: 'Tüm mekânlarda bugünün kontenjanı doldu. Kontenjanlar gece yarısı yenilenir.',
+    showAll: '{{count}} mekânın tümünü göster',
+  },
+  balance: 'Kartında {{points}} var',
+  missing: '{{points}} daha gerekiyor',
+  getCode: 'Kodu al',
+  showCode: 'Kodumu göster',
+  confirmation: { title: 'Bu kodu {{points}} karşılığında alıyor musun?', confirm: 'Evet, kodu al' },
+};

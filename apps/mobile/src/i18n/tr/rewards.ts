@@ -1,0 +1,73 @@
+import type { Catalogue } from '../catalogue';
+
+export const rewards: Catalogue['rewards'] = {
+  points_one: '{{amount}} puan',
+  points_other: '{{amount}} puan',
+  available: 'Kullanılabilir puan',
+  pending: 'Kodlarda bekleyen',
+  errorTitle: 'Puanların yüklenemedi',
+  streak: '{{count}} günlük seri',
+  levels: { bronze: 'Bronz', silver: 'Gümüş', gold: 'Altın', platinum: 'Platin', diamond: 'Elmas' },
+  levelBar: {
+    remaining: '{{level}} için {{points}} kaldı',
+    highest: 'En üst seviyedesin',
+    lifetime: 'Toplam {{amount}} kazandın',
+  },
+  tabs: { campaigns: 'Kampanyalar', badges: 'Rozetler', earning: 'Puan kazan' },
+  guest: {
+    title: 'Şehri gez, ikramları topla',
+    message: 'Yorum ve rezervasyonlarla puan kazan, puanlarını mekânlarda ödüle çevir.',
+    action: 'Giriş yap, kazanmaya başla',
+  },
+  earning: {
+    review: { title: 'Yorum yaz', detail: 'Her yer için 30 günde bir' },
+    verifiedBonus: { title: 'Orada olduğunu doğrula', detail: 'Yorum puanına ek olarak' },
+    reservation: { title: 'Rezervasyonuna git', detail: 'Mekân tamamlandı olarak işaretleyince' },
+    streak: { title: 'Her gün uğra', detail: 'Üst üste her {{days}}. günde {{bonus}} puan daha' },
+    note: 'Seviyeni bugüne kadar kazandığın puanlar belirler. Harcamak seviyeni düşürmez.',
+  },
+  history: {
+    title: 'Puan geçmişi',
+    errorTitle: 'Puan geçmişin yüklenemedi',
+    empty: {
+      title: 'Henüz puanın yok',
+      message: 'Gittiğin bir yere yorum yaz, ilk puanların burada görünsün.',
+      action: 'Bir yer bul',
+    },
+    types: {
+      review: 'Yorum',
+      verifiedBonus: 'Doğrulanmış ziyaret',
+      reviewReversal: 'Yorum kaldırıldı',
+      reservation: 'Tamamlanan rezervasyon',
+      streak: 'Günlük seri',
+      codeHold: 'Kod için ayrıldı',
+      codeRelease: 'Kod iadesi',
+      codeSpend: 'Ödül alındı',
+    },
+  },
+  badges: {
+    errorTitle: 'Rozetlerin yüklenemedi',
+    summary: '{{totalCount}} rozetten {{earnedCount}} tanesi sende',
+    visitNote: 'Konumunu doğruladığın ya da rezervasyonunu tamamladığın yerler ziyaret sayılır.',
+    earned: 'Kazanıldı: {{date}}',
+    items: {
+      first_review: { name: 'İlk Söz', criterion: 'İlk yorumunu yayımla' },
+      verified_reviews_10: { name: 'Görgü Tanığı', criterion: '10 doğrulanmış yorum yaz' },
+      both_continents: { name: 'İki Yaka', criterion: 'Aynı gün iki yakada birer yere git' },
+      districts_5: { name: 'Şehir Gezgini', criterion: '5 farklı ilçede bir yere git' },
+      cafes_5: { name: 'Kahve Tiryakisi', criterion: '5 farklı kafeye git' },
+      cultural_sights_5: { name: 'Kültür Meraklısı', criterion: '5 müze, galeri ya da tarihî yer gez' },
+      outdoor_sights_3: { name: 'Temiz Hava', criterion: '3 park, plaj ya da seyir noktasına git' },
+      reservations_5: { name: 'Müdavim', criterion: '5 rezervasyon tamamla' },
+      streak_7: { name: 'Yedide Yedi', criterion: 'Semt’i 7 gün üst üste aç' },
+      route_completed: { name: 'Son Durak', criterion: 'Kayıtlı bir rotanın tüm duraklarını gününde gez' },
+    },
+  },
+  celebration: {
+    points: 'Kartına eklendi',
+    level: '{{level}} seviyeye yükseldin',
+    levelDetail: 'Yeni seviyen kutlu olsun!',
+    badge: 'Yeni rozet: {{name}}',
+    badgeDetail: 'Koleksiyonuna eklendi',
+  },
+};
