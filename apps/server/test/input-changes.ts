@@ -23,6 +23,16 @@ function describeUrlField(location, name, validValue) {
   };
 }
 
+function describeFileField(validFile) {
+  return {
+    keys: ['file'],
+    edgeValues: [undefined, Buffer.alloc(0), validFile.subarray(0, 20), validFile.subarray(0, -10)],
+    randomValue: fc
+      .tuple(fc.nat(validFile.length - 1), fc.nat(255))
+      .map(([index, byte]) => Buffer.from(validFile).fill(byte, index, index + 1)),
+  };
+}
+
 function listBodyFields(keys, validValue) {
   const field = {
     keys,
@@ -34,7 +44,7 @@ function listBodyFields(keys, validValue) {
 }
 
 /** Returns the fields of the valid request, and the optional fields that only the route's schemas name. */
-function listFields(route, { params, query, form = {}, body }) {
+function listFields(route, { params, query, form = {}, body, file }) {
   const paramNames = route.path.match(/(?<=:)\w+/g) ?? [];
   const queryNames = Object.keys({ ...route.query?.shape, ...query });
   const omittedBodyNames = Object.keys(route.body?.shape ?? {}).filter((name) => !(name in body));
@@ -42,6 +52,7 @@ function listFields(route, { params, query, form = {}, body }) {
     ...paramNames.map((name) => describeUrlField('params', name, params[name])),
     ...queryNames.map((name) => describeUrlField('query', name, query?.[name])),
     ...Object.keys(form).map((name) => describeUrlField('form', name, form[name])),
+    ...(file ? [describeFileField(file)] : []),
     ...(body ? listBodyFields(['body'], body) : []),
     ...omittedBodyNames.flatMap((name) => listBodyFields(['body', name], undefined)),
     ...Object.entries(INVALID_HEADERS).map(([name, values]) => ({

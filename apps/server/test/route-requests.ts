@@ -1,4 +1,5 @@
 import { createDevConfiguration } from '../../../dev/server/dev-configuration';
+import { API_ROUTES } from '../src/routes';
 import { startFakeAppleServer } from './fake-apple-server';
 import { createRouteExamples } from './route-examples';
 import { createDailyHours } from './test-records';
@@ -6,6 +7,10 @@ import { startTestServer } from './test-server';
 
 export function getRouteName({ method, path }) {
   return `${method.toUpperCase()} ${path}`;
+}
+
+export function findRoute(routeName) {
+  return API_ROUTES.find((route) => getRouteName(route) === routeName);
 }
 
 function joinFields(fields) {

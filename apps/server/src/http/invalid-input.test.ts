@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { applyChange, createInputChanges } from '../../test/input-changes';
-import { getRouteName, sendRouteRequest, startRouteTestServer } from '../../test/route-requests';
+import { findRoute, getRouteName, sendRouteRequest, startRouteTestServer } from '../../test/route-requests';
 import { API_ROUTES } from '../routes';
 
 const RANDOM_RUNS_PER_FIELD = 2;
@@ -22,29 +22,38 @@ const ROUTES = [
 
 const { createValidRequest } = await startRouteTestServer();
 
+async function assertNoServerError(route, inputOverrides = {}) {
+  let validRequest = await createValidRequest(route);
+  const getValidInput = () => ({ ...validRequest.input, ...inputOverrides });
+  const { fieldCount, edgeChanges, randomChange } = createInputChanges(route, getValidInput());
+
+  const property = fc.asyncProperty(randomChange, async (change) => {
+    const response = await sendRouteRequest(validRequest.permittedUser, route, applyChange(getValidInput(), change));
+
+    expect(response.status).toBeLessThan(500);
+    // After a successful write, the same records would only give conflicts.
+    if (response.ok && route.method !== 'get') {
+      validRequest = await createValidRequest(route);
+    }
+  });
+
+  await fc.assert(property, {
+    // Routes have different seeds, so that they draw different values for the headers that they share.
+    seed: ROUTES.indexOf(route),
+    examples: edgeChanges.map((change) => [change]),
+    numRuns: edgeChanges.length + RANDOM_RUNS_PER_FIELD * fieldCount,
+    endOnFailure: true,
+  });
+}
+
 it.each(ROUTES.map((route) => [getRouteName(route), route]))(
   '%s answers below 500 whichever field is wrong',
-  async (_routeName, route) => {
-    let validRequest = await createValidRequest(route);
-    const { fieldCount, edgeChanges, randomChange } = createInputChanges(route, validRequest.input);
+  (_routeName, route) => assertNoServerError(route),
+);
 
-    const property = fc.asyncProperty(randomChange, async (change) => {
-      const { permittedUser, input } = validRequest;
-      const response = await sendRouteRequest(permittedUser, route, applyChange(input, change));
-
-      expect(response.status).toBeLessThan(500);
-      // After a successful write, the same records would only give conflicts.
-      if (response.ok && route.method !== 'get') {
-        validRequest = await createValidRequest(route);
-      }
-    });
-
-    await fc.assert(property, {
-      // Routes have different seeds, so that together they cover every header value.
-      seed: ROUTES.indexOf(route),
-      examples: edgeChanges.map((change) => [change]),
-      numRuns: edgeChanges.length + RANDOM_RUNS_PER_FIELD * fieldCount,
-      endOnFailure: true,
-    });
-  },
+it.each([
+  ['rating', {}],
+  ['distance', { lat: 40.99, lng: 29.03, maxDistanceMeters: 1000 }],
+])('GET /places by %s answers below 500 whichever field is wrong', (_order, query) =>
+  assertNoServerError(findRoute('GET /places'), { query }),
 );

@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { getRouteName, sendRouteRequest, startRouteTestServer } from '../../test/route-requests';
+import { findRoute, sendRouteRequest, startRouteTestServer } from '../../test/route-requests';
 import { consumeRateLimit } from '../features/rate-limits/rate-limits.service';
-import { API_ROUTES } from '../routes';
 
 const { pool, clock, guest, createValidRequest } = await startRouteTestServer();
 
@@ -16,7 +15,7 @@ it.each([
 ])(
   '%s names the limit when %s has %i characters',
   async (routeName, fieldName, length, expectedStatus, expectedText) => {
-    const route = API_ROUTES.find((candidate) => getRouteName(candidate) === routeName);
+    const route = findRoute(routeName);
     const { permittedUser, input } = await createValidRequest(route);
     const body = { ...input.body, [fieldName]: 'a'.repeat(length) };
 
