@@ -51,6 +51,12 @@ export async function openPhonePage(
     reducedMotion: 'reduce',
   });
   page.on('pageerror', (error) => console.error(error));
+  page.on('console', (message) => {
+    // An error that a boundary catches is only logged. A failed request is a state that scenes show on purpose.
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+      console.error(message.text());
+    }
+  });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
