@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { BottomSheet, Button, ButtonRow, IconButton, NumberBadge } from '@/components/ui';
+import { FilterSheet, IconButton, NumberBadge } from '@/components/ui';
 import { useUserLocation } from '@/hooks/queries/use-user-location';
 import { countActiveFilters } from '@/lib/explore-query';
 import { EMPTY_FILTERS, updateFilters, useExploreStore } from '@/store/explore-store';
@@ -23,7 +23,6 @@ export function FilterButton(): ReactNode {
     Keyboard.dismiss();
     setIsSheetVisible(true);
   }
-  const closeSheet = (): void => setIsSheetVisible(false);
 
   return (
     <View>
@@ -33,24 +32,16 @@ export function FilterButton(): ReactNode {
           <NumberBadge number={count} />
         </View>
       )}
-      <BottomSheet
+      <FilterSheet
         isVisible={isSheetVisible}
         title={title}
-        onClose={closeSheet}
-        footer={
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('common.clear')}
-              isDisabled={count === 0}
-              onPress={() => updateFilters(EMPTY_FILTERS)}
-            />
-            <Button label={t('explore.filters.showResults')} onPress={closeSheet} />
-          </ButtonRow>
-        }
+        activeCount={count}
+        closeLabel={t('explore.filters.showResults')}
+        onClear={() => updateFilters(EMPTY_FILTERS)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <FilterOptions />
-      </BottomSheet>
+      </FilterSheet>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { ALLERGENS } from '@semt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ButtonRow, Chip, ChipGroup, Text } from '@/components/ui';
+import { Chip, ChipGroup, FilterSheet, Text } from '@/components/ui';
 import { useVocabulary } from '@/i18n/use-locale';
 import { toggleItem } from '@/lib/toggle-item';
 import { useAllergenStore } from '@/store/allergen-store';
@@ -14,26 +14,17 @@ export function AllergenFilter(): ReactNode {
   const { avoidedAllergens } = useAllergenStore();
   const count = avoidedAllergens.length;
   const title = count > 0 ? t('menu.filter.titleWithCount', { count }) : t('menu.filter.title');
-  const closeSheet = (): void => setIsSheetVisible(false);
 
   return (
     <ChipGroup>
       <Chip icon="options-outline" label={title} isSelected={count > 0} onPress={() => setIsSheetVisible(true)} />
-      <BottomSheet
+      <FilterSheet
         isVisible={isSheetVisible}
         title={title}
-        onClose={closeSheet}
-        footer={
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('common.clear')}
-              isDisabled={count === 0}
-              onPress={() => useAllergenStore.setState({ avoidedAllergens: [] })}
-            />
-            <Button label={t('menu.filter.showMenu')} onPress={closeSheet} />
-          </ButtonRow>
-        }
+        activeCount={count}
+        closeLabel={t('menu.filter.showMenu')}
+        onClear={() => useAllergenStore.setState({ avoidedAllergens: [] })}
+        onClose={() => setIsSheetVisible(false)}
       >
         <Text color="textMuted">{t('menu.filter.explanation')}</Text>
         <ChipGroup>
@@ -46,7 +37,7 @@ export function AllergenFilter(): ReactNode {
             />
           ))}
         </ChipGroup>
-      </BottomSheet>
+      </FilterSheet>
     </ChipGroup>
   );
 }

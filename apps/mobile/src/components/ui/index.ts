@@ -9,6 +9,7 @@ export * from './confirm-dialog';
 export * from './date-strip';
 export * from './discard-guard';
 export * from './empty-state';
+export * from './filter-sheet';
 export * from './gold-gradient';
 export * from './icon';
 export * from './icon-button';
