@@ -52,15 +52,13 @@ test('closes the venue to removed staff on their next request', async ({
   venue,
   openVenuePage,
 }) => {
-  // With the page's timers paused, no poll can notice the removal first.
-  await page.clock.install();
+  await page.route('**/occupancy', async (route) => {
+    await operator.delete(`/admin/places/${venue.id}/staff/${staff.email}`);
+    await route.continue();
+  });
   await openVenuePage('today');
-  await panel.getButton('Full').waitFor();
-  await page.clock.pauseAt(Date.now() + 2000);
-  await operator.delete(`/admin/places/${venue.id}/staff/${staff.email}`);
 
   await panel.clickButton('Full');
-  await page.clock.resume();
 
   await expect(page.getByRole('heading')).toHaveText(['You don’t have access to this page']);
   expect(await readRecord(`/places/${venue.id}`)).toMatchObject({ occupancy: null });

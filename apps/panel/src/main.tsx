@@ -1,4 +1,7 @@
 import './zod-configuration';
+import '@fontsource/roboto/400.css';
+import '@fontsource/roboto/500.css';
+import '@fontsource/roboto/700.css';
 import './theme/global.css';
 import './i18n/i18n';
 

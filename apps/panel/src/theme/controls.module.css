@@ -1,4 +1,6 @@
 .button {
+  display: inline-grid;
+  align-items: center;
   height: auto;
   min-width: var(--touch-size);
   min-height: var(--touch-size);
@@ -43,6 +45,10 @@
   white-space: normal;
 }
 
+.buttonSection {
+  margin-inline-end: 8px;
+}
+
 .input {
   --input-height: var(--touch-size);
   border-color: var(--outline);
@@ -54,6 +60,9 @@
     border-color: var(--accent);
     box-shadow: 0 0 0 1px var(--accent);
   }
+  &[type='time'] {
+    padding-inline: 10px 6px;
+  }
   &[data-error] {
     border-color: var(--error);
   }
@@ -62,6 +71,14 @@
 .inputLabel {
   margin-bottom: 4px;
   font-size: var(--mantine-font-size-sm);
+}
+
+.inputDescription {
+  margin-bottom: 6px;
+}
+
+.inputError {
+  margin-top: 6px;
 }
 
 .chip {
@@ -83,6 +100,7 @@
 }
 
 .switchBody {
+  gap: 12px;
   align-items: center;
   justify-content: space-between;
   min-height: var(--touch-size);

@@ -1,6 +1,3 @@
-@import '@fontsource/roboto/400.css';
-@import '@fontsource/roboto/500.css';
-@import '@fontsource/roboto/700.css';
 @import '@mantine/core/styles.layer.css';
 @import './tokens.css';
 

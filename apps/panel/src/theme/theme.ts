@@ -27,12 +27,14 @@ export const theme = createTheme({
     Badge: { defaultProps: { size: 'lg' }, classNames: { root: surfaces.badge } },
     Button: {
       defaultProps: { variant: 'filled', size: 'md', px: 'md', loaderProps: { color: 'currentColor' } },
-      classNames: { root: controls.button, label: controls.buttonLabel },
+      classNames: { root: controls.button, label: controls.buttonLabel, section: controls.buttonSection },
     },
     Card: { classNames: { root: surfaces.card } },
     Chip: { classNames: { label: controls.chip, iconWrapper: controls.chipIcon } },
     Input: { classNames: { input: controls.input } },
-    InputWrapper: { classNames: { label: controls.inputLabel } },
+    InputWrapper: {
+      classNames: { label: controls.inputLabel, description: controls.inputDescription, error: controls.inputError },
+    },
     Modal: {
       defaultProps: { size: 520, centered: true },
       classNames: {

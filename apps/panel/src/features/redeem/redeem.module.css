@@ -31,6 +31,7 @@
   border-radius: 20px;
   background: var(--surface);
   text-align: center;
+  white-space: pre-line;
 
   &[data-tone] {
     background: var(--tone-solid);

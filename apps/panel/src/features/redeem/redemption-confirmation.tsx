@@ -58,7 +58,7 @@ export function RedemptionConfirmation({ placeId, code, onDone }: RedemptionConf
             {code.campaign.rewardText}
           </Title>
           <Badge data-tone="neutral" mt="sm">
-            {t('redeem.valid')}
+            {t(redemption.isPending ? 'redeem.sending' : 'redeem.valid')}
           </Badge>
           <Text size="sm" c="dimmed">
             {t('redeem.validUntil', { instant: formatInstant(code.expiresAt) })}

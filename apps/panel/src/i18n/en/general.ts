@@ -36,7 +36,7 @@ export const navigation = {
 
 export const signIn = {
   title: 'Venue panel',
-  introduction: 'Answer reservations, redeem codes and keep your menu fresh. We’ll mail you a code to sign in.',
+  introduction: 'Answer reservations, redeem codes and keep your menu fresh. Sign in with a mailed code.',
   email: 'E-mail address',
   sendCode: 'Send me a code',
   codeTitle: 'Check your mail',
