@@ -16,6 +16,14 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
     'expo-font',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Semt uses the camera when you take a photo for your review.',
+        photosPermission: 'Semt adds the photos that you choose to your review.',
+        microphonePermission: false,
+      },
+    ],
     'expo-localization',
     'expo-location',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#cd8a42' }],

@@ -9,8 +9,10 @@ import { createAccountsRouter } from './features/accounts';
 import { createCampaignsRouter } from './features/campaigns';
 import { createCodesRouter } from './features/codes';
 import { createHomeRouter } from './features/home';
+import { createPhotosRouter } from './features/photos';
 import { createPlacesRouter } from './features/places';
 import { createReservationsRouter } from './features/reservations';
+import { createBlockedUsersRouter, createReviewsRouter } from './features/reviews';
 import { createRewardsRouter } from './features/rewards';
 
 /** The explorer's endpoints over the arrays in `data`. */
@@ -27,6 +29,7 @@ export function createFakeApi(data: FakeData): Express {
   app.use(createHomeRouter(data));
   app.use(createPlacesRouter(data));
   app.use(createReservationsRouter(data));
+  app.use(createReviewsRouter(data), createPhotosRouter(data), createBlockedUsersRouter(data));
   app.use(createRewardsRouter(data));
 
   app.use(handleUnknownRoute, createErrorHandler(pino({ errorKey: 'error', serializers: { error: String } })));

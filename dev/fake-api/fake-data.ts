@@ -1,4 +1,16 @@
-import type { Badge, Campaign, Code, MenuItem, Place, PointTransaction, Reservation, Streak, User } from '@semt/domain';
+import type {
+  Badge,
+  BlockedUser,
+  Campaign,
+  Code,
+  MenuItem,
+  OwnReview,
+  Place,
+  PointTransaction,
+  Reservation,
+  Streak,
+  User,
+} from '@semt/domain';
 
 import { FakeClock } from '../server/fake-clock';
 
@@ -10,6 +22,14 @@ export interface FakeData {
   places: Place[];
   menuItems: MenuItem[];
   reservations: Reservation[];
+  /** Newest first. */
+  reviews: OwnReview[];
+  /** When the user last reviewed each place, by place id. Deleting the review leaves it. */
+  reviewTimes: Map<string, string>;
+  /** When the user last passed the location check, by place id. */
+  verificationTimes: Map<string, string>;
+  photoFiles: Map<string, Buffer>;
+  blockedUsers: BlockedUser[];
   campaigns: Campaign[];
   codes: Code[];
   pointTransactions: PointTransaction[];
@@ -36,6 +56,11 @@ export function createFakeData(): FakeData {
     places: [],
     menuItems: [],
     reservations: [],
+    reviews: [],
+    reviewTimes: new Map(),
+    verificationTimes: new Map(),
+    photoFiles: new Map(),
+    blockedUsers: [],
     campaigns: [],
     codes: [],
     pointTransactions: [],

@@ -9,6 +9,7 @@ import { createFakeApi } from './fake-api';
 import { createFakeData, type FakeData } from './fake-data';
 import { addCampaign } from './features/campaigns';
 import { addMenuItem, addPlace } from './features/places';
+import { addReview } from './features/review-records';
 import { addPointTransaction } from './features/rewards';
 
 function createSampleData(): FakeData {
@@ -20,6 +21,7 @@ function createSampleData(): FakeData {
     listSampleMenuItems(venue).forEach((item) => addMenuItem(data, venue.id, item));
   }
   const cafes = data.places.filter(({ category }) => category === 'cafe');
+  cafes.forEach((cafe) => addReview(data, cafe));
   addCampaign(data, cafes, { costPoints: 50 });
   addPointTransaction(data, { type: 'reservation', amount: 50 });
   return data;

@@ -4,6 +4,7 @@ import { DevServerPushService } from './dev-server-push-service';
 import { createFakeAppleSignIn, type AppleSignInOutcome } from './fake-apple-sign-in';
 import { FakeLocationService, type LocationScript } from './fake-location-service';
 import { FakeMapView } from './fake-map-view';
+import { FakePhotoPicker, type PhotoScript } from './fake-photo-picker';
 import { FakePushService, type PushScript } from './fake-push-service';
 import { FakeSecureStorage } from './fake-secure-storage';
 
@@ -11,6 +12,7 @@ import { FakeSecureStorage } from './fake-secure-storage';
 export interface FakeDeviceOptions {
   appleSignIn?: AppleSignInOutcome;
   location?: Partial<LocationScript>;
+  photoPicker?: Partial<PhotoScript>;
   push?: Partial<PushScript>;
   /** True delivers the pushes that the dev server records. */
   hasDevServerPushes?: boolean;
@@ -20,6 +22,7 @@ export interface FakeDeviceOptions {
 
 interface FakeDeviceServices extends DeviceServices {
   location: FakeLocationService;
+  photoPicker: FakePhotoPicker;
   push: FakePushService;
 }
 
@@ -28,6 +31,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     secureStorage: new FakeSecureStorage(),
     appleSignIn: createFakeAppleSignIn(options.appleSignIn),
     location: new FakeLocationService(options.location),
+    photoPicker: new FakePhotoPicker(options.photoPicker),
     push: options.hasDevServerPushes ? new DevServerPushService(options.push) : new FakePushService(options.push),
     MapView: options.hasMap === false ? null : FakeMapView,
   };

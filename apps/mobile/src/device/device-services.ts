@@ -3,6 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { AppleSignIn } from './apple-sign-in';
 import type { LocationService } from './location-service';
 import type { MapViewProps } from './map-view';
+import type { PhotoPicker } from './photo-picker';
 import type { PushService } from './push-service';
 
 export interface SecureStorage {
@@ -16,6 +17,7 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   appleSignIn: AppleSignIn;
   location: LocationService;
+  photoPicker: PhotoPicker;
   push: PushService;
   /** Null when this build cannot show a map. */
   MapView: ComponentType<MapViewProps> | null;

@@ -7,6 +7,7 @@ import type { DeviceServices } from './device-services';
 import { nativeAppleSignIn } from './native-apple-sign-in';
 import { nativeLocationService } from './native-location-service';
 import { NativeMapView } from './native-map-view';
+import { nativePhotoPicker } from './native-photo-picker';
 
 // Android crashes when a map mounts without an API key. Expo Go has a key of its own.
 const isMapAvailable =
@@ -21,5 +22,6 @@ export const nativeDeviceServices: Omit<DeviceServices, 'push'> = {
   },
   appleSignIn: nativeAppleSignIn,
   location: nativeLocationService,
+  photoPicker: nativePhotoPicker,
   MapView: isMapAvailable ? NativeMapView : null,
 };

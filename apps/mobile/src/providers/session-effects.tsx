@@ -2,6 +2,7 @@ import { useActiveCodes } from '@/hooks/queries/use-codes';
 import { useReservations } from '@/hooks/queries/use-reservations';
 import { useAccountLocaleSync } from '@/hooks/use-account-locale-sync';
 import { useDailyVisit } from '@/hooks/use-daily-visit';
+import { useDraftPhotoCleanup } from '@/hooks/use-draft-photo-cleanup';
 import { useExpiredSessionRedirect } from '@/hooks/use-expired-session-redirect';
 import { useFavouritesSync } from '@/hooks/use-favourites-sync';
 import { usePushMessages, usePushRegistration } from '@/hooks/use-push';
@@ -14,6 +15,7 @@ export function SessionEffects(): null {
   usePushRegistration();
   usePushMessages();
   useDailyVisit();
+  useDraftPhotoCleanup();
   // Keeps the offline copies current, whichever screen is open.
   useReservations({ period: 'upcoming' });
   useActiveCodes();

@@ -25,9 +25,9 @@ export async function listUserPlaces(listName: PlaceListName, cursor: string | u
   return placePageSchema.parse(data);
 }
 
-/** `entry` is a place id, or a `kind:value` string for `disliked-tags`. */
+/** `entry` is a place id, a `kind:value` string for `disliked-tags`, or a user id for `blocked-users`. */
 export async function setListEntry(
-  listName: PlaceListName | 'disliked-tags',
+  listName: PlaceListName | 'disliked-tags' | 'blocked-users',
   entry: string,
   isListed: boolean,
 ): Promise<void> {

@@ -11,6 +11,7 @@ const sharedColors = {
   qrBackground: '#ffffff',
   onImage: '#ffffff',
   imageScrim: '#0c0a09b8',
+  photoBackground: '#000000',
   transparent: '#0c0a0900',
   backdrop: '#0c0a0999',
 };

@@ -1,32 +1,19 @@
 import { makeStyles, useTheme } from '@rneui/themed';
-import type { PhotoCredit, Place } from '@semt/domain';
+import type { Place } from '@semt/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 
+import { CreditLabel } from '@/components/photos/credit-label';
+import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { CoverLabel } from '@/components/places/cover-label';
 import { PlaceCover } from '@/components/places/place-cover';
 import { usePlaceText } from '@/components/places/use-place-text';
-import { Row, Touchable } from '@/components/ui';
-import { openUrl } from '@/lib/external-links';
+import { Row } from '@/components/ui';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 export const PAGER_HEIGHT = 320;
-
-function CreditLabel({ credit }: { credit: PhotoCredit }): ReactNode {
-  const styles = useStyles();
-  const label = <CoverLabel label={usePlaceText().formatCredit(credit)} />;
-  const { sourceUrl } = credit;
-  if (!sourceUrl) {
-    return label;
-  }
-  return (
-    <Touchable role="link" style={styles.creditLink} onPress={() => openUrl(sourceUrl)}>
-      {label}
-    </Touchable>
-  );
-}
 
 export function PhotoPager({ place }: { place: Place }): ReactNode {
   const styles = useStyles();
@@ -35,6 +22,7 @@ export function PhotoPager({ place }: { place: Place }): ReactNode {
   const { width } = useWindowDimensions();
   const name = usePlaceText().formatName(place);
   const [pageIndex, setPageIndex] = useState(0);
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const total = place.gallery.length;
   const credit = place.gallery[pageIndex]?.credit;
   const pageStyle = [styles.page, { width }];
@@ -46,14 +34,13 @@ export function PhotoPager({ place }: { place: Place }): ReactNode {
         pagingEnabled
         data={place.gallery}
         renderItem={({ item, index }) => (
-          <PlaceCover
-            accessible
-            role="img"
+          <Pressable
+            role="button"
             aria-label={t('place.photo.label', { name, position: index + 1, total })}
-            place={place}
-            photoUrl={item.url}
-            style={pageStyle}
-          />
+            onPress={() => setViewerIndex(index)}
+          >
+            <PlaceCover place={place} photoUrl={item.url} style={pageStyle} />
+          </Pressable>
         )}
         ListEmptyComponent={<PlaceCover place={place} style={pageStyle} />}
         initialNumToRender={1}
@@ -67,6 +54,9 @@ export function PhotoPager({ place }: { place: Place }): ReactNode {
         <View style={styles.credit}>{credit && <CreditLabel credit={credit} />}</View>
         {total > 1 && <CoverLabel icon="images-outline" label={`${pageIndex + 1}/${total}`} />}
       </Row>
+      {viewerIndex !== null && (
+        <PhotoViewer photos={place.gallery} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+      )}
     </View>
   );
 }
@@ -83,5 +73,4 @@ const useStyles = makeStyles(({ spacing, radius }) => ({
     pointerEvents: 'box-none',
   },
   credit: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
-  creditLink: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));

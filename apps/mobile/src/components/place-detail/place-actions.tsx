@@ -2,6 +2,7 @@ import type { Place } from '@semt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WriteReviewTile } from '@/components/reviews/write-review-controls';
 import { Row } from '@/components/ui';
 import { openDirections } from '@/lib/external-links';
 
@@ -14,6 +15,7 @@ export function PlaceActions({ place }: { place: Place }): ReactNode {
     <Row wrap align="stretch">
       <ActionTile icon="navigate-outline" label={t('place.directions')} onPress={() => openDirections(place)} />
       <VisitedTile placeId={place.id} />
+      {!place.isArchived && <WriteReviewTile placeId={place.id} />}
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ReserveFooter } from '@/components/reservations/reserve-button';
+import { useReviewsTab } from '@/components/reviews/use-reviews-tab';
 import { Column, SegmentedTabs } from '@/components/ui';
 import { useMenuTab } from '@/components/menu/use-menu-tab';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
@@ -33,7 +34,7 @@ export function PlaceDetail({ place, notice, onRefresh }: PlaceDetailProps): Rea
   // The tab is a route parameter, so that it survives sign-in and can be linked to.
   const { tab: tabKey } = useLocalSearchParams<{ tab?: string }>();
   const overviewTab = useOverviewTab(place);
-  const tabs = [overviewTab, useMenuTab(place)].filter((tab) => tab !== null);
+  const tabs = [overviewTab, useMenuTab(place), useReviewsTab(place, tabKey)].filter((tab) => tab !== null);
   const selectedTab = tabs.find(({ key }) => key === tabKey) ?? overviewTab;
 
   return (
@@ -50,13 +51,7 @@ export function PlaceDetail({ place, notice, onRefresh }: PlaceDetailProps): Rea
               {notice}
               <PlaceHeadline place={place} />
               <PlaceActions place={place} />
-              {tabs.length > 1 && (
-                <SegmentedTabs
-                  tabs={tabs}
-                  selectedKey={selectedTab.key}
-                  onSelect={(tab) => router.setParams({ tab })}
-                />
-              )}
+              <SegmentedTabs tabs={tabs} selectedKey={selectedTab.key} onSelect={(tab) => router.setParams({ tab })} />
             </Column>
           </>
         }
@@ -69,6 +64,7 @@ export function PlaceDetail({ place, notice, onRefresh }: PlaceDetailProps): Rea
         onEndReached={selectedTab.onEndReached}
       />
       <ReserveFooter place={place} />
+      {selectedTab.overlay}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 /** A tab of Place Detail. The whole page is one virtualised list, to which the selected tab supplies the rows. */
 export interface PlaceTab {
@@ -7,6 +7,8 @@ export interface PlaceTab {
   label: string;
   /** Each needs a `key`. */
   rows: ReactElement[];
+  /** A sheet or dialog that the rows share. */
+  overlay?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
 }

@@ -24,6 +24,11 @@ export function ActivityRows(): ReactNode {
           title={t('profile.visited.title')}
           onPress={() => router.navigate('/profile/visited')}
         />
+        <ListRow
+          icon="star-outline"
+          title={t('reviews.own.title')}
+          onPress={() => router.navigate('/profile/reviews')}
+        />
       </ListGroup>
     </Section>
   );

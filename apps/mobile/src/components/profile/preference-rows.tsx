@@ -31,6 +31,11 @@ export function PreferenceRows(): ReactNode {
           title={t('notifications.title')}
           onPress={() => router.navigate('/profile/notifications')}
         />
+        <ListRow
+          icon="ban-outline"
+          title={t('reviews.blockedUsers.title')}
+          onPress={() => router.navigate('/profile/blocked-users')}
+        />
       </ListGroup>
     </Section>
   );

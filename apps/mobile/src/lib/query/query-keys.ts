@@ -9,6 +9,7 @@ export const queryKeys = {
   authOptions: ['auth-options'],
   appleAvailability: ['apple-availability'],
   places: {
+    all: ['places'],
     list: (query: PlaceListQuery) => ['places', 'list', query] as const,
     detail: (placeId: string) => ['places', 'detail', placeId] as const,
     menu: (placeId: string) => ['places', 'menu', placeId] as const,
@@ -19,6 +20,14 @@ export const queryKeys = {
     list: (query: ReservationListQuery) => ['reservations', 'list', query] as const,
     detail: (reservationId: string) => ['reservations', 'detail', reservationId] as const,
     slots: (placeId: string, date: string) => ['reservations', 'slots', placeId, date] as const,
+  },
+  reviews: {
+    all: ['reviews'],
+    list: (placeId: string) => ['reviews', 'list', placeId] as const,
+    summary: (placeId: string) => ['reviews', 'summary', placeId] as const,
+    eligibility: (placeId: string) => ['reviews', 'eligibility', placeId] as const,
+    own: ['reviews', 'own'],
+    blockedUsers: ['reviews', 'blocked-users'],
   },
   rewards: {
     /** Invalidate it after anything that can change points, badges or codes. */
