@@ -6,6 +6,7 @@ import { allowBrowserPreview } from '../server/browser-preview-cors';
 import { createDateHeader } from '../server/date-header';
 import type { FakeData } from './fake-data';
 import { createAccountsRouter } from './features/accounts';
+import { createAssistantRouter } from './features/assistant';
 import { createCampaignsRouter } from './features/campaigns';
 import { createCodesRouter } from './features/codes';
 import { createHomeRouter } from './features/home';
@@ -14,6 +15,7 @@ import { createPlacesRouter } from './features/places';
 import { createReservationsRouter } from './features/reservations';
 import { createBlockedUsersRouter, createReviewsRouter } from './features/reviews';
 import { createRewardsRouter } from './features/rewards';
+import { createRoutesRouter } from './features/routes';
 
 /** The explorer's endpoints over the arrays in `data`. */
 export function createFakeApi(data: FakeData): Express {
@@ -26,6 +28,8 @@ export function createFakeApi(data: FakeData): Express {
   app.use(createAccountsRouter(data));
   app.use(createCampaignsRouter(data));
   app.use(createCodesRouter(data));
+  app.use(createAssistantRouter(data));
+  app.use(createRoutesRouter(data));
   app.use(createHomeRouter(data));
   app.use(createPlacesRouter(data));
   app.use(createReservationsRouter(data));

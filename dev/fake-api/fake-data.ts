@@ -1,4 +1,5 @@
 import type {
+  AssistantAnswer,
   Badge,
   BlockedUser,
   Campaign,
@@ -8,6 +9,7 @@ import type {
   Place,
   PointTransaction,
   Reservation,
+  SavedRoute,
   Streak,
   User,
 } from '@semt/domain';
@@ -30,6 +32,9 @@ export interface FakeData {
   verificationTimes: Map<string, string>;
   photoFiles: Map<string, Buffer>;
   blockedUsers: BlockedUser[];
+  routes: SavedRoute[];
+  /** A queue: each entry overrides fields of one assistant answer. */
+  scriptedAnswers: Partial<AssistantAnswer>[];
   campaigns: Campaign[];
   codes: Code[];
   pointTransactions: PointTransaction[];
@@ -61,6 +66,8 @@ export function createFakeData(): FakeData {
     verificationTimes: new Map(),
     photoFiles: new Map(),
     blockedUsers: [],
+    routes: [],
+    scriptedAnswers: [],
     campaigns: [],
     codes: [],
     pointTransactions: [],

@@ -1,5 +1,6 @@
 import { useActiveCodes } from '@/hooks/queries/use-codes';
 import { useReservations } from '@/hooks/queries/use-reservations';
+import { useSavedRoutes } from '@/hooks/queries/use-routes';
 import { useAccountLocaleSync } from '@/hooks/use-account-locale-sync';
 import { useDailyVisit } from '@/hooks/use-daily-visit';
 import { useDraftPhotoCleanup } from '@/hooks/use-draft-photo-cleanup';
@@ -19,5 +20,6 @@ export function SessionEffects(): null {
   // Keeps the offline copies current, whichever screen is open.
   useReservations({ period: 'upcoming' });
   useActiveCodes();
+  useSavedRoutes();
   return null;
 }

@@ -15,6 +15,7 @@ export default function TabsLayout(): ReactNode {
     >
       <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.home'), 'home')} />
       <Tabs.Screen name="explore" options={createTabOptions(t('common.tabs.explore'), 'compass')} />
+      <Tabs.Screen name="assistant" options={createTabOptions(t('common.tabs.assistant'), 'sparkles')} />
       <Tabs.Screen name="rewards" options={createTabOptions(t('common.tabs.rewards'), 'gift')} />
       <Tabs.Screen name="profile" options={createTabOptions(t('common.tabs.profile'), 'person')} />
     </Tabs>

@@ -29,6 +29,7 @@ export function ActivityRows(): ReactNode {
           title={t('reviews.own.title')}
           onPress={() => router.navigate('/profile/reviews')}
         />
+        <ListRow icon="map-outline" title={t('routes.saved.title')} onPress={() => router.navigate('/routes')} />
       </ListGroup>
     </Section>
   );

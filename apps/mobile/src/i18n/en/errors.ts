@@ -36,5 +36,10 @@ export const errors = {
   code_expired: 'This code has expired.',
   code_cancelled: 'This code was cancelled.',
 
+  route_area_unknown: 'We don’t know that area. Try a district or quarter, such as Kadıköy.',
+  route_too_few_places: 'Too few places are within walking distance there. Try a livelier area.',
+  route_places_closed: 'Too few places are open then. Try another start time or day.',
+  route_crosses_water: 'One of your stops is across the water. Keep to one shore.',
+  route_stops_do_not_fit: 'Your stops don’t fit one walk there. Leave one out, or change the area or time.',
   route_invalid: 'This route doesn’t work as it is. Check its stops and times.',
 } as const satisfies Partial<Record<RequestErrorCode, string>>;

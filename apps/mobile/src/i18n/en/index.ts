@@ -1,3 +1,4 @@
+export * from './assistant';
 export * from './campaigns';
 export * from './codes';
 export * from './common';
@@ -14,6 +15,7 @@ export * from './reservations';
 export * from './review-editor';
 export * from './reviews';
 export * from './rewards';
+export * from './routes';
 export * from './sign-in';
 export * from './units';
 export * from './verification';

@@ -35,5 +35,10 @@ export const errors: Catalogue['errors'] = {
   code_expired: 'Bu kodun süresi dolmuş.',
   code_cancelled: 'Bu kod iptal edilmiş.',
 
+  route_area_unknown: 'Bu semti bulamadık. Kadıköy gibi bir ilçe ya da semt adı yaz.',
+  route_too_few_places: 'Orada yürüme mesafesinde yeterince yer yok. Daha hareketli bir semt dene.',
+  route_places_closed: 'O saatte yeterince açık yer yok. Başka bir saat ya da gün dene.',
+  route_crosses_water: 'Duraklarından biri karşı kıyıda kalıyor. Aynı kıyıdan duraklar seç.',
+  route_stops_do_not_fit: 'Durakların tek bir yürüyüşe sığmıyor. Birini çıkar ya da semti veya saati değiştir.',
   route_invalid: 'Rota bu hâliyle olmuyor. Durakları ve saatleri kontrol et.',
 };

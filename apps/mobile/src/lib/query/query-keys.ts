@@ -29,6 +29,10 @@ export const queryKeys = {
     own: ['reviews', 'own'],
     blockedUsers: ['reviews', 'blocked-users'],
   },
+  routes: {
+    list: ['routes', 'list'],
+    detail: (routeId: string) => ['routes', 'detail', routeId] as const,
+  },
   rewards: {
     /** Invalidate it after anything that can change points, badges or codes. */
     all: ['rewards'],

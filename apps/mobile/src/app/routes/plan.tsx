@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SignedInOnly } from '@/components/navigation/signed-in-only';
+import { PlanForm } from '@/components/routes/plan-form';
+import type { PlannerParams } from '@/lib/route-navigation';
+import { useChatStore } from '@/store/chat-store';
+
+export default function PlanScreen(): ReactNode {
+  const { exchangeId, submission } = useLocalSearchParams<PlannerParams>();
+  const exchange = useChatStore(({ exchanges }) => exchanges.find(({ id }) => id === exchangeId));
+
+  return (
+    <SignedInOnly>
+      <PlanForm criteria={exchange?.answer.criteria} isSubmittedImmediately={submission === 'immediate'} />
+    </SignedInOnly>
+  );
+}
