@@ -6,7 +6,8 @@ import sharp from 'sharp';
 
 import type { Catalogue } from '@/i18n/catalogue';
 
-import { openPhonePage, scaleText, type PhoneOptions } from './phone-page';
+import { openPhonePage, type PhoneOptions } from './phone-page';
+import { scaleText } from './scale-text';
 import type { Scene, SceneServer } from './scene';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
