@@ -20,6 +20,8 @@ export interface LocationScript {
   position: Position | null;
   /** Emitted by each call of `watchPosition`. */
   readings: ScriptedReading[];
+  /** Makes the stream fail this long after the start of the watch. */
+  failureDelayMs?: number;
 }
 
 export class FakeLocationService implements LocationService {
@@ -45,8 +47,11 @@ export class FakeLocationService implements LocationService {
     return this.script.position;
   }
 
-  async watchPosition(onReading: (reading: TimedLocationReading) => void): Promise<{ remove(): void }> {
-    const { position, readings } = this.script;
+  async watchPosition(
+    onReading: (reading: TimedLocationReading) => void,
+    onError: () => void,
+  ): Promise<{ remove(): void }> {
+    const { position, readings, failureDelayMs } = this.script;
     const timers = readings.map(({ delayMs = 0, ageMs = 0, ...reading }) =>
       setTimeout(() => {
         if (position) {
@@ -54,6 +59,9 @@ export class FakeLocationService implements LocationService {
         }
       }, delayMs),
     );
+    if (failureDelayMs !== undefined) {
+      timers.push(setTimeout(onError, failureDelayMs));
+    }
     return { remove: () => timers.forEach(clearTimeout) };
   }
 }
