@@ -35,7 +35,7 @@ export function createAssistantRouter(data: FakeData): Router {
   router.use('/assistant', requireSession);
 
   router.post('/assistant', (request, response) => {
-    const { previousCriteria } = parseInput(assistantBodySchema, request.body);
+    const { previousCriteria } = parseInput(assistantBodySchema, request.body, 'body');
     const places = listCandidatePlaces(data).slice(0, CARD_COUNT);
     response.json({
       intent: 'recommend',
@@ -48,7 +48,7 @@ export function createAssistantRouter(data: FakeData): Router {
     } satisfies AssistantAnswer);
   });
   router.post('/assistant/route', (request, response) => {
-    const { date, start, placeIds = [] } = parseInput(planRouteBodySchema, request.body);
+    const { date, start, placeIds = [] } = parseInput(planRouteBodySchema, request.body, 'body');
     const places = [...new Set([...placeIds.map((id) => getPlace(data, id)), ...listCandidatePlaces(data)])];
     if (places.length < PLANNED_STOP_COUNT) {
       throw new ApiError(

@@ -25,7 +25,7 @@ export function assertRouteValid(route: PlannedRoute): void {
 }
 
 function parseRoute(data: FakeData, body: unknown): PlannedRoute {
-  const { date, stops } = parseInput(saveRouteBodySchema, body);
+  const { date, stops } = parseInput(saveRouteBodySchema, body, 'body');
   const route = { date, stops: stops.map((stop) => ({ ...stop, place: getPlace(data, stop.placeId) })) };
   assertRouteValid(route);
   return route;
