@@ -1,4 +1,11 @@
-import { appendStop, getDefaultSchedule, moveStop, removeStop, setStayMinutes } from './route-editing';
+import {
+  appendStop,
+  getDefaultSchedule,
+  getPlanningSchedule,
+  moveStop,
+  removeStop,
+  setStayMinutes,
+} from './route-editing';
 
 const PLACE = { id: 'd', category: 'cafe', lat: 41, lng: 29, landmass: 'Asia' };
 // The route waits 30 minutes for b to open.
@@ -25,4 +32,11 @@ it.each([
   ['extending a stay', setStayMinutes(STOPS, 1, 75), 'a 09:00, b 10:00, c 11:15'],
 ])('reschedules only from the change after %s', (_change, stops, expectedTimes) => {
   expect(stops.map(({ placeId, start }) => `${placeId} ${start}`).join(', ')).toBe(expectedTimes);
+});
+
+it.each([
+  ['2027-01-09', { date: '2027-01-09', start: '09:00' }],
+  ['2027-01-07', { date: '2027-01-07', start: '12:30' }],
+])('plans a draft dated %s from %j', (date, expectedSchedule) => {
+  expect(getPlanningSchedule({ date, stops: STOPS }, new Date('2027-01-07T12:10:00+03:00'))).toEqual(expectedSchedule);
 });

@@ -1,12 +1,14 @@
 import {
   addDaysToDate,
+  createIstanbulInstant,
+  formatTimeOfDay,
   getIstanbulDate,
   getIstanbulTime,
-  formatTimeOfDay,
   parseTimeOfDay,
   scheduleRouteStops,
   STAY_MINUTES,
   type PlaceSummary,
+  type PlannedRoute,
   type RouteStop,
 } from '@semt/domain';
 
@@ -31,6 +33,14 @@ export function getDefaultSchedule(now: Date): RouteSchedule {
 
 export function getRouteStart(stops: RouteStop[]): string {
   return stops[0]?.start ?? DEFAULT_START;
+}
+
+/** Returns the date and start of `draft` while they lie ahead, and the default otherwise. */
+export function getPlanningSchedule(draft: PlannedRoute | undefined, now: Date): RouteSchedule {
+  const start = getRouteStart(draft?.stops ?? []);
+  return draft && createIstanbulInstant(draft.date, parseTimeOfDay(start)) > now
+    ? { date: draft.date, start }
+    : getDefaultSchedule(now);
 }
 
 /** The stops before `changedIndex` keep their times, which may include a planned wait for a place to open. */

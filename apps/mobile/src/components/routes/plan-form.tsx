@@ -9,7 +9,7 @@ import { Banner, Button, Chip, ChipGroup, ScrollScreen, Section } from '@/compon
 import { usePlanRoute } from '@/hooks/mutations/use-route-mutations';
 import { useNow } from '@/hooks/use-now';
 import { hasErrorCode } from '@/lib/api/request-error';
-import { getDefaultSchedule } from '@/lib/route-editing';
+import { getPlanningSchedule } from '@/lib/route-editing';
 import { ROUTE_DRAFT_PATH } from '@/lib/route-navigation';
 import { toggleItem } from '@/lib/toggle-item';
 import { NEW_DRAFT_ID, setRouteDraft, setRouteDraftWithUndo, useRouteDraft } from '@/store/route-draft-store';
@@ -29,9 +29,10 @@ export function PlanForm({ criteria, isSubmittedImmediately }: PlanFormProps): R
   const { formatName } = usePlaceText();
   const { formatError } = useRouteText();
   const { mutate: planRoute, reset: resetError, error, isPending } = usePlanRoute();
-  const draftStops = useRouteDraft(NEW_DRAFT_ID)?.stops ?? [];
+  const draft = useRouteDraft(NEW_DRAFT_ID);
+  const draftStops = draft?.stops ?? [];
   const [values, setValues] = useState({
-    schedule: getDefaultSchedule(useNow()),
+    schedule: getPlanningSchedule(draft, useNow()),
     area: criteria?.area ?? '',
     omittedPlaceIds: [] as string[],
   });
