@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { VIBE_TAGS, type VibeTag } from '@semt/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TasteScene } from '@/components/artwork/taste-scene';
 import { Icon, Row, Text, Touchable } from '@/components/ui';
@@ -15,6 +15,8 @@ interface TasteTilesProps {
 export function TasteTiles({ selectedTags, onToggle }: TasteTilesProps): ReactNode {
   const styles = useStyles();
   const vocabulary = useVocabulary();
+  // Three equal columns, or two when large text would break a label's words.
+  const flexBasis = useWindowDimensions().fontScale > 1.3 ? '45%' : '30%';
 
   return (
     <Row wrap align="stretch">
@@ -26,7 +28,7 @@ export function TasteTiles({ selectedTags, onToggle }: TasteTilesProps): ReactNo
             role="checkbox"
             aria-label={vocabulary.tag[tag]}
             aria-checked={isSelected}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
             onPress={() => onToggle(tag)}
           >
             <View style={styles.picture}>
@@ -50,11 +52,8 @@ export function TasteTiles({ selectedTags, onToggle }: TasteTilesProps): ReactNo
 const FRAME_WIDTH = 3;
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  // Three fit on a line. A label in large text widens its tile instead of breaking a word.
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
-    maxWidth: '100%',
     padding: FRAME_WIDTH,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
