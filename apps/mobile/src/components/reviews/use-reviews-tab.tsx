@@ -10,11 +10,12 @@ import { VerificationCard } from '@/components/verification/verification-card';
 import { usePlaceReviews, useReviewEligibility, useReviewSummary } from '@/hooks/queries/use-reviews';
 import { queryKeys } from '@/lib/query/query-keys';
 
+import { NextReviewBanner } from './next-review-banner';
 import { RatingSummary } from './rating-summary';
 import { ReviewCard } from './review-card';
 import { ReviewListSkeleton } from './review-list-skeleton';
+import { useOpenReviewEditor } from './use-open-review-editor';
 import { useReviewActions } from './use-review-actions';
-import { NextReviewBanner } from './next-review-banner';
 import { WriteReviewButton } from './write-review-controls';
 
 const TAB_KEY = 'reviews';
@@ -28,6 +29,7 @@ export function useReviewsTab(place: Place, selectedTabKey: string | undefined):
   const { data: summary } = useReviewSummary(place.id, queryOptions);
   const { data: eligibility } = useReviewEligibility(place.id, queryOptions);
   const locationCheck = useLocationCheck(place);
+  const openEditor = useOpenReviewEditor('review-button', place.id);
   const { openAction, overlay } = useReviewActions();
 
   function renderReview(review: Review): ReactElement {
@@ -39,7 +41,7 @@ export function useReviewsTab(place: Place, selectedTabKey: string | undefined):
       eligibility?.nextReviewAt ? (
         <NextReviewBanner key="next-review" nextReviewAt={eligibility.nextReviewAt} />
       ) : (
-        <WriteReviewButton key="write" placeId={place.id} />
+        <WriteReviewButton key="write" placeId={place.id} onPress={openEditor} />
       ),
       <VerificationCard key="verification" check={locationCheck} eligibility={eligibility} />,
     ];
