@@ -19,10 +19,6 @@ function findTextError(text: string, t: TFunction): string | undefined {
 }
 
 function findPhotosError(photos: DraftPhoto[], t: TFunction): string | undefined {
-  // Android's fallback file picker ignores the selection limit.
-  if (photos.length > REVIEW_LIMITS.maxPhotoCount) {
-    return t('reviewEditor.photos.tooMany', REVIEW_LIMITS);
-  }
   const rejectedIndex = photos.findIndex(({ isRejected }) => isRejected);
   return rejectedIndex === -1 ? undefined : t('reviewEditor.photos.rejected', { position: rejectedIndex + 1 });
 }

@@ -28,7 +28,6 @@ export const reviewEditor = {
     unreadable: 'A file you chose isn’t a readable image, so it was left out.',
     pickerFailed: 'The photo couldn’t be added. Try again, or choose another.',
     rejected: 'Photo {{position}} isn’t a readable image. Remove it to post.',
-    tooMany: 'A review can have {{maxPhotoCount}} photos. Remove the extra ones to post.',
   },
   tags: { title: 'What’s it like?', hint: 'Optional. Your picks help others find it.' },
   terms: { notice: 'Reviews are public. By posting you accept the terms of use.', link: 'Read the terms' },

@@ -30,7 +30,6 @@ export const reviewEditor: Catalogue['reviewEditor'] = {
     unreadable: 'Seçtiğin dosyalardan biri fotoğraf olarak açılamadı, onu eklemedik.',
     pickerFailed: 'Fotoğraf eklenemedi. Tekrar dene ya da başka birini seç.',
     rejected: '{{position}}. dosya fotoğraf olarak açılamadı. Paylaşmak için onu kaldır.',
-    tooMany: 'Bir yorumda en çok {{maxPhotoCount}} fotoğraf olabilir. Fazlasını kaldır.',
   },
   tags: { title: 'Nasıl bir yer?', hint: 'İstersen seç; başkalarının burayı bulmasına yardım eder.' },
   terms: {
