@@ -30,7 +30,7 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
           {user.email}
         </Text>
       </Column>
-      <IconButton icon="pencil-outline" label={t('profile.edit')} onPress={() => router.navigate('/profile/edit')} />
+      <IconButton icon="create-outline" label={t('profile.edit')} onPress={() => router.navigate('/profile/edit')} />
     </Row>
   );
 }

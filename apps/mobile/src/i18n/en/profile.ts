@@ -3,13 +3,13 @@ export const profile = {
   addName: 'Add your name',
   edit: 'Edit profile',
   saved: 'Your profile is saved',
-  sections: { activity: 'Your Istanbul', preferences: 'Preferences', app: 'App' },
+  sections: { activity: 'My Istanbul', preferences: 'Preferences', app: 'App' },
   guest: {
     title: 'Make Istanbul yours',
     message: 'Sign in to save places, book tables, earn points and get suggestions that suit your taste.',
     action: 'Sign in',
   },
-  tastes: { title: 'Your tastes', none: 'None picked yet' },
+  tastes: { title: 'My tastes', none: 'None picked yet' },
   listErrorTitle: 'This list couldn’t be loaded',
   explore: 'Explore places',
   favourites: {
@@ -23,7 +23,7 @@ export const profile = {
     refused: 'Your favourites couldn’t be updated for {{name}}.',
   },
   visited: {
-    title: 'Places you’ve visited',
+    title: 'Visited places',
     action: 'Been here',
     emptyTitle: 'No visits yet',
     emptyMessage: 'Tap “Been here” on a place’s page, and Semt learns what you like.',
@@ -49,8 +49,8 @@ export const profile = {
     terms: 'Terms of use',
     privacy: 'Privacy notice',
     credits: 'Data sources',
-    places: { title: '© OpenStreetMap contributors', subtitle: 'Places, areas, rail and ferry stops · ODbL 1.0' },
-    stops: { title: 'İBB Open Data Portal', subtitle: 'Bus and metrobus stops · İBB Open Data Licence' },
+    places: { title: '© OpenStreetMap contributors', subtitle: 'Places, areas, rail and ferry stops\nODbL 1.0' },
+    stops: { title: 'İBB Open Data Portal', subtitle: 'Bus and metrobus stops\nİBB Open Data Licence' },
     photos: { title: 'Photos', subtitle: 'Each photo shows its author and licence' },
   },
   signOut: {

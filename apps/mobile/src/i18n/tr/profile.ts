@@ -5,17 +5,17 @@ export const profile: Catalogue['profile'] = {
   addName: 'Adını ekle',
   edit: 'Profili düzenle',
   saved: 'Profilin kaydedildi',
-  sections: { activity: 'Senin İstanbul’un', preferences: 'Tercihler', app: 'Uygulama' },
+  sections: { activity: 'Benim İstanbul’um', preferences: 'Tercihler', app: 'Uygulama' },
   guest: {
     title: 'İstanbul senin olsun',
     message: 'Giriş yap; sevdiğin yerleri kaydet, masa ayırt, puan kazan, zevkine göre öneriler al.',
     action: 'Giriş yap',
   },
-  tastes: { title: 'Zevklerin', none: 'Henüz seçmedin' },
+  tastes: { title: 'Zevklerim', none: 'Henüz seçmedin' },
   listErrorTitle: 'Liste yüklenemedi',
   explore: 'Keşfetmeye başla',
   favourites: {
-    title: 'Favoriler',
+    title: 'Favorilerim',
     add: 'Favorilere ekle',
     remove: 'Favorilerden çıkar',
     emptyTitle: 'Henüz favorin yok',
@@ -25,7 +25,7 @@ export const profile: Catalogue['profile'] = {
     refused: '{{name}} için favorilerin güncellenemedi.',
   },
   visited: {
-    title: 'Gittiğin yerler',
+    title: 'Gittiğim yerler',
     action: 'Gittim',
     emptyTitle: 'Henüz bir yer işaretlemedin',
     emptyMessage: 'Gittiğin yerin sayfasında “Gittim”e dokun, Semt zevkini öğrensin.',
@@ -53,9 +53,9 @@ export const profile: Catalogue['profile'] = {
     credits: 'Veri kaynakları',
     places: {
       title: '© OpenStreetMap katkıcıları',
-      subtitle: 'Yerler, semtler, raylı sistem durakları ve iskeleler · ODbL 1.0',
+      subtitle: 'Yerler, semtler, istasyonlar, iskeleler\nODbL 1.0',
     },
-    stops: { title: 'İBB Açık Veri Portalı', subtitle: 'Otobüs ve metrobüs durakları · İBB Açık Veri Lisansı' },
+    stops: { title: 'İBB Açık Veri Portalı', subtitle: 'Otobüs ve metrobüs durakları\nİBB Açık Veri Lisansı' },
     photos: { title: 'Fotoğraflar', subtitle: 'Her fotoğrafın sahibi ve lisansı üzerinde yazar' },
   },
   signOut: {
@@ -70,7 +70,7 @@ export const profile: Catalogue['profile'] = {
     heading: 'Bunları kaybedeceksin',
     message: 'Hesabın kalıcı olarak silinir. Hiçbirini geri getiremeyiz.',
     losses: {
-      points: 'Puanların, seviyen, serin ve rozetlerin',
+      points: 'Puanların, seviyen, günlük serin ve rozetlerin',
       codes: 'Aktif olanlar dahil ödül kodların',
       reservations: 'Yaklaşanlar dahil rezervasyonların',
       reviews: 'Yorumların ve fotoğrafların',
