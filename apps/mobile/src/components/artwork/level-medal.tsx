@@ -1,12 +1,13 @@
 import type { Level } from '@semt/domain';
 import { memo, type ReactElement } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { LEVEL_METAL_COLORS } from '@/theme/artwork-palettes';
 
 import { GradientPath } from './parts/gradient-path';
 
-const EIGHT_POINTED_STAR = 'M0-24L7-17H17V-7L24 0L17 7V17H7L0 24L-7 17H-17V7L-24 0L-17-7V-17H-7z';
+const SHIELD = 'M0-24Q10-18 20-18V2Q20 17 0 25Q-20 17-20 2V-18Q-10-18 0-24z';
+const STAR = 'M0-11L3.2-3.9L10.9-3L5.1 2.2L6.8 9.8L0 5.9L-6.8 9.8L-5.1 2.2L-10.9-3L-3.2-3.9z';
 
 interface LevelMedalProps {
   level: Level;
@@ -22,16 +23,13 @@ export const LevelMedal = memo(function LevelMedal({ level, size, isReached = tr
     <Svg width={size} height={size} viewBox="-26 -26 52 52" aria-hidden>
       {isReached ? (
         <>
-          <GradientPath d={EIGHT_POINTED_STAR} colors={[light, dark]} />
-          <Circle r={12.5} fill={dark} stroke={light} strokeWidth={1.5} />
-          <Path d={EIGHT_POINTED_STAR} transform="scale(0.32)" fill={light} />
+          <GradientPath d={SHIELD} colors={[light, light, dark]} />
+          <Path d={SHIELD} transform="scale(0.82)" fill={dark} />
         </>
       ) : (
-        <>
-          <Path d={EIGHT_POINTED_STAR} fill="none" stroke={dark} strokeWidth={2.5} strokeLinejoin="round" />
-          <Circle r={4} fill={dark} />
-        </>
+        <Path d={SHIELD} fill="none" stroke={dark} strokeWidth={2} strokeLinejoin="round" />
       )}
+      <Path d={STAR} fill={isReached ? light : dark} opacity={isReached ? 1 : 0.6} />
     </Svg>
   );
 });

@@ -55,7 +55,7 @@ export const CampaignCard = memo(function CampaignCard({ campaign, direction }: 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   card: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.cover, backgroundColor: colors.surface },
   rowCover: { width: '30%', borderRadius: 0 },
-  columnCover: { aspectRatio: 2, borderRadius: 0 },
+  columnCover: { aspectRatio: 16 / 9, borderRadius: 0 },
   texts: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   footer: { marginTop: 'auto', paddingTop: spacing.xs },
 }));

@@ -13,7 +13,7 @@ import { CampaignFooter } from './campaign-footer';
 import { CampaignVenues } from './campaign-venues';
 import { CostLabel } from './cost-label';
 
-const COVER_HEIGHT = 170;
+const COVER_HEIGHT = 210;
 
 function CampaignContent({ campaign }: { campaign: Campaign }): ReactNode {
   const styles = useStyles();

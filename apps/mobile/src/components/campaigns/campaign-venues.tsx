@@ -1,6 +1,7 @@
 import type { CampaignVenue } from '@semt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { usePlaceText } from '@/components/places/use-place-text';
 import { Badge, Banner, Button, Column, ListGroup, ListRow, Section } from '@/components/ui';
@@ -8,12 +9,14 @@ import { useUserLocation } from '@/hooks/queries/use-user-location';
 import { openPlace } from '@/lib/navigation';
 import { CATEGORY_ICONS } from '@/theme/vocabulary-icons';
 
+import { useVenuesByDistance } from './use-venues-by-distance';
+
 const COLLAPSED_VENUE_COUNT = 6;
 
 export function QuotaFullBadge(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column style={{ maxWidth: '45%' }}>
+    <Column style={styles.badge}>
       <Badge tone="error" icon="ban" label={t('campaigns.venues.full')} />
     </Column>
   );
@@ -30,7 +33,7 @@ export function CampaignVenues({ venues }: { venues: CampaignVenue[] }): ReactNo
   const { formatDistanceFrom } = usePlaceText();
   const { position } = useUserLocation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleVenues = isExpanded ? venues : venues.slice(0, COLLAPSED_VENUE_COUNT);
+  const visibleVenues = useVenuesByDistance(venues).slice(0, isExpanded ? venues.length : COLLAPSED_VENUE_COUNT);
 
   if (venues.length === 0) {
     return null;
@@ -60,3 +63,6 @@ export function CampaignVenues({ venues }: { venues: CampaignVenue[] }): ReactNo
     </Section>
   );
 }
+
+// Leaves room for the venue's name at a large text size.
+const styles = StyleSheet.create({ badge: { maxWidth: '45%' } });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QuotaFullBadge } from '@/components/campaigns/campaign-venues';
+import { useVenuesByDistance } from '@/components/campaigns/use-venues-by-distance';
 import { usePointsText } from '@/components/rewards/use-points-text';
 import { Badge, Card, Column, GoldGradient, Icon, Row, Text, Touchable } from '@/components/ui';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -19,8 +20,9 @@ const LISTED_VENUE_COUNT = 4;
 function ActiveCodeCard({ code: { id, expiresAt, campaign } }: { code: Code }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const listedVenues = campaign.venues.filter(({ isQuotaFull }, index) => isQuotaFull || index < LISTED_VENUE_COUNT);
-  const otherVenueCount = campaign.venues.length - listedVenues.length;
+  const venues = useVenuesByDistance(campaign.venues);
+  const listedVenues = venues.filter(({ isQuotaFull }, index) => isQuotaFull || index < LISTED_VENUE_COUNT);
+  const otherVenueCount = venues.length - listedVenues.length;
 
   return (
     <Touchable style={styles.ticket} onPress={() => openCode(id)}>

@@ -82,7 +82,7 @@ export function CodeTicket({ code: { value, expiresAt, campaign } }: { code: Cod
 }
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  ticket: { overflow: 'hidden', borderRadius: radius.cover, backgroundColor: colors.inkSurface },
+  ticket: { overflow: 'hidden', borderRadius: radius.cover },
   face: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xl },
   panel: {
     paddingHorizontal: spacing.xs,
@@ -91,5 +91,5 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     backgroundColor: colors.qrBackground,
   },
   quietZone: { alignSelf: 'center', padding: QR_QUIET_ZONE },
-  stub: { padding: spacing.lg },
+  stub: { padding: spacing.lg, backgroundColor: colors.inkSurface },
 }));

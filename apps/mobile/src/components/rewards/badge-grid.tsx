@@ -1,7 +1,7 @@
 import type { BadgeProgress } from '@semt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BadgeArtwork } from '@/components/artwork/badge-artwork';
 import { Card, Column, Icon, ProgressBar, QueryState, Row, Section, Skeleton, Text } from '@/components/ui';
@@ -18,8 +18,8 @@ function BadgeTile({ badge: { key, currentCount, targetCount, earnedAt } }: { ba
   const name = t(`rewards.badges.items.${key}.name`);
 
   return (
-    <Card style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) }}>
-      <Column gap="xs" align="center" style={{ flexGrow: 1 }}>
+    <Card style={[styles.flexible, { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) }]}>
+      <Column gap="xs" align="center" style={styles.flexible}>
         <BadgeArtwork badgeKey={key} isEarned={earnedAt !== null} size={76} />
         <Text variant="bodyStrong" align="center">
           {name}
@@ -82,3 +82,5 @@ export function BadgeGrid(): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ flexible: { flexGrow: 1, flexShrink: 1 } });

@@ -65,7 +65,7 @@ export function LevelBar({ summary: { level, lifetimePoints } }: { summary: Rewa
 }
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  band: { padding: spacing.md },
+  band: { padding: spacing.md, backgroundColor: colors.inkSurface },
   segment: {
     flex: 1,
     height: spacing.xs,

@@ -72,7 +72,7 @@ export function SummaryState({ children }: { children: (summary: RewardsSummary)
 }
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
-  card: { overflow: 'hidden', borderRadius: radius.cover, backgroundColor: colors.inkSurface },
+  card: { overflow: 'hidden', borderRadius: radius.cover },
   face: { gap: spacing.sm, padding: spacing.md },
   level: {
     padding: spacing.xs,

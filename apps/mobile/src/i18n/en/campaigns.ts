@@ -16,7 +16,7 @@ export const campaigns = {
     showAll: 'Show all {{count}} venues',
   },
   balance: 'You have {{points}}',
-  missing: 'You need {{points}} more',
+  missing: 'You need another {{points}}',
   getCode: 'Get code',
   showCode: 'Show my code',
   confirmation: { title: 'Get this code for {{points}}?', confirm: 'Yes, get the code' },

@@ -2,7 +2,7 @@ export const codes = {
   title: 'Your code',
   errorTitle: 'Your code couldn’t be loaded',
   qrLabel: 'QR code',
-  instruction: 'Show it to the staff before you order. It works offline too.',
+  instruction: 'Show it before you order. It works offline too.',
   timeLeft: 'Time left',
   countdownWithDays_one: '{{count}} day {{time}}',
   countdownWithDays_other: '{{count}} days {{time}}',

@@ -4,7 +4,7 @@ export const codes: Catalogue['codes'] = {
   title: 'Kodun',
   errorTitle: 'Kodun yüklenemedi',
   qrLabel: 'Karekod',
-  instruction: 'Sipariş vermeden önce görevliye göster. İnternetin olmasa da çalışır.',
+  instruction: 'Siparişten önce görevliye göster. İnternet gerekmez.',
   timeLeft: 'Kalan süre',
   countdownWithDays_one: '{{count}} gün {{time}}',
   countdownWithDays_other: '{{count}} gün {{time}}',

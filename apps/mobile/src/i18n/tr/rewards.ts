@@ -11,7 +11,7 @@ export const rewards: Catalogue['rewards'] = {
   levelBar: {
     remaining: '{{level}} için {{points}} kaldı',
     highest: 'En üst seviyedesin',
-    lifetime: 'Toplam {{amount}} kazandın',
+    lifetime: 'Toplam kazanç: {{amount}}',
   },
   tabs: { campaigns: 'Kampanyalar', badges: 'Rozetler', earning: 'Puan kazan' },
   guest: {
