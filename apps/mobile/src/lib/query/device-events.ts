@@ -7,7 +7,10 @@ import { getServerUrl } from '@/lib/api/server-url';
 /** Tells TanStack Query about connectivity and returns to the foreground, until the returned function is called. */
 export function subscribeToDeviceEvents(): () => void {
   // The default probe goes to Google. `configure` drops existing listeners, so it comes first.
-  NetInfo.configure({ reachabilityUrl: getServerUrl('/reachability') });
+  NetInfo.configure({
+    reachabilityUrl: getServerUrl('/reachability'),
+    reachabilityTest: async ({ status }) => status === 204,
+  });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     // Both are null until they are known.
     onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
