@@ -1,8 +1,7 @@
-import { useTheme } from '@rneui/themed';
+import { Switch, useTheme } from '@rneui/themed';
 import type { NotificationSettings as Settings } from '@semt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { Column, ListGroup, ListRow, QueryState, ScrollScreen, Skeleton, Text } from '@/components/ui';
 import { useUpdateUser } from '@/hooks/mutations/use-update-user';

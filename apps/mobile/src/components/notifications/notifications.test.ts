@@ -106,6 +106,18 @@ describe('a push', () => {
     expect(screen.getByText('Your next reservation')).toBeOnTheScreen();
   });
 
+  it('reads the points again', async () => {
+    const reservationId = addVenueReservation(api.data).id;
+    const { push } = await launchApp('/');
+    await screen.findByText('Pending');
+    await screen.findByText(/Bronze/);
+    api.requests.length = 0;
+
+    push.emitMessage({ data: { reservationId }, isTapped: false });
+
+    await waitFor(() => expect(api.requests.map(({ originalUrl }) => originalUrl)).toContain('/me/rewards'));
+  });
+
   it('opens its reservation over Home when its tap launches the app', async () => {
     await launchApp('/', { launchData: { reservationId: addVenueReservation(api.data).id } });
     await screen.findByText('Waiting for the venue');

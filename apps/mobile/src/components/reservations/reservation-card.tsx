@@ -44,6 +44,8 @@ export function ReservationCard({ reservation }: { reservation: Reservation }): 
   );
 }
 
+const ARCH_WIDTH = 60;
+
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   // Outlined, because a neutral badge has the colour of a filled card.
   card: {
@@ -55,12 +57,15 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     backgroundColor: colors.background,
   },
   date: {
-    minWidth: 60,
-    minHeight: 70,
+    minWidth: ARCH_WIDTH,
+    minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    borderRadius: radius.card,
+    paddingTop: spacing.xs,
+    borderRadius: radius.small,
+    borderTopLeftRadius: ARCH_WIDTH / 2,
+    borderTopRightRadius: ARCH_WIDTH / 2,
     backgroundColor: colors.accentSurface,
   },
 }));

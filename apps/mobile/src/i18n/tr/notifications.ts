@@ -14,7 +14,7 @@ export const notifications: Catalogue['notifications'] = {
   settings: {
     reservationUpdates: {
       title: 'Rezervasyon durumu',
-      subtitle: 'Mekân onayladığında, reddettiğinde ya da iptal ettiğinde',
+      subtitle: 'Mekân yanıtlayınca ya da iptal edince',
     },
     reservationReminders: { title: 'Rezervasyon hatırlatması', subtitle: 'Onaylanan rezervasyondan 3 saat önce' },
     codeReminders: { title: 'Kod hatırlatması', subtitle: 'Kodun süresi dolmadan 1 saat önce' },
