@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useDeviceServices } from '@/device/device-services';
-import { getReservationPath } from '@/lib/navigation';
+import { getCodePath, getReservationPath } from '@/lib/navigation';
 import { startTokenRemoval, startTokenUpload, usePushRegistrationStore } from '@/lib/push-token-sync';
 import { queryKeys } from '@/lib/query/query-keys';
 import { useIsSignedIn } from '@/store/session-store';
@@ -23,7 +23,7 @@ export function usePushRegistration(): void {
 }
 
 function getPushPath(data: PushData): string {
-  return 'reservationId' in data ? getReservationPath(data.reservationId) : `/codes/${data.codeId}`;
+  return 'reservationId' in data ? getReservationPath(data.reservationId) : getCodePath(data.codeId);
 }
 
 export function usePushMessages(): void {

@@ -26,6 +26,10 @@ export function openCampaign(campaignId: string): void {
   router.navigate(`/campaigns/${campaignId}`);
 }
 
+export function getCodePath(codeId: string): string {
+  return `/codes/${codeId}`;
+}
+
 export function openCode(codeId: string): void {
-  router.navigate(`/codes/${codeId}`);
+  router.navigate(getCodePath(codeId));
 }
