@@ -10,12 +10,15 @@ import { translateError } from '@/i18n/translate-error';
 
 import { AllVenuesFullBanner } from './campaign-venues';
 
+/** The buttons that can replace this one share the id, so that any of them takes over a guest's tap after sign-in. */
+export const GET_CODE_ACTION_ID = 'get-code';
+
 export function GetCodeButton({ campaign }: { campaign: Campaign }): ReactNode {
   const { t } = useTranslation();
   const { formatPoints } = usePointsText();
   const [isConfirming, setIsConfirming] = useState(false);
   const createCode = useCreateCode();
-  const openConfirmation = useGuardedAction('get-code', () => {
+  const openConfirmation = useGuardedAction(GET_CODE_ACTION_ID, () => {
     createCode.reset();
     setIsConfirming(true);
   });

@@ -1,5 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import QRCode from 'react-native-qrcode-svg';
+
+import { startSession } from '@/store/session-store';
 
 import { addCampaign } from '../../../../../dev/fake-api/features/campaigns';
 import { addCode } from '../../../../../dev/fake-api/features/codes';
@@ -83,6 +86,23 @@ describe('Campaign', () => {
 
     await screen.findByRole('timer');
     expect(idempotencyKeys).toEqual([expect.any(String), idempotencyKeys[0]]);
+  });
+
+  it("drops a guest's tap when the account that signs in has too few points", async () => {
+    campaign.costPoints = 380;
+    const affordableCampaign = addCampaign(api.data, api.data.places, { title: 'Tatlı molası' });
+    await renderScreen(`/campaigns/${campaign.id}`);
+    await press('Get code');
+    act(() => startSession(api.session));
+    await screen.findByText('You need another 80 points', { includeHiddenElements: true });
+    act(() => router.dismissTo(`/campaigns/${campaign.id}`));
+    await screen.findByText('You need another 80 points');
+
+    act(() => router.push(`/campaigns/${affordableCampaign.id}`));
+
+    await screen.findByRole('heading', { name: 'Tatlı molası' });
+    await act(async () => {});
+    expect(screen.queryByText(/^Get this code/)).toBeNull();
   });
 
   it('leads to the code that the user already holds', async () => {
