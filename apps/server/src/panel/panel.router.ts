@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import compression from 'compression';
@@ -29,7 +30,9 @@ export function createPanelRouter(): Router {
   return Router()
     .use(setPanelPolicy, compression())
     .use('/assets', serveAssets, handleUnknownRoute)
-    .get('/{*route}', (_request, response) => {
-      response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: PANEL_DIRECTORY });
+    .get('/{*route}', async (_request, response) => {
+      // sendFile would report a missing build as the client's error, with the file's path.
+      const markup = await readFile(path.join(PANEL_DIRECTORY, 'index.html'), 'utf8');
+      response.set('Cache-Control', 'no-cache').send(markup);
     });
 }
