@@ -10,6 +10,7 @@ import { queryKeys } from '@/lib/query/query-keys';
 import { useIsSignedIn } from '@/store/session-store';
 
 import { usePushPermission } from './queries/use-push-permission';
+import { useRefreshRewards } from './queries/use-rewards';
 
 /** Keeps the device registered while a user is signed in and allows notifications. It never asks for permission. */
 export function usePushRegistration(): void {
@@ -30,17 +31,18 @@ export function usePushMessages(): void {
   const { push } = useDeviceServices();
   const isSignedIn = useIsSignedIn();
   const queryClient = useQueryClient();
+  const refreshRewards = useRefreshRewards();
 
   // A guest subscribes too, so that a tap is consumed instead of reaching the next account.
   useEffect(
     () =>
       push.onMessage(({ data, isTapped }) => {
         void queryClient.invalidateQueries({ queryKey: queryKeys.reservations.all });
-        void queryClient.invalidateQueries({ queryKey: queryKeys.rewards.all });
+        refreshRewards();
         if (isTapped && isSignedIn) {
           router.navigate(getPushPath(data));
         }
       }),
-    [isSignedIn, push, queryClient],
+    [isSignedIn, push, queryClient, refreshRewards],
   );
 }

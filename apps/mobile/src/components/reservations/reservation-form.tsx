@@ -77,6 +77,8 @@ export function ReservationForm({ place }: { place: Place }): ReactNode {
     <>
       <ScrollScreen title={t('reservations.form.title')} footer={<ReservationFormFooter form={form} />}>
         <VenueSummary place={place} />
+        {/* Below the slots it would be out of view, and its default would be sent unnoticed. */}
+        <PartySizeField form={form} />
         <SlotPicker
           place={place}
           date={values.date}
@@ -84,7 +86,6 @@ export function ReservationForm({ place }: { place: Place }): ReactNode {
           now={form.now}
           onChange={form.changeValues}
         />
-        <PartySizeField form={form} />
         <ContactFields form={form} />
         <Text variant="detail" color="textMuted">
           {t('reservations.form.policy', { hours: CANCELLATION_LIMIT_HOURS })}
