@@ -41,14 +41,16 @@ async function runMaintenanceStatement(databaseUrl: string, text: string, values
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function isExistingDatabase(databaseUrl: string): Promise<boolean> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await runMaintenanceStatement(databaseUrl, 'select from pg_database where datname = $1', [name]);
-  if (rowCount === 0) {
-    await runMaintenanceStatement(
-      databaseUrl,
-      `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
-    );
+  return rowCount === 1;
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  if (!(await isExistingDatabase(databaseUrl))) {
+    const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+    await runMaintenanceStatement(databaseUrl, `create database ${name} template template0 encoding 'UTF8'`);
   }
 }
 
@@ -59,6 +61,11 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   const databaseUrl = replaceDatabaseName(templateUrl ?? getDevDatabaseUrl(), name);
   await runMaintenanceStatement(databaseUrl, `create database ${name} template ${templateName} encoding 'UTF8'`);
   return databaseUrl;
+}
+
+export async function renameDatabase(databaseUrl: string, newDatabaseUrl: string): Promise<void> {
+  const [name, newName] = [databaseUrl, newDatabaseUrl].map((url) => pg.escapeIdentifier(getDatabaseName(url)));
+  await runMaintenanceStatement(databaseUrl, `alter database ${name} rename to ${newName}`);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -11,6 +11,7 @@ const { port, publicUrl } = getDevServerAddress();
 const serverArguments = ['--import', 'tsx', ...process.argv.slice(2)];
 // A server that cannot start has already printed the cause.
 const server = await startServerProcess(
+  process.execPath,
   serverArguments,
   { PORT: String(port), PUBLIC_URL: publicUrl },
   'inherit',

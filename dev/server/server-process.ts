@@ -40,15 +40,16 @@ async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void>
   throw new Error(`Server at url=${url} did not become healthy, exitCode=${child.exitCode}`);
 }
 
-/** Runs Node with `nodeArguments` as a server on a free port, unless `environment` sets PORT. */
+/** Runs `command` as a server on a free port, unless `environment` sets PORT. */
 export async function startServerProcess(
-  nodeArguments: string[],
+  command: string,
+  commandArguments: string[],
   environment: NodeJS.Dict<string>,
   stdout: IOType = 'ignore',
 ): Promise<ServerProcess> {
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn(command, commandArguments, {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, PORT: port, PUBLIC_URL: url, ...environment },
     stdio: ['ignore', stdout, 'inherit'],
@@ -70,7 +71,7 @@ export async function startServerProcess(
 export async function startTemporaryDevServer(environment: NodeJS.Dict<string> = {}): Promise<ServerProcess> {
   const databaseUrl = await createTemporaryDatabase();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'semt-photos-'));
-  const server = await startServerProcess(['--import', 'tsx', 'dev/server/main.ts'], {
+  const server = await startServerProcess(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
     DATABASE_URL: databaseUrl,
     PHOTO_DIRECTORY: photoDirectory,
     ...environment,
