@@ -34,5 +34,5 @@ export function Welcome({ message, onSend }: { message: string; onSend: (text: s
 }
 
 const useStyles = makeStyles(({ radius }) => ({
-  artwork: { aspectRatio: 7 / 3, overflow: 'hidden', borderRadius: radius.cover },
+  artwork: { aspectRatio: 1.9, overflow: 'hidden', borderRadius: radius.cover },
 }));

@@ -77,7 +77,9 @@ export function PlanForm({ criteria, isSubmittedImmediately }: PlanFormProps): R
 
   const footer = (
     <>
-      {error && !isAreaUnknown && <Banner tone="error" icon="alert-circle-outline" message={formatError(error)} />}
+      {error && !isAreaUnknown && (
+        <Banner tone="error" icon="alert-circle-outline" message={formatError(error, draftStops)} />
+      )}
       <Button icon="sparkles" label={t('routes.plan.submit')} isLoading={isPending} onPress={submitForm} />
     </>
   );

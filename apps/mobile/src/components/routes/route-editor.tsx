@@ -38,7 +38,9 @@ export function RouteEditor(props: RouteEditorProps): ReactNode {
   const isNew = draftId === NEW_DRAFT_ID;
   const violations = listRouteViolations(route);
   const saveError = saveState.variables === draft ? saveState.error : null;
-  const errorMessage = violations[0] ? formatViolation(violations[0]) : saveError && formatError(saveError);
+  const errorMessage = violations[0]
+    ? formatViolation(violations[0], route.stops)
+    : saveError && formatError(saveError, route.stops);
 
   function changeStops(stops: RouteStop[], undoMessage?: string): void {
     if (undoMessage) {

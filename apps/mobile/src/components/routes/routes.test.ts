@@ -82,7 +82,7 @@ describe('Plan my day', () => {
 
 describe('the editor', () => {
   it('blocks saving on a day when a stop is closed', async () => {
-    const museum = { name: 'Pera', hours: [{ day: 5, open: '09:00', close: '18:00' }] };
+    const museum = { englishName: 'Pera Museum', hours: [{ day: 5, open: '09:00', close: '18:00' }] };
     await openWithDraft('/routes/draft', buildRoute([museum, {}]));
 
     await press(/Friday 8 January/);
@@ -90,6 +90,7 @@ describe('the editor', () => {
     await press('Done');
 
     expect(screen.getByText('Closed on Monday')).toBeOnTheScreen();
+    expect(screen.getByText('Pera Museum: Closed on Monday')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save route' })).toBeDisabled();
   });
 

@@ -1,4 +1,11 @@
-import { formatTimeOfDay, parseTimeOfDay, type PlannedRoute, type RouteStop, type RouteViolation } from '@semt/domain';
+import {
+  formatTimeOfDay,
+  parseTimeOfDay,
+  type ErrorDetails,
+  type PlannedRoute,
+  type RouteStop,
+  type RouteViolation,
+} from '@semt/domain';
 import { useTranslation } from 'react-i18next';
 
 import { usePlaceText } from '@/components/places/use-place-text';
@@ -15,9 +22,9 @@ interface RouteText {
   /** "Closed on Monday". */
   formatCause(violation: RouteViolation): string;
   /** "Pera Müzesi: Closed on Monday". */
-  formatViolation(violation: RouteViolation): string;
+  formatViolation(violation: RouteViolation, stops: RouteStop[]): string;
   /** Names the stop that the server refused, where there is one. */
-  formatError(error: Error): string;
+  formatError(error: Error, stops: RouteStop[]): string;
   formatShareMessage(route: PlannedRoute): string;
 }
 
@@ -56,16 +63,24 @@ export function useRouteText(): RouteText {
     }
   }
 
-  function formatViolation(violation: RouteViolation): string {
-    return 'placeName' in violation ? `${violation.placeName}: ${formatCause(violation)}` : formatCause(violation);
+  /** `placeName` is always the local name, while the screen may show the English one. */
+  function formatStopName({ placeId, placeName }: ErrorDetails, stops: RouteStop[]): string {
+    const stop = stops.find((candidate) => candidate.placeId === placeId);
+    return stop ? formatName(stop.place) : String(placeName);
   }
 
-  function formatError(error: Error): string {
+  function formatViolation(violation: RouteViolation, stops: RouteStop[]): string {
+    return 'placeName' in violation
+      ? `${formatStopName(violation, stops)}: ${formatCause(violation)}`
+      : formatCause(violation);
+  }
+
+  function formatError(error: Error, stops: RouteStop[]): string {
     if (error instanceof RequestError && error.code === 'route_invalid') {
-      return formatViolation(error.details as RouteViolation);
+      return formatViolation(error.details as RouteViolation, stops);
     }
     if (error instanceof RequestError && error.code === 'route_crosses_water' && error.details.placeName) {
-      return t('routes.plan.crossesWater', { name: error.details.placeName });
+      return t('routes.plan.crossesWater', { name: formatStopName(error.details, stops) });
     }
     return translateError(error);
   }

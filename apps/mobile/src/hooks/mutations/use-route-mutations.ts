@@ -1,6 +1,7 @@
 import type { PlannedRoute, PlanRouteBody, SavedRoute } from '@semt/domain';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
+import { useRefreshRewards } from '@/hooks/queries/use-rewards';
 import { useFetchUserPosition } from '@/hooks/queries/use-user-location';
 import { i18n } from '@/i18n/i18n';
 import { queryKeys } from '@/lib/query/query-keys';
@@ -19,6 +20,7 @@ export function usePlanRoute(): UseMutationResult<PlannedRoute, Error, PlanRoute
 
 export function useSaveRoute(draftId: string): UseMutationResult<SavedRoute, Error, RouteDraft> {
   const queryClient = useQueryClient();
+  const refreshRewards = useRefreshRewards();
   return useMutation({
     mutationFn: (draft) =>
       draftId === NEW_DRAFT_ID ? createRoute(draft, draft.idempotencyKey) : replaceRoute(draftId, draft),
@@ -27,7 +29,7 @@ export function useSaveRoute(draftId: string): UseMutationResult<SavedRoute, Err
       queryClient.setQueryData(queryKeys.routes.detail(route.id), route);
       setRouteDraft(draftId, undefined);
       showToast({ message: i18n.t('routes.editor.saved'), tone: 'success' });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.rewards.all });
+      refreshRewards();
     },
     // A request that timed out may have taken effect.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.routes.list }),
