@@ -27,10 +27,14 @@ function VenueSection({ place }: Pick<Reservation, 'place'>): ReactNode {
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </VenueSummary>
       </Touchable>
-      <Row wrap align="stretch">
-        <ActionTile icon="navigate-outline" label={t('place.directions')} onPress={() => openDirections(place)} />
+      <Row align="stretch">
+        <Column flex={1}>
+          <ActionTile icon="navigate-outline" label={t('place.directions')} onPress={() => openDirections(place)} />
+        </Column>
         {phone !== null && (
-          <ActionTile icon="call-outline" label={t('reservations.detail.call')} onPress={() => callPhone(phone)} />
+          <Column flex={1}>
+            <ActionTile icon="call-outline" label={t('reservations.detail.call')} onPress={() => callPhone(phone)} />
+          </Column>
         )}
       </Row>
     </Column>

@@ -2,7 +2,7 @@ import { addDaysToDate, getIstanbulDate, MAX_RESERVATION_DAYS_AHEAD, type Place,
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Column, DateStrip, QueryState, Section, Skeleton, Text } from '@/components/ui';
+import { Banner, Button, Column, DateStrip, QueryState, Section, Skeleton, Text } from '@/components/ui';
 import { useSlots } from '@/hooks/queries/use-reservations';
 import { useFormatters } from '@/i18n/use-formatters';
 import { findDateWithSlots, groupSlots, isClosedDate } from '@/lib/reservation-slots';
@@ -27,14 +27,19 @@ function NoSlotsNotice({ place: { hours }, date, now, onChange }: SlotPickerProp
   const nextDate = findDateWithSlots(hours, addDaysToDate(date, 1), now);
   const message = t(isClosedDate(hours, date, now) ? 'reservations.slots.closed' : 'reservations.slots.finished');
 
-  if (!nextDate) {
-    return <Banner icon="moon-outline" message={message} />;
-  }
-  const action = {
-    label: t('reservations.slots.nextDate', { date: formatDate(nextDate, 'weekday') }),
-    onPress: () => onChange({ date: nextDate }),
-  };
-  return <Banner icon="moon-outline" message={message} action={action} />;
+  return (
+    <>
+      <Banner icon="moon-outline" message={message} />
+      {nextDate !== undefined && (
+        <Button
+          variant="secondary"
+          icon="arrow-forward"
+          label={t('reservations.slots.nextDate', { date: formatDate(nextDate, 'weekday') })}
+          onPress={() => onChange({ date: nextDate })}
+        />
+      )}
+    </>
+  );
 }
 
 function SlotGroups({

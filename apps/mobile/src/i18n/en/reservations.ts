@@ -24,7 +24,7 @@ export const reservations = {
     notePlaceholder: 'A window table, a high chair, an allergy…',
     noteError: 'A note can have up to {{limit}} characters.',
     policy: 'Times are Istanbul’s. The venue confirms each request. You can cancel until {{hours}} hours before.',
-    tooNear: 'This time is less than {{hours}} hours away, so you won’t be able to cancel in the app.',
+    tooNear: 'Under {{hours}} hours away: you won’t be able to cancel.',
     invalid: { phone: 'Check your phone number.', note: 'Check your note.' },
     pickTime: 'Pick a time',
     submit: 'Send request',
@@ -57,7 +57,7 @@ export const reservations = {
       title: 'The venue had to cancel',
       message: 'We’re sorry. Your table is no longer reserved.',
     },
-    completed: { label: 'Completed', title: 'Thanks for going', message: 'We hope you had a good time.' },
+    completed: { label: 'Completed', title: 'Thanks for your visit', message: 'We hope you had a good time.' },
     noShow: { label: 'No-show', title: 'The table stayed empty', message: 'The venue reported that you didn’t come.' },
   },
   detail: {

@@ -27,7 +27,7 @@ export const reservations: Catalogue['reservations'] = {
     noteError: 'Not en fazla {{limit}} karakter olabilir.',
     policy:
       'Saatler İstanbul’a göredir. Talebin mekân onaylayınca kesinleşir. {{hours}} saat öncesine kadar iptal edebilirsin.',
-    tooNear: '{{hours}} saatten az kaldığı için bu rezervasyonu uygulamadan iptal edemezsin.',
+    tooNear: '{{hours}} saatten az kaldı; sonradan iptal edemezsin.',
     invalid: { phone: 'Telefon numaranı kontrol et.', note: 'Notunu kontrol et.' },
     pickTime: 'Bir saat seç',
     submit: 'Talebi gönder',
