@@ -1,3 +1,4 @@
+-- A key lasts as long as its account, because a draft on the phone keeps its key for any length of time.
 create table idempotency_keys (
   user_id uuid not null references users on delete cascade,
   operation text not null,
@@ -6,10 +7,9 @@ create table idempotency_keys (
   primary key (user_id, operation, key)
 );
 
--- rate-limiter-flexible defines these columns and their order. expire is in epoch milliseconds.
 create table rate_limits (
-  key varchar(255) primary key,
-  points integer not null default 0,
-  expire bigint
+  key text primary key,
+  use_count integer not null,
+  expires_at timestamptz not null
 );
-create index on rate_limits (expire);
+create index on rate_limits (expires_at);

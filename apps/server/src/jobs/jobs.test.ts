@@ -14,7 +14,7 @@ const { createPendingReservation } = createReservationFactories(testServer);
 const POLL_OPTIONS = { timeout: 20_000 };
 
 async function insertExpiredRateLimit() {
-  await pool.query(`insert into rate_limits (key, expire) values ('expired', 0)`);
+  await pool.query(`insert into rate_limits (key, use_count, expires_at) values ('expired', 1, 'epoch')`);
 }
 
 async function countRateLimits() {

@@ -11,7 +11,7 @@ const MAINTENANCE_STEPS: Record<string, (dependencies: Dependencies) => Promise<
   declineUnansweredRequests: (dependencies) => declineUnansweredRequests(dependencies, {}, dependencies.clock.now()),
   sendCodeReminders,
   expireAllOverdueCodes,
-  deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
+  deleteExpiredRateLimits: ({ pool, clock }) => deleteExpiredRateLimits(pool, clock.now()),
   deleteExpiredPhotos,
   deleteExpiredCredentials,
 };

@@ -1,11 +1,13 @@
 import { hash } from 'node:crypto';
 
 import { createIstanbulInstant, getIstanbulDate, MINUTES_PER_DAY } from '@semt/domain';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { min } from 'date-fns/min';
 
 import type { Database } from '../../database/query';
 import { ApiError } from '../../http/api-error';
+import { incrementUseCount } from './rate-limits.queries';
 
 const RATE_LIMITS = {
   signInMailsPerAddress: { limit: 10, window: 'hour' },
@@ -21,21 +23,11 @@ const RATE_LIMITS = {
   routes: { limit: 100, window: 'day' },
 } as const;
 
-function createLimiter(database: Database, limit: number, durationSeconds: number): RateLimiterPostgres {
-  return new RateLimiterPostgres({
-    storeClient: database,
-    storeType: 'client',
-    tableName: 'rate_limits',
-    tableCreated: true,
-    clearExpiredByTimeout: false,
-    points: limit,
-    duration: durationSeconds,
-  });
-}
+const WINDOW_MINUTES = { minute: 1, hour: 60, day: MINUTES_PER_DAY };
 
 /**
- * Counts one use by `subject` (a user id, e-mail address or IP address) and answers 429 past the limit. A day is an
- * Istanbul calendar day. Inside a transaction the use is counted only if the transaction commits.
+ * Counts one use by `subject` (a user id, e-mail address or IP address) and answers 429 past the limit. A window starts
+ * at its first use and ends no later than midnight in Istanbul. Inside a transaction the use counts only on commit.
  */
 export async function consumeRateLimit(
   database: Database,
@@ -45,19 +37,17 @@ export async function consumeRateLimit(
 ): Promise<void> {
   const { limit, window } = RATE_LIMITS[name];
   const today = getIstanbulDate(now);
-  const secondsUntilMidnight = differenceInSeconds(createIstanbulInstant(today, MINUTES_PER_DAY), now, {
-    roundingMethod: 'ceil',
-  });
-  const durationSeconds = { minute: 60, hour: 3600, day: secondsUntilMidnight }[window];
+  const midnight = createIstanbulInstant(today, MINUTES_PER_DAY);
+  const windowEnd = min([addMinutes(now, WINDOW_MINUTES[window]), midnight]);
 
   // The key is hashed, so that the table holds no address or user id.
   const key = hash('sha256', `${name}:${today}:${subject}`);
-  const { consumedPoints, msBeforeNext } = await createLimiter(database, limit, durationSeconds).penalty(key);
-  if (consumedPoints > limit) {
+  const { useCount, expiresAt } = await incrementUseCount(database, key, windowEnd, now);
+  if (useCount > limit) {
     throw new ApiError('rate_limited', `${name} exceeds the limit of ${limit} per ${window}`, {
       limit,
       window,
-      retryAfterSeconds: Math.max(1, Math.ceil(msBeforeNext / 1000)),
+      retryAfterSeconds: differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' }),
     });
   }
 }
