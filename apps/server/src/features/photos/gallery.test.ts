@@ -70,6 +70,28 @@ it("shows a review's photo only while the review is visible", async () => {
   expect(await getPlace()).toMatchObject({ coverPhoto: null, gallery: [] });
 });
 
+it("answers 404 at a photo's public URLs while its review is hidden", async () => {
+  const operator = await createTestOperator();
+  const review = await createReviewWithPhoto();
+  const [{ url, thumbnailUrl }] = review.gallery;
+
+  await setReviewStatus(operator, review, 'hidden');
+  expect(await guest.get(url)).toBeApiError(404, 'not_found');
+  expect(await guest.get(thumbnailUrl)).toBeApiError(404, 'not_found');
+
+  await setReviewStatus(operator, review, 'visible');
+  expect((await guest.get(url)).status).toBe(200);
+});
+
+it.each(['url', 'thumbnailUrl'])("gives an operator a working %s for a hidden review's photo", async (fieldName) => {
+  const operator = await createTestOperator();
+  await setReviewStatus(operator, await createReviewWithPhoto(), 'hidden');
+
+  const [{ gallery }] = await listItems(operator, '/admin/reviews?status=hidden');
+
+  expect((await guest.get(gallery[0][fieldName])).status).toBe(200);
+});
+
 it('adds nothing on a repeated import', async () => {
   expect([await importTestPhoto(), await importTestPhoto()]).toEqual([true, false]);
   expect(photoStore.files.size).toBe(2);

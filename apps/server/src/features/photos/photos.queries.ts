@@ -47,6 +47,25 @@ export async function isPhotoOfUser(database: Database, photoId: string, userId:
   return row !== undefined;
 }
 
+/** Returns false for a photo that is unknown, due for deletion, or hidden with another `accessKey`. */
+export async function isPhotoAccessible(
+  database: Database,
+  photoId: string,
+  accessKey: string | undefined,
+  now: Date,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    database,
+    `select id
+     from photos
+     where id = $1
+       and (access_key is null or access_key = $2)
+       and (expires_at is null or expires_at > $3)`,
+    [photoId, accessKey, now],
+  );
+  return row !== undefined;
+}
+
 /** Returns the ids of expired photos. Clearing the uploader stops a concurrent request from attaching one. */
 export async function claimExpiredPhotos(database: Database, now: Date, limit: number): Promise<string[]> {
   const rows = await queryRows<{ id: string }>(

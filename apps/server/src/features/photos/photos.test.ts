@@ -193,6 +193,16 @@ describe('deleting', () => {
     expect(photoStore.files.size).toBe(0);
   });
 
+  it('does not serve a deleted photo whose files are still in the store', async () => {
+    const { body: photo } = await uploadPhoto(user);
+    photoStore.isAvailable = false;
+    await user.delete('/me').expect(204);
+
+    photoStore.isAvailable = true;
+
+    expect(await guest.get(photo.url)).toBeApiError(404, 'not_found');
+  });
+
   it('completes a deletion after a store outage', async () => {
     const { body: photo } = await uploadPhoto(user);
     const review = await createTestReview(user, place, { photoIds: [photo.id] });

@@ -26,7 +26,7 @@ export function setReviewPhotoVisibility(client: PoolClient, reviewId: string, i
   return executeStatement(
     client,
     `update photos
-     set is_visible = $2
+     set is_visible = $2, access_key = case when not $2 then gen_random_uuid() end
      where review_id = $1 and is_visible <> $2`,
     [reviewId, isVisible],
   );
