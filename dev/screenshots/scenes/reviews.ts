@@ -15,6 +15,7 @@ const EDITOR_PATH = `/place/${PLACE_ID}/review`;
 const { email } = TEST_LOGINS.explorer;
 const AUTHOR_EMAIL = 'author@semt.test';
 const PENDING_AUTHOR_EMAIL = 'pending-author@semt.test';
+const GESTURE_SETTLE_TIME_MS = 1000;
 const REVIEW_TEXT = 'Bahçesi sessiz, filtre kahvesi çok iyi. Hafta içi sabahları çalışmak için birebir.';
 
 async function uploadIllustration(user: SignedInClient, fileName: string): Promise<string> {
@@ -75,6 +76,18 @@ async function scrollToReviews({ page }: SceneContext): Promise<void> {
   await page.mouse.wheel(0, 280);
 }
 
+async function swipeAndZoom(context: SceneContext): Promise<void> {
+  const { page } = context;
+  await pressButton(context, /^Limonluk/);
+  await page.waitForTimeout(GESTURE_SETTLE_TIME_MS);
+  await page.mouse.move(300, 400);
+  await page.mouse.down();
+  await page.mouse.move(10, 400, { steps: 10 });
+  await page.mouse.up();
+  await page.waitForTimeout(GESTURE_SETTLE_TIME_MS);
+  await page.mouse.dblclick(180, 400);
+}
+
 function createVerificationScene(state: string, location: Partial<LocationScript>): Scene {
   return {
     name: `verification-${state}`,
@@ -107,6 +120,7 @@ export default [
   createActionScene('report'),
   createActionScene('block'),
   { name: 'photo-viewer', path: `/place/${PLACE_ID}`, interact: (context) => pressButton(context, /^Limonluk/) },
+  { name: 'photo-viewer-zoomed', path: `/place/${PLACE_ID}`, interact: swipeAndZoom },
   { name: 'review-editor', path: EDITOR_PATH, email, interact: fillForm },
   {
     name: 'review-editor-invalid',

@@ -5,7 +5,7 @@ import { endSession } from '@/store/session-store';
 import { addPlace } from '../../../../../dev/fake-api/features/places';
 import { addReview, deleteReview } from '../../../../../dev/fake-api/features/review-records';
 import { serveFakeApi } from '../../../test/fake-api-server';
-import { press, renderScreen, restartApp, setAirplaneMode, typeText } from '../../../test/render-screen';
+import { press, renderScreen, restartApp, setAirplaneMode, typeText, waitUntilGone } from '../../../test/render-screen';
 
 const TEXT = 'Bahçesi çok güzel, sık sık geliyoruz.';
 const PUBLISHED = 'Your review is published. Thank you!';
@@ -176,6 +176,7 @@ describe('photos', () => {
     expect(await screen.findByText('Photo 2 isn’t a readable image. Remove it to post.')).toBeOnTheScreen();
     await screen.findByText(/Your draft is saved/);
     await press('Remove photo 2');
+    await waitUntilGone(/Your draft is saved/);
     await press('Post review');
 
     await screen.findByText(PUBLISHED);

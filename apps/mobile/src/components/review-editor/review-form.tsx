@@ -31,7 +31,7 @@ export function ReviewForm({ place, isVerified, verificationCard }: ReviewFormPr
   const vocabulary = useVocabulary();
   const draft = useReviewDraft(place.id);
   const pickMutation = usePickPhotos(place.id);
-  const { mutate: postReview, isPending: isPosting, error: postError } = usePostReview(place.id);
+  const { mutate: postReview, isPending: isPosting, error: postError, reset: clearPostError } = usePostReview(place.id);
   const [hasFailedValidation, setHasFailedValidation] = useState(false);
   const errors = validateDraft(draft, t);
   const isValid = !Object.values(errors).some(Boolean);
@@ -39,6 +39,9 @@ export function ReviewForm({ place, isVerified, verificationCard }: ReviewFormPr
 
   function changeDraft(changes: Partial<ReviewDraft>): void {
     updateReviewDraft(place.id, () => changes);
+    if (postError) {
+      clearPostError();
+    }
   }
 
   function submitForm(): void {

@@ -40,12 +40,12 @@ export function SavedReview({ place, review, nextReviewAt, verificationCard }: S
       {review?.status === 'visible' && (
         <Banner tone="success" icon="checkmark-circle" message={t('reviewEditor.saved.published')} />
       )}
+      {review && verificationCard}
       {review ? (
         <ReviewCard review={review} onOpenAction={openAction} />
       ) : (
         <Banner message={t('reviewEditor.saved.deleted')} />
       )}
-      {review && verificationCard}
       <NextReviewBanner nextReviewAt={nextReviewAt} />
       {overlay}
     </ScrollScreen>

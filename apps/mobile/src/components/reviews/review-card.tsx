@@ -42,6 +42,7 @@ export function ReviewCard({ review, header, onOpenAction }: ReviewCardProps): R
           onPress={() => onOpenAction(isOwn ? 'delete' : 'menu', review)}
         />
       </Row>
+      {status !== 'visible' && <Banner {...STATUS_BANNERS[status]} message={t(`reviews.status.${status}`)} />}
       <Row wrap>
         <StarRow rating={review.stars} />
         {review.verified && <Badge tone="success" icon="shield-checkmark" label={t('reviews.verified')} />}
@@ -53,7 +54,6 @@ export function ReviewCard({ review, header, onOpenAction }: ReviewCardProps): R
         </Text>
       )}
       {review.gallery.length > 0 && <ReviewPhotos key={review.id} review={review} />}
-      {status !== 'visible' && <Banner {...STATUS_BANNERS[status]} message={t(`reviews.status.${status}`)} />}
     </Card>
   );
 }

@@ -18,7 +18,7 @@ export const reviewEditor = {
   },
   photos: {
     title: 'Photos',
-    hint: 'Up to {{maxPhotoCount}}. Camera access is only for taking one here.',
+    hint: 'Up to {{maxPhotoCount}}. Taking one needs camera access.',
     library: 'Library',
     camera: 'Camera',
     remove: 'Remove photo {{position}}',

@@ -15,7 +15,7 @@ export const reviews = {
   allBlocked: { title: 'No reviews to show', message: 'Reviews by people you’ve blocked are left out.' },
   status: {
     visible: 'Published · {{date}}',
-    pending: 'Waiting for moderation. It’s published and earns its points once approved.',
+    pending: 'Waiting for moderation. Once approved, it will be published and earn its points.',
     hidden: 'Hidden by a moderator. Only you can see it, and it earns no points.',
   },
   menu: { title: 'Report or block' },

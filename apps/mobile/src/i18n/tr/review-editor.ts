@@ -20,7 +20,7 @@ export const reviewEditor: Catalogue['reviewEditor'] = {
   },
   photos: {
     title: 'Fotoğraflar',
-    hint: 'En çok {{maxPhotoCount}} tane. Kamera izni yalnızca çekim için gerekir.',
+    hint: 'En çok {{maxPhotoCount}} tane. Çekmek için kamera izni gerekir.',
     library: 'Galeri',
     camera: 'Kamera',
     remove: '{{position}}. fotoğrafı kaldır',
