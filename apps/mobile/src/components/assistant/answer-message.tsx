@@ -24,7 +24,7 @@ export const AnswerMessage = memo(function AnswerMessage({ exchange }: { exchang
           <Button label={t('routes.plan.title')} onPress={() => openPlanner({ exchangeId: exchange.id })} />
         )}
       </AssistantBubble>
-      <CriteriaChips criteria={criteria} />
+      {intent !== 'add_dislike' && <CriteriaChips criteria={criteria} />}
       {addedDislikedTags.length > 0 && <DislikeUndo addedTags={addedDislikedTags} />}
       {cards.length > 0 && (
         <Carousel

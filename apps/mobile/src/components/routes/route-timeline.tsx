@@ -46,9 +46,10 @@ export function RouteTimeline({
         return (
           <Fragment key={stop.placeId}>
             {leg && <LegRow leg={leg} />}
-            <Row align="flex-start">
+            <Row align="stretch">
               <View style={styles.number}>
                 <NumberBadge number={index + 1} />
+                {index === stops.length - 1 && <View style={styles.lineMask} />}
               </View>
               <StopCard
                 stops={stops}
@@ -76,6 +77,8 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     width: spacing.xxs,
     backgroundColor: colors.divider,
   },
+  // Ends the line at the last number, whatever the height of that card.
+  lineMask: { flexGrow: 1, backgroundColor: colors.background },
   number: { paddingTop: spacing.lg + spacing.xs },
   leg: { paddingLeft: spacing.xl + spacing.md },
 }));

@@ -1,10 +1,14 @@
 import { makeStyles } from '@rneui/themed';
 import type { PlaceSummary } from '@semt/domain';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { PlaceCover } from '@/components/places/place-cover';
 import { usePlaceText } from '@/components/places/use-place-text';
 import { Column, Text, Touchable } from '@/components/ui';
+
+/** Larger text needs the cover's width for the name. */
+const MAX_COVER_FONT_SCALE = 1.3;
 
 interface StopRowProps {
   place: PlaceSummary;
@@ -16,10 +20,11 @@ interface StopRowProps {
 export function StopRow({ place, caption, onPress }: StopRowProps): ReactNode {
   const styles = useStyles();
   const { formatName, formatSubtitle } = usePlaceText();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Touchable style={styles.row} onPress={onPress}>
-      <PlaceCover place={place} style={styles.cover} />
+      {fontScale <= MAX_COVER_FONT_SCALE && <PlaceCover place={place} style={styles.cover} />}
       <Column gap="xxs" style={styles.texts}>
         {caption !== undefined && (
           <Text variant="label" color="accent">

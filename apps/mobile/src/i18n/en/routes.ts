@@ -79,7 +79,7 @@ export const routes = {
     completed: 'Completed',
     unsaved: 'Unsaved changes',
     badgeNote:
-      'Visit every stop on the route’s day to earn a badge. A visit counts when you verify that you’re there in a review, or complete a reservation.',
+      'Visit every stop on the route’s day to earn a badge. A visit counts when you verify your location while writing a review, or complete a reservation.',
     delete: 'Delete route',
     deleteTitle: 'Delete this route?',
     deleteMessage: 'This can’t be undone. A badge that you’ve earned stays yours.',

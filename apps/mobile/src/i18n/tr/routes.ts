@@ -68,7 +68,7 @@ export const routes: Catalogue['routes'] = {
     closed_on_day: '{{weekday}} günü kapalı',
     closed_at_start: '{{weekday}} günü bu saatte ({{time}}) kapalı',
     closes_during_stop: 'Sen ayrılmadan kapanıyor ({{time}})',
-    too_far: 'Önceki durağa {{distance}} uzakta; en fazla {{limit}} olabilir',
+    too_far: 'Önceki duraktan {{distance}} uzakta; sınır {{limit}}',
     too_long: 'Rota bu durakta {{limit}} sınırını aşıyor',
   },
   saved: {
