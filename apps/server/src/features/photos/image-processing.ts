@@ -18,6 +18,8 @@ export interface ProcessedImage {
 
 // No image is read twice, so the operation cache would only retain memory.
 sharp.cache(false);
+// With MALLOC_ARENA_MAX set, the default is one thread per core, and each thread has its own buffers.
+sharp.concurrency(1);
 
 // A progressive JPEG or interlaced PNG is decoded whole. One image at a time bounds the server's memory.
 const limitConcurrency = pLimit(1);
