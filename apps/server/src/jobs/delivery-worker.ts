@@ -22,6 +22,10 @@ const DELIVERY_HANDLERS: { [Queue in DeliveryQueue]: DeliveryHandler<Queue> } = 
   'push-ios': { batchSize: 200, deliver: deliverPush },
   'push-android': { batchSize: 200, deliver: deliverPush },
   mail: { batchSize: 10, deliver: ({ mailer }, to, message) => mailer.sendMail({ ...message, to }) },
+  'apple-revocation': {
+    batchSize: 10,
+    deliver: async ({ appleClient, clock }, refreshToken) => appleClient?.revokeRefreshToken(refreshToken, clock.now()),
+  },
 };
 
 /** Replaces the job with a later one, because pg-boss's own retry cannot take its delay from a response. */

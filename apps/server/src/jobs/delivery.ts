@@ -11,6 +11,7 @@ export interface DeliveryMessages {
   'push-ios': PushMessage;
   'push-android': PushMessage;
   mail: Omit<Mail, 'to'>;
+  'apple-revocation': null;
 }
 
 export interface DeliveryOrder {
@@ -23,7 +24,7 @@ export interface DeliveryOrder {
 /** One message to one recipient, so that a retry never repeats it for another recipient. */
 export interface Delivery<Queue extends DeliveryQueue = DeliveryQueue> {
   queue: Queue;
-  /** An e-mail address, or the registration id of a push token. */
+  /** An e-mail address, the registration id of a push token, or the Apple refresh token to revoke. */
   recipient: string;
   message: DeliveryMessages[Queue];
   order?: DeliveryOrder;

@@ -3,12 +3,12 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
 /** Each outside service has its own queue, so that an outage of one does not delay the others. */
-export const DELIVERY_QUEUES = ['push-ios', 'push-android', 'mail'] as const;
+export const DELIVERY_QUEUES = ['push-ios', 'push-android', 'mail', 'apple-revocation'] as const;
 export type DeliveryQueue = (typeof DELIVERY_QUEUES)[number];
 
 export const MAINTENANCE_QUEUE = 'maintenance';
 
-/** A job that is active for longer belongs to an instance that died, and becomes available again. */
+/** A job that is active for longer belongs to a terminated instance, and becomes available again. */
 const JOB_TIMEOUT_SECONDS = 60;
 const JOB_TIMEOUT_RETRY_LIMIT = 10;
 
@@ -34,7 +34,7 @@ export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
 
 /** Creates or upgrades pg-boss's schema, and creates the queues that are missing. */
 export async function installJobQueue(client: ClientBase): Promise<void> {
-  // The loser of a concurrent installation would leave `client` in a failed transaction. Disconnecting unlocks.
+  // A concurrent installation would leave `client` in a failed transaction. Disconnecting unlocks.
   await client.query(`select pg_advisory_lock(hashtext('install_job_queue'))`);
   const jobQueue = new PgBoss({ db: createJobDatabase(client), schedule: false, supervise: false });
   await jobQueue.start();

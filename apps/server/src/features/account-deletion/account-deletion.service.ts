@@ -4,8 +4,8 @@ import type { PoolClient } from 'pg';
 import { runInTransaction } from '../../database/transaction';
 import { lockUser } from '../../database/user-lock';
 import type { Dependencies } from '../../dependencies';
-import { listAppleRefreshTokens } from '../apple-sign-in/apple-sign-in.queries';
-import { revokeAppleToken } from '../apple-sign-in/apple-sign-in.service';
+import { queueAppleRevocations } from '../apple-sign-in/apple-sign-in.service';
+import { recordAuditEntry, type AuditEntry } from '../audit/audit.queries';
 import { deleteChallengesByEmail } from '../email-challenges/email-challenges.queries';
 import { consumeChallengeCode, sendChallenge } from '../email-challenges/email-challenges.service';
 import { deleteDiscardedPhotos } from '../photos/photos.service';
@@ -15,35 +15,28 @@ import { findAccountByEmail, type Account } from '../users/users.queries';
 import { deleteAccountRows, lockAccountDeletion } from './account-deletion.queries';
 import { createDeletionMail } from './deletion-mail';
 
-/** The account's data outside the database, which is removed only after the commit. */
-interface ExternalResources {
-  appleRefreshTokens: string[];
-  photoIds: string[];
-}
-
-async function deleteAccountRecords(
+/** `auditEntry` records the deletion when an operator makes it. */
+export async function deleteAccount(
   dependencies: Dependencies,
-  client: PoolClient,
   account: Account,
-): Promise<ExternalResources> {
-  await lockAccountDeletion(client);
-  // A sign-in locks its challenge and then the user, so the same order here prevents a deadlock.
-  await deleteChallengesByEmail(client, account.email);
-  await lockUser(client, account.id);
+  auditEntry?: AuditEntry,
+): Promise<void> {
+  const discardedPhotoIds = await runInTransaction(dependencies.pool, async (client) => {
+    await lockAccountDeletion(client);
+    // A sign-in locks its challenge and then the user, so the same order here prevents a deadlock.
+    await deleteChallengesByEmail(client, account.email);
+    await lockUser(client, account.id);
 
-  await notifyStaffOfDeletedAccount(dependencies, client, account.id);
-  const photoIds = await deleteUserReviews(client, account.id);
-  const appleRefreshTokens = await listAppleRefreshTokens(client, account.id);
-  await deleteAccountRows(client, account);
-  return { appleRefreshTokens, photoIds };
-}
-
-export async function deleteAccount(dependencies: Dependencies, account: Account): Promise<void> {
-  const { appleRefreshTokens, photoIds } = await runInTransaction(dependencies.pool, (client) =>
-    deleteAccountRecords(dependencies, client, account),
-  );
-  await Promise.all(appleRefreshTokens.map((refreshToken) => revokeAppleToken(dependencies, refreshToken)));
-  await deleteDiscardedPhotos(dependencies, photoIds);
+    if (auditEntry) {
+      await recordAuditEntry(client, auditEntry, dependencies.clock.now());
+    }
+    await notifyStaffOfDeletedAccount(dependencies, client, account.id);
+    await queueAppleRevocations(dependencies, client, account.id);
+    const photoIds = await deleteUserReviews(client, account.id);
+    await deleteAccountRows(client, account);
+    return photoIds;
+  });
+  await deleteDiscardedPhotos(dependencies, discardedPhotoIds);
 }
 
 /** Mails a code whether or not the address has an account, so that the response reveals nothing. */

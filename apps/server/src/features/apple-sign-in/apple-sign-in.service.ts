@@ -6,34 +6,36 @@ import { AppleCredentialError, type AppleClient, type AppleIdentity } from '../.
 import { runInTransaction } from '../../database/transaction';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
+import { queueDelivery } from '../../jobs/delivery';
 import { createSecretToken, hashSecretToken } from '../../secret-token';
 import { consumeRateLimit } from '../rate-limits/rate-limits.service';
 import { completeSignIn } from '../sign-in/sign-in.service';
 import { setDisplayNameIfEmpty, upsertUser } from '../users/users.queries';
-import { consumeNonce, findAppleUserId, insertNonce, saveAppleIdentity } from './apple-sign-in.queries';
+import {
+  consumeNonce,
+  findAppleUserId,
+  insertNonce,
+  listAppleRefreshTokens,
+  saveAppleIdentity,
+} from './apple-sign-in.queries';
 
 const NONCE_TTL_MINUTES = 15;
 
-function requireAppleClient({ appleClient }: Dependencies): AppleClient {
+/** Answers 422 for an invalid credential, and 503 for any other failure of `operation`. */
+async function callApple<Result>(
+  { appleClient, logger }: Dependencies,
+  operation: (appleClient: AppleClient) => Promise<Result>,
+): Promise<Result> {
   if (!appleClient) {
     throw new ApiError('not_found', 'Apple sign-in is not configured on this server');
   }
-  return appleClient;
-}
-
-/** Answers 422 for an invalid credential, and 503 for any other failure of `operation`. */
-async function callApple<Result>(
-  dependencies: Dependencies,
-  operation: (appleClient: AppleClient) => Promise<Result>,
-): Promise<Result> {
-  const appleClient = requireAppleClient(dependencies);
   try {
     return await operation(appleClient);
   } catch (error) {
     if (error instanceof AppleCredentialError) {
       throw new ApiError('apple_token_invalid', error.message);
     }
-    dependencies.logger.error({ error }, 'Request to Apple failed');
+    logger.error({ error }, 'Request to Apple failed');
     throw new ApiError('service_unavailable', "The request to Apple's sign-in service failed");
   }
 }
@@ -68,13 +70,12 @@ async function resolveUserId(client: PoolClient, identity: AppleIdentity, locale
   return upsertUser(client, email, locale, now);
 }
 
-export async function createAppleNonce(dependencies: Dependencies, ipAddress: string): Promise<AppleNonce> {
-  requireAppleClient(dependencies);
-  const now = dependencies.clock.now();
-  await consumeRateLimit(dependencies.pool, 'appleNoncesPerIpAddress', ipAddress, now);
+export async function createAppleNonce({ pool, clock }: Dependencies, ipAddress: string): Promise<AppleNonce> {
+  const now = clock.now();
+  await consumeRateLimit(pool, 'appleNoncesPerIpAddress', ipAddress, now);
 
   const nonce = createSecretToken();
-  await insertNonce(dependencies.pool, hashSecretToken(nonce), addMinutes(now, NONCE_TTL_MINUTES));
+  await insertNonce(pool, hashSecretToken(nonce), addMinutes(now, NONCE_TTL_MINUTES));
   return { nonce };
 }
 
@@ -96,14 +97,13 @@ export async function signInWithApple(
   });
 }
 
-/** Logs a failure instead of throwing: an outage at Apple must not fail an account's deletion. */
-export async function revokeAppleToken(
-  { appleClient, clock, logger }: Dependencies,
-  refreshToken: string,
+/** Uses the job queue, so that an outage at Apple neither fails an account's deletion nor loses its revocation. */
+export async function queueAppleRevocations(
+  { jobQueue }: Dependencies,
+  client: PoolClient,
+  userId: string,
 ): Promise<void> {
-  try {
-    await appleClient?.revokeRefreshToken(refreshToken, clock.now());
-  } catch (error) {
-    logger.error({ error }, 'Revoking an Apple refresh token failed');
+  for (const refreshToken of await listAppleRefreshTokens(client, userId)) {
+    await queueDelivery(jobQueue, client, { queue: 'apple-revocation', recipient: refreshToken, message: null });
   }
 }

@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 
 import { executeStatement } from '../../database/query';
 
-interface AuditEntry {
+export interface AuditEntry {
   actorId: string;
   /** The record's type and what was done to it, such as `place.update`. */
   action: `${string}.${string}`;
