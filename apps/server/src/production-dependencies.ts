@@ -24,7 +24,7 @@ export async function createProductionDependencies(configuration: Configuration)
     },
     pool,
     jobQueue: createJobQueue(pool, logger),
-    pushSenders: await createPushSenders(configuration),
+    pushSenders: await createPushSenders(configuration, logger),
     clock: systemClock,
     logger,
     mailer: createSmtpMailer(

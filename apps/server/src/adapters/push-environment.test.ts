@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createSigningKey } from '../../../../dev/server/fake-push-server';
 import { ApnsSender } from './apns-sender';
@@ -8,8 +8,8 @@ import { createPushSenders, pushEnvironmentSchema } from './push-environment';
 const APNS_VARIABLES = { APPLE_TEAM_ID: 'TEAM', IOS_BUNDLE_ID: 'test.semt.app', APNS_KEY_ID: 'KEY' };
 const FCM_VARIABLES = { FCM_PROJECT_ID: 'semt-test', FCM_CLIENT_EMAIL: 'push@semt.test' };
 
-function createSenders(variables) {
-  return createPushSenders(pushEnvironmentSchema.parse(variables));
+function createSenders(variables, logger = { warn: vi.fn() }) {
+  return createPushSenders(pushEnvironmentSchema.parse(variables), logger);
 }
 
 it.each([
@@ -18,6 +18,14 @@ it.each([
   ['Android', { ...FCM_VARIABLES, FCM_PRIVATE_KEY: createSigningKey() }, { android: expect.any(FcmSender) }],
 ])('creates the senders for %s', async (_description, variables, expectedSenders) => {
   expect(await createSenders(variables)).toEqual(expectedSenders);
+});
+
+it('logs a warning that names the platform without credentials', async () => {
+  const logger = { warn: vi.fn() };
+
+  await createSenders({ ...FCM_VARIABLES, FCM_PRIVATE_KEY: createSigningKey() }, logger);
+
+  expect(logger.warn.mock.calls).toEqual([[{ platforms: ['ios'] }, expect.stringContaining('dropped')]]);
 });
 
 it.each([

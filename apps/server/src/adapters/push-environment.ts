@@ -1,3 +1,5 @@
+import { PUSH_PLATFORMS } from '@semt/domain';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 
 import { parsePrivateKey, requireVariables } from '../environment';
@@ -59,6 +61,11 @@ async function createFcmSender(environment: PushEnvironment): Promise<PushSender
 }
 
 /** Loads a platform's library only when that platform is configured. */
-export async function createPushSenders(environment: PushEnvironment): Promise<PushSenders> {
-  return { ios: await createApnsSender(environment), android: await createFcmSender(environment) };
+export async function createPushSenders(environment: PushEnvironment, logger: Logger): Promise<PushSenders> {
+  const senders = { ios: await createApnsSender(environment), android: await createFcmSender(environment) };
+  const platforms = PUSH_PLATFORMS.filter((platform) => !senders[platform]);
+  if (platforms.length > 0) {
+    logger.warn({ platforms }, 'Pushes to these platforms are dropped, because their credentials are not configured');
+  }
+  return senders;
 }

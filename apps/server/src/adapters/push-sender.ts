@@ -1,6 +1,6 @@
 import type { PushMessage, PushPlatform } from '@semt/domain';
 
-/** `rejected` is a refusal that a retry cannot change and that does not prove the token dead. */
+/** `rejected` is a refusal that a retry cannot change and that does not prove the token invalid. */
 export type PushResult = { outcome: 'sent' } | { outcome: 'unregistered' } | { outcome: 'rejected'; reason: string };
 
 export interface PushSender {
