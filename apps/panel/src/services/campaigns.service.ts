@@ -18,8 +18,12 @@ export function getCampaign(campaignId: string): Promise<Campaign> {
   return requestJson(campaignSchema, `/campaigns/${campaignId}`);
 }
 
-export function createCampaign(json: CreateCampaignBody): Promise<Campaign> {
-  return requestJson(campaignSchema, '/admin/campaigns', { method: 'POST', json });
+export function createCampaign(json: CreateCampaignBody, idempotencyKey: string): Promise<Campaign> {
+  return requestJson(campaignSchema, '/admin/campaigns', {
+    method: 'POST',
+    headers: { 'Idempotency-Key': idempotencyKey },
+    json,
+  });
 }
 
 export function endCampaign(campaignId: string): Promise<Campaign> {

@@ -36,8 +36,12 @@ export function listArchivedPlaces(cursor: string): Promise<Page<PlaceLabel>> {
   return requestJson(createPageSchema(placeLabelSchema), '/admin/archived-places', { query: { cursor } });
 }
 
-export function createPlace(json: PlaceCreation): Promise<StaffPlace> {
-  return requestJson(staffPlaceSchema, '/admin/places', { method: 'POST', json });
+export function createPlace(json: PlaceCreation, idempotencyKey: string): Promise<StaffPlace> {
+  return requestJson(staffPlaceSchema, '/admin/places', {
+    method: 'POST',
+    headers: { 'Idempotency-Key': idempotencyKey },
+    json,
+  });
 }
 
 export function archivePlace(placeId: string): Promise<StaffPlace> {

@@ -16,6 +16,7 @@ import { getServerNow } from '@/api/server-clock';
 import { FormSheet } from '@/components/form-sheet';
 import { parseInteger } from '@/forms/parse-numbers';
 import { useSchemaForm } from '@/forms/use-schema-form';
+import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { createCampaign } from '@/services/campaigns.service';
 
 import { VenuePicker } from './venue-picker';
@@ -31,6 +32,7 @@ function parseIstanbulDateTime(value: string): string | null {
 export function NewCampaignSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [, navigate] = useLocation();
+  const idempotencyKey = useIdempotencyKey();
   const now = getServerNow();
   const form = useSchemaForm({
     schema: createCampaignBodySchema,
@@ -66,7 +68,7 @@ export function NewCampaignSheet({ onClose }: { onClose(): void }): ReactElement
       submitLabel={t('campaigns.create')}
       successMessage={t('campaigns.created')}
       form={form}
-      onSubmit={createCampaign}
+      onSubmit={(body) => createCampaign(body, idempotencyKey)}
       onSaved={({ id }) => navigate(`/admin/campaigns/${id}`)}
       onClose={onClose}
     >

@@ -8,11 +8,13 @@ import { FormSheet } from '@/components/form-sheet';
 import { PlaceFields } from '@/features/venue/place-fields';
 import { parseNumber } from '@/forms/parse-numbers';
 import { useSchemaForm } from '@/forms/use-schema-form';
+import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { createPlace } from '@/services/places.service';
 
 export function NewPlaceSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [, navigate] = useLocation();
+  const idempotencyKey = useIdempotencyKey();
   const form = useSchemaForm({
     schema: placeCreationSchema,
     draftKey: 'newPlace',
@@ -24,7 +26,7 @@ export function NewPlaceSheet({ onClose }: { onClose(): void }): ReactElement {
       title={t('places.add')}
       successMessage={t('places.added')}
       form={form}
-      onSubmit={createPlace}
+      onSubmit={(body) => createPlace(body, idempotencyKey)}
       onSaved={({ id }) => navigate(`/admin/places/${id}`)}
       onClose={onClose}
     >

@@ -1,11 +1,12 @@
 import { Badge, Button, Text, Title } from '@mantine/core';
 import type { Code } from '@semt/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoGiftOutline } from 'react-icons/io5';
 
 import { isRefusal } from '@/api/request-error';
+import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { formatInstant } from '@/i18n/formatters';
 import { redeemCode } from '@/services/redemptions.service';
 
@@ -18,14 +19,9 @@ interface RedemptionConfirmationProps {
   onDone(): void;
 }
 
-/** `crypto.randomUUID` is absent over plain HTTP. */
-function createIdempotencyKey(): string {
-  return crypto.getRandomValues(new Uint32Array(4)).join('-');
-}
-
 export function RedemptionConfirmation({ placeId, code, onDone }: RedemptionConfirmationProps): ReactElement {
   const { t } = useTranslation();
-  const [idempotencyKey] = useState(createIdempotencyKey);
+  const idempotencyKey = useIdempotencyKey();
   const redemption = useMutation({ mutationFn: () => redeemCode(placeId, code.value, idempotencyKey) });
 
   if (redemption.isSuccess) {

@@ -54,9 +54,11 @@ export const campaignRoutes: Route[] = [
     summary: 'Create a campaign',
     access: 'operator',
     body: createCampaignBodySchema,
+    acceptsIdempotencyKey: true,
     status: 201,
     response: campaignSchema,
-    handle: ({ dependencies, user, body }) => createCampaign(dependencies, user.id, body),
+    handle: ({ dependencies, user, body, idempotencyKey }) =>
+      createCampaign(dependencies, user.id, body, idempotencyKey),
   }),
   defineRoute({
     method: 'post',

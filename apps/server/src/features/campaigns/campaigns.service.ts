@@ -7,6 +7,7 @@ import {
   type Page,
   type Position,
 } from '@semt/domain';
+import type { PoolClient } from 'pg';
 import { z } from 'zod';
 
 import type { Database } from '../../database/query';
@@ -15,6 +16,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, requireRecord } from '../../http/api-error';
 import { createPage, decodeCursor, instantCursorSchema, PAGE_QUERY_LIMIT } from '../../http/paging';
 import { recordAuditEntry } from '../audit/audit.queries';
+import { createRecordOnce } from '../idempotency/idempotency.service';
 import {
   closeCampaignPeriod,
   findCampaign,
@@ -61,20 +63,32 @@ export async function getOperatorCampaignPage({ pool, clock }: Dependencies, cur
   return createPage(campaigns, ({ endsAt, id }) => [endsAt, id]);
 }
 
+async function addCampaign(
+  client: PoolClient,
+  operatorId: string,
+  body: CreateCampaignBody,
+  now: Date,
+): Promise<string> {
+  const campaignId = await insertCampaign(client, body);
+  const insertedVenueIds = await insertCampaignVenues(client, campaignId, body.venueIds);
+  const unknownVenueId = body.venueIds.find((venueId) => !insertedVenueIds.includes(venueId));
+  if (unknownVenueId) {
+    throw new ApiError('invalid_value', `venueIds contains ${unknownVenueId}, which is unknown or archived`);
+  }
+  await recordAuditEntry(client, { actorId: operatorId, action: 'campaign.create', recordId: campaignId }, now);
+  return campaignId;
+}
+
 export function createCampaign(
   { pool, clock }: Dependencies,
   operatorId: string,
   body: CreateCampaignBody,
+  idempotencyKey?: string,
 ): Promise<Campaign> {
   return runInTransaction(pool, async (client) => {
     const now = clock.now();
-    const campaignId = await insertCampaign(client, body);
-    const insertedVenueIds = await insertCampaignVenues(client, campaignId, body.venueIds);
-    const unknownVenueId = body.venueIds.find((venueId) => !insertedVenueIds.includes(venueId));
-    if (unknownVenueId) {
-      throw new ApiError('invalid_value', `venueIds contains ${unknownVenueId}, which is unknown or archived`);
-    }
-    await recordAuditEntry(client, { actorId: operatorId, action: 'campaign.create', recordId: campaignId }, now);
+    const scope = { userId: operatorId, operation: 'campaign', idempotencyKey } as const;
+    const campaignId = await createRecordOnce(client, scope, () => addCampaign(client, operatorId, body, now));
     return getCampaign(client, campaignId, null, now);
   });
 }

@@ -91,6 +91,16 @@ describe('GET /home', () => {
 });
 
 describe('POST /admin/campaigns', () => {
+  it('creates one campaign for a repeated idempotency key', async () => {
+    const operator = await createTestOperator();
+    const body = buildCampaignBody({ title: 'Free baklava', venueIds: [(await createTestPlace()).id] });
+
+    await operator.post('/admin/campaigns').set('Idempotency-Key', 'key-1').send(body).expect(201);
+    await operator.post('/admin/campaigns').set('Idempotency-Key', 'key-1').send(body).expect(201);
+
+    expect(await listCampaignTitles()).toEqual(['Free baklava']);
+  });
+
   it.each([
     ['an unknown venue', { venueIds: [randomUUID()] }],
     ['an end before the start', { endsAt: '2026-12-31T00:00:00Z' }],

@@ -4,7 +4,7 @@ import { executeStatement, queryOptionalRow } from '../../database/query';
 
 export interface IdempotencyScope {
   userId: string;
-  operation: 'reservation' | 'review' | 'code' | 'route' | 'redemption';
+  operation: 'reservation' | 'review' | 'code' | 'route' | 'redemption' | 'place' | 'campaign';
   idempotencyKey: string | undefined;
 }
 

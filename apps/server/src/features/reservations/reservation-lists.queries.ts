@@ -21,6 +21,7 @@ export interface ReservationFilter {
   status?: ReservationStatus[];
   date?: string;
   period?: 'upcoming' | 'past';
+  isFuture?: true;
   isUnanswered?: true;
   isReminderDue?: true;
 }
@@ -57,6 +58,7 @@ function buildFilterSql(parameters: SqlParameters, filter: ReservationFilter, no
     filter.date && buildDateSql(parameters, filter.date, now),
     filter.period === 'upcoming' && buildUpcomingSql(parameters, now),
     filter.period === 'past' && `not (${buildUpcomingSql(parameters, now)})`,
+    filter.isFuture && `date_time > ${parameters.add(now, 'timestamptz')}`,
     filter.isUnanswered && `status = 'pending' and date_time <= ${parameters.add(now, 'timestamptz')}`,
     filter.isReminderDue && `remind_at <= ${parameters.add(now, 'timestamptz')}`,
   ];

@@ -1,4 +1,4 @@
-import type { Reservation } from '@semt/domain';
+import { OPEN_RESERVATION_STATUSES, type Reservation } from '@semt/domain';
 import type { PoolClient } from 'pg';
 
 import type { Dependencies } from '../../dependencies';
@@ -53,9 +53,8 @@ export async function notifyStaffOfDeletedAccount(
   client: PoolClient,
   userId: string,
 ): Promise<void> {
-  const now = dependencies.clock.now();
-  const reservations = await listReservations(client, { userId, period: 'upcoming' }, now);
-  for (const reservation of reservations.filter(({ dateTime }) => new Date(dateTime) > now)) {
+  const filter = { userId, status: OPEN_RESERVATION_STATUSES, isFuture: true } as const;
+  for (const reservation of await listReservations(client, filter, dependencies.clock.now())) {
     await notifyStaff(dependencies, client, reservation, 'cancelled');
   }
 }

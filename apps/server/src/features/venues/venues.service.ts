@@ -9,6 +9,7 @@ import {
   type PlaceLabel,
   type StaffPlace,
 } from '@semt/domain';
+import type { PoolClient } from 'pg';
 import { z } from 'zod';
 
 import type { Database } from '../../database/query';
@@ -18,8 +19,10 @@ import { ApiError, requireRecord } from '../../http/api-error';
 import { createPage, decodeCursor } from '../../http/paging';
 import { recordAuditEntry } from '../audit/audit.queries';
 import { refreshTransit } from '../geography/stops.queries';
+import { createRecordOnce } from '../idempotency/idempotency.service';
 import { lockPlaceRecords, savePlaces } from '../places/place-records.queries';
 import { getPlace } from '../places/places.queries';
+import { cancelArchivedPlaceReservations } from '../reservations/archived-place-reservations';
 import { applyPlaceEdit, hasLocationChanged, locatePlace, type PlaceEdit } from './place-edits';
 import { getStaffOnlyFields, listArchivedPlaceLabels, updateOccupancy } from './venues.queries';
 
@@ -46,34 +49,41 @@ export async function getStaffPlace(database: Database, placeId: string, now: Da
   return { ...(await getPlace(database, placeId, now)), ...(await getStaffOnlyFields(database, placeId)) };
 }
 
+async function addPlace(client: PoolClient, actorId: string, creation: PlaceCreation, now: Date): Promise<string> {
+  const id = randomUUID();
+  const { name, category, lat, lng, district, ...details } = creation;
+  const location = await locatePlace(client, { lat, lng, district });
+  const place = applyPlaceEdit({ ...NEW_PLACE_DEFAULTS, ...location, id, name, category, lat, lng }, details);
+
+  await savePlaces(client, [place]);
+  await refreshTransit(client, [id]);
+  await recordAuditEntry(client, { actorId, action: 'place.create', recordId: id }, now);
+  return id;
+}
+
 export function createPlace(
   { pool, clock }: Dependencies,
   actorId: string,
   creation: PlaceCreation,
+  idempotencyKey?: string,
 ): Promise<StaffPlace> {
   return runInTransaction(pool, async (client) => {
     const now = clock.now();
-    const id = randomUUID();
-    const { name, category, lat, lng, district, ...details } = creation;
-    const location = await locatePlace(client, { lat, lng, district });
-    const place = applyPlaceEdit({ ...NEW_PLACE_DEFAULTS, ...location, id, name, category, lat, lng }, details);
-
-    await savePlaces(client, [place]);
-    await refreshTransit(client, [id]);
-    await recordAuditEntry(client, { actorId, action: 'place.create', recordId: id }, now);
-    return getStaffPlace(client, id, now);
+    const scope = { userId: actorId, operation: 'place', idempotencyKey } as const;
+    const placeId = await createRecordOnce(client, scope, () => addPlace(client, actorId, creation, now));
+    return getStaffPlace(client, placeId, now);
   });
 }
 
 export function editPlace(
-  { pool, clock }: Dependencies,
+  dependencies: Dependencies,
   actorId: string,
   placeId: string,
   edit: PlaceEdit,
   action: `place.${string}` = 'place.update',
 ): Promise<StaffPlace> {
-  return runInTransaction(pool, async (client) => {
-    const now = clock.now();
+  return runInTransaction(dependencies.pool, async (client) => {
+    const now = dependencies.clock.now();
     const [record] = await lockPlaceRecords(client, [placeId]);
     const place = requireRecord(record, 'placeId', placeId);
     const editedPlace = applyPlaceEdit(place, edit);
@@ -83,6 +93,9 @@ export function editPlace(
       await refreshTransit(client, [placeId]);
     } else {
       await savePlaces(client, [editedPlace]);
+    }
+    if (edit.isArchived) {
+      await cancelArchivedPlaceReservations(dependencies, client, placeId, now);
     }
     await recordAuditEntry(client, { actorId, action, recordId: placeId }, now);
     return getStaffPlace(client, placeId, now);

@@ -33,6 +33,16 @@ describe('POST /admin/places', () => {
     expect((await guest.get('/places?q=rihtim')).body.items).toMatchObject([{ id: body.id }]);
   });
 
+  it('adds one place for a repeated idempotency key', async () => {
+    const operator = await createTestOperator();
+    const creation = { name: 'Rıhtım Kahvesi', category: 'cafe', ...KARAKOY };
+
+    await operator.post('/admin/places').set('Idempotency-Key', 'key-1').send(creation).expect(201);
+    await operator.post('/admin/places').set('Idempotency-Key', 'key-1').send(creation).expect(201);
+
+    expect((await guest.get('/places')).body.items).toMatchObject([{ name: 'Rıhtım Kahvesi' }]);
+  });
+
   it.each([
     ['position_outside_city', { lat: 28.9747, lng: 41.0226 }],
     ['hours_required', { features: { reservation: true } }],
