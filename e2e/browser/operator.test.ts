@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { createRedeemedCode, createTestCampaign, createTestReview, readRecord } from './support/records';
+import { createRedeemedCode, createTestCampaign, createTestReview, operator, readRecord } from './support/records';
 
 test('finds a place by name', async ({ page, panel, venue }) => {
   await panel.openPage('/');
@@ -25,6 +25,27 @@ test('adds a place', async ({ page, panel }) => {
     lat: 40.99,
     lng: 29.025,
   });
+});
+
+test('opens the first place when adding is retried after a lost response', async ({ page, panel }) => {
+  let firstPlace;
+  await page.route(
+    (url) => url.pathname === '/admin/places',
+    async (route) => {
+      firstPlace = await (await route.fetch()).json();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await panel.openPage('/admin/places');
+  await panel.clickButton('Add place');
+  await panel.fillFields({ Name: 'İskele Çaycısı', District: 'Kadıköy', Latitude: '40.99', Longitude: '29.025' });
+  await panel.clickButton('Save');
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+
+  await panel.submitSheet();
+
+  await expect(page).toHaveURL(`/panel/admin/places/${firstPlace.id}`);
 });
 
 test('archives a place and restores it from the archive', async ({ page, panel, venue }) => {
@@ -129,5 +150,17 @@ test('hides a reported review', async ({ page, panel, venue, staff }) => {
   await panel.submitSheet('Hide review');
   await page.getByText('Hidden', { exact: true }).click();
 
-  await expect(card.getByRole('button')).toHaveText(['Restore']);
+  await expect(card.getByRole('button')).toHaveText(['Restore', 'Delete author’s account']);
+});
+
+test("deletes the account of a hidden review's author", async ({ page, panel, venue }) => {
+  await operator.patch(`/admin/reviews/${(await createTestReview(venue)).id}`, { status: 'hidden' });
+  await panel.openPage('/admin/reviews');
+  await page.getByText('Hidden', { exact: true }).click();
+  const card = page.getByRole('article', { name: venue.name });
+
+  await card.getByRole('button', { name: 'Delete author’s account' }).click();
+  await panel.submitSheet('Delete account permanently');
+
+  await expect(card).toBeHidden();
 });

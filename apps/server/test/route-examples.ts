@@ -1,5 +1,5 @@
 import { requestReservation, TOMORROW_19_00 } from './test-reservations';
-import { createTestImage, createTestReview, uploadPhoto } from './test-reviews';
+import { createTestImage, createTestReview, setReviewStatus, uploadPhoto } from './test-reviews';
 import { buildCampaignBody, createRewardFactories, createTestCode } from './test-rewards';
 import { createSignInHelpers } from './test-sign-in';
 
@@ -65,6 +65,8 @@ export function createRouteExamples(testServer, appleServer) {
   const createCode = async (records) => createTestCode(records.explorer, await createAffordableCampaign(records));
   const createReservation = async ({ explorer, venue }) => (await requestReservation(explorer, venue).expect(201)).body;
   const createReview = ({ explorer, venue }) => createTestReview(explorer, venue);
+  const createHiddenReview = async (records) =>
+    (await setReviewStatus(records.operator, await createReview(records), 'hidden')).body;
   const createRedemptionExample = async (records) => ({ body: { codeValue: (await createCode(records)).value } });
   const defineRecordExample = (createRecord, body?) => async (records) => ({
     params: { id: (await createRecord(records)).id },
@@ -101,6 +103,7 @@ export function createRouteExamples(testServer, appleServer) {
     'DELETE /reviews/:id': defineRecordExample(createReview),
     'POST /reviews/:id/reports': defineRecordExample(createReview, { reason: 'Advertising' }),
     'PATCH /admin/reviews/:id': defineRecordExample(createReview, { status: 'hidden' }),
+    'DELETE /admin/reviews/:id/author': defineRecordExample(createHiddenReview),
 
     'GET /campaigns': (records) => createCampaign(records).then(() => ({ query: POSITION })),
     'GET /campaigns/:id': (records) => createCampaign(records).then(({ id }) => ({ params: { id }, query: POSITION })),

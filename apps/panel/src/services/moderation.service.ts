@@ -8,7 +8,7 @@ import {
   type Review,
 } from '@semt/domain';
 
-import { requestJson } from '@/api/api-client';
+import { requestJson, sendRequest } from '@/api/api-client';
 
 export type ReviewListName = 'queue' | 'hidden';
 
@@ -19,4 +19,8 @@ export function listReviews(listName: ReviewListName, cursor: string): Promise<P
 
 export function moderateReview(reviewId: string, json: ModerateReviewBody): Promise<Review> {
   return requestJson(reviewSchema, `/admin/reviews/${reviewId}`, { method: 'PATCH', json });
+}
+
+export async function deleteReviewAuthor(reviewId: string): Promise<void> {
+  await sendRequest(`/admin/reviews/${reviewId}/author`, { method: 'DELETE' });
 }

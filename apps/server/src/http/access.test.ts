@@ -110,6 +110,7 @@ const EXPECTED_STATUSES = {
   'GET /admin/campaigns/:id/redemptions': [401, 403, 403, 403, 403, 200],
   'GET /admin/reviews': [401, 403, 403, 403, 403, 200],
   'PATCH /admin/reviews/:id': [401, 403, 403, 403, 403, 200],
+  'DELETE /admin/reviews/:id/author': [401, 403, 403, 403, 403, 204],
 };
 
 async function callRoute(route, createCaller) {

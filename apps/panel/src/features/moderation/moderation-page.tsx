@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
 import { PagedList } from '@/components/paged-list';
 import { usePagedQuery } from '@/hooks/use-paged-query';
-import { listReviews, moderateReview, type ReviewListName } from '@/services/moderation.service';
+import { deleteReviewAuthor, listReviews, moderateReview, type ReviewListName } from '@/services/moderation.service';
 
 import { ReviewCard } from './review-card';
 
@@ -19,6 +19,7 @@ export function ModerationPage(): ReactElement {
   const { t } = useTranslation();
   const [listName, setListName] = useState<ReviewListName>('queue');
   const [reviewIdToHide, setReviewIdToHide] = useState<string>();
+  const [authorDeletionReviewId, setAuthorDeletionReviewId] = useState<string>();
   const query = usePagedQuery(queryKeys.reviews(listName), (cursor) => listReviews(listName, cursor));
 
   return (
@@ -32,7 +33,12 @@ export function ModerationPage(): ReactElement {
       <PagedList
         query={query}
         renderItem={(review) => (
-          <ReviewCard key={review.id} review={review} onHide={() => setReviewIdToHide(review.id)} />
+          <ReviewCard
+            key={review.id}
+            review={review}
+            onHide={() => setReviewIdToHide(review.id)}
+            onDeleteAuthor={() => setAuthorDeletionReviewId(review.id)}
+          />
         )}
         emptyState={
           <EmptyState
@@ -51,6 +57,17 @@ export function ModerationPage(): ReactElement {
           onClose={() => setReviewIdToHide(undefined)}
         >
           <Text>{t('moderation.hideHint')}</Text>
+        </ConfirmSheet>
+      )}
+      {authorDeletionReviewId && (
+        <ConfirmSheet
+          title={t('moderation.deleteAuthorTitle')}
+          confirmLabel={t('moderation.deleteAuthorSubmit')}
+          successMessage={t('moderation.deleteAuthorDone')}
+          onConfirm={() => deleteReviewAuthor(authorDeletionReviewId)}
+          onClose={() => setAuthorDeletionReviewId(undefined)}
+        >
+          <Text>{t('moderation.deleteAuthorHint')}</Text>
         </ConfirmSheet>
       )}
     </Page>

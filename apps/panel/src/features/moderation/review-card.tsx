@@ -41,7 +41,13 @@ function ReviewContent({ review: { stars, text, gallery, reports } }: { review: 
   );
 }
 
-export function ReviewCard({ review, onHide }: { review: ModeratedReview; onHide(): void }): ReactElement {
+interface ReviewCardProps {
+  review: ModeratedReview;
+  onHide(): void;
+  onDeleteAuthor(): void;
+}
+
+export function ReviewCard({ review, onHide, onDeleteAuthor }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const isHidden = review.status === 'hidden';
   const approval = useSave({
@@ -81,6 +87,11 @@ export function ReviewCard({ review, onHide }: { review: ModeratedReview; onHide
             {t(isHidden ? 'moderation.restore' : 'moderation.approve')}
           </Button>
         </Group>
+        {isHidden && (
+          <Button variant="subtle" data-tone="error" onClick={onDeleteAuthor}>
+            {t('moderation.deleteAuthor')}
+          </Button>
+        )}
       </Stack>
     </Card>
   );

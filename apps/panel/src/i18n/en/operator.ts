@@ -12,7 +12,8 @@ export const places = {
   manage: 'Edit details, hours and menu',
   archive: 'Archive place',
   archiveTitle: 'Archive this place?',
-  archiveHint: '{{name}} leaves the app’s lists and takes no new reservations. You can restore it later.',
+  archiveHint:
+    '{{name}} leaves the app’s lists and its future reservations are cancelled; guests are notified. Restoring it later doesn’t bring them back.',
   archiveDone: 'Place archived',
   restore: 'Restore place',
   restored: 'Place restored',
@@ -96,4 +97,10 @@ export const moderation = {
   hideHint: 'It leaves the app, and its author loses its points. You can restore it later.',
   hideSubmit: 'Hide review',
   hideDone: 'Review hidden',
+  deleteAuthor: 'Delete author’s account',
+  deleteAuthorTitle: 'Delete this author’s account?',
+  deleteAuthorHint:
+    'All their reviews, photos, points, codes and reservations are deleted. This can’t be undone, so keep it for serious or repeated abuse.',
+  deleteAuthorSubmit: 'Delete account permanently',
+  deleteAuthorDone: 'Account deleted',
 };

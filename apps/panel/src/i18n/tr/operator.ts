@@ -12,7 +12,8 @@ export const places = {
   manage: 'Bilgi, saat ve menüyü düzenle',
   archive: 'Mekânı arşivle',
   archiveTitle: 'Mekân arşivlensin mi?',
-  archiveHint: '{{name}} uygulamadaki listelerden çıkar ve yeni rezervasyon almaz. Sonradan geri alabilirsin.',
+  archiveHint:
+    '{{name}} uygulamadaki listelerden çıkar; yaklaşan rezervasyonları iptal edilir ve misafirlere bildirilir. Mekânı arşivden çıkarabilirsin ama rezervasyonlar geri gelmez.',
   archiveDone: 'Mekân arşivlendi',
   restore: 'Arşivden çıkar',
   restored: 'Mekân arşivden çıkarıldı',
@@ -95,4 +96,10 @@ export const moderation = {
   hideHint: 'Yorum uygulamadan kalkar, kazandırdığı puan geri alınır. Sonradan yeniden yayımlayabilirsin.',
   hideSubmit: 'Yorumu gizle',
   hideDone: 'Yorum gizlendi',
+  deleteAuthor: 'Yazarın hesabını sil',
+  deleteAuthorTitle: 'Yazarın hesabı silinsin mi?',
+  deleteAuthorHint:
+    'Tüm yorumları, fotoğrafları, puanları, kodları ve rezervasyonları silinir. Geri alınamaz; yalnızca ağır ya da tekrarlanan ihlallerde kullan.',
+  deleteAuthorSubmit: 'Hesabı kalıcı olarak sil',
+  deleteAuthorDone: 'Hesap silindi',
 };

@@ -9,7 +9,7 @@ import {
 } from '@semt/domain';
 
 import { defineRoute, type Route } from '../../http/route';
-import { listModeratedReviews, moderateReview, reportReview } from './moderation.service';
+import { deleteReviewAuthor, listModeratedReviews, moderateReview, reportReview } from './moderation.service';
 
 export const moderationRoutes: Route[] = [
   defineRoute({
@@ -40,5 +40,13 @@ export const moderationRoutes: Route[] = [
     body: moderateReviewBodySchema,
     response: reviewSchema,
     handle: ({ dependencies, user, params, body }) => moderateReview(dependencies, user.id, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/admin/reviews/:id/author',
+    summary: "Delete the account of a hidden review's author, with all its records",
+    access: 'operator',
+    params: idParamsSchema,
+    handle: ({ dependencies, user, params }) => deleteReviewAuthor(dependencies, user.id, params.id),
   }),
 ];

@@ -6,11 +6,14 @@ import { lockUser } from '../../database/user-lock';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, requireRecord } from '../../http/api-error';
 import { decodeCursor, instantCursorSchema } from '../../http/paging';
+import { deleteAccount } from '../account-deletion/account-deletion.service';
 import { recordAuditEntry } from '../audit/audit.queries';
 import { consumeRateLimit } from '../rate-limits/rate-limits.service';
 import { createReviewPage } from '../reviews/review-columns';
 import { applyReviewEffects } from '../reviews/review-effects';
 import { getReview } from '../reviews/reviews.service';
+import { isOperator } from '../roles/roles.queries';
+import { getUser } from '../users/users.queries';
 import {
   insertReport,
   listHiddenReviewRows,
@@ -47,6 +50,20 @@ export function moderateReview(
     // The effects change the URLs of the review's photos.
     return getReview(client, reviewId);
   });
+}
+
+export async function deleteReviewAuthor(dependencies: Dependencies, actorId: string, reviewId: string): Promise<void> {
+  const { pool } = dependencies;
+  const { userId, status } = await getReview(pool, reviewId);
+  if (status !== 'hidden') {
+    throw new ApiError('not_found', `reviewId=${reviewId} has status=${status}, expected hidden`);
+  }
+  const author = await getUser(pool, userId);
+  // The deletion would remove the role, which only the CLI can grant again.
+  if (await isOperator(pool, author.email)) {
+    throw new ApiError('forbidden', `userId=${userId} is an operator, whose account only its owner can delete`);
+  }
+  await deleteAccount(dependencies, author, { actorId, action: 'review.deleteAuthor', recordId: reviewId });
 }
 
 export function reportReview({ pool, clock }: Dependencies, report: ReviewReport): Promise<void> {

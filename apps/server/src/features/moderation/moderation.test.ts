@@ -10,7 +10,7 @@ import {
 } from '../../../test/test-reviews';
 import { startTestServer } from '../../../test/test-server';
 
-const { guest, clock, createTestUser, createTestPlace, createTestOperator } = await startTestServer();
+const { guest, pool, clock, createTestUser, createTestPlace, createTestOperator } = await startTestServer();
 
 let author;
 let operator;
@@ -96,6 +96,34 @@ describe('decisions', () => {
 
     expect(await listItems(author, '/me/point-transactions')).toMatchObject([{ type: 'review', amount: 20 }]);
     expect(await getAvailablePoints(author)).toBe(20);
+  });
+});
+
+describe("deleting an author's account", () => {
+  it("removes all of the author's reviews and records the operator", async () => {
+    await createTestReview(author, place);
+    const review = await createTestReview(author, await createTestPlace());
+    await setReviewStatus(operator, review, 'hidden');
+
+    await operator.delete(`/admin/reviews/${review.id}/author`).expect(204);
+
+    expect(await author.get('/me')).toBeApiError(401, 'unauthenticated');
+    expect(await listItems(guest, `/places/${place.id}/reviews`)).toEqual([]);
+    const { rows } = await pool.query(`select actor_id from audit_entries where action = 'review.deleteAuthor'`);
+    expect(rows).toEqual([{ actor_id: operator.id }]);
+  });
+
+  it('answers 404 for a review that is not hidden', async () => {
+    const review = await createTestReview(author, place);
+
+    expect(await operator.delete(`/admin/reviews/${review.id}/author`)).toBeApiError(404, 'not_found');
+  });
+
+  it('refuses an author who is an operator', async () => {
+    const review = await createTestReview(await createTestOperator(), place);
+    await setReviewStatus(operator, review, 'hidden');
+
+    expect(await operator.delete(`/admin/reviews/${review.id}/author`)).toBeApiError(403, 'forbidden');
   });
 });
 
