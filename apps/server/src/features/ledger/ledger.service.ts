@@ -6,6 +6,7 @@ import {
   EARNED_POINTS,
   type Code,
   type EarningType,
+  type Review,
   type Streak,
 } from '@semt/domain';
 import type { PoolClient } from 'pg';
@@ -54,13 +55,12 @@ export async function awardStreakPoints(client: PoolClient, userId: string, stre
 /** Takes back everything that the review has earned, its verified bonus included. */
 export async function reverseReviewPoints(
   client: PoolClient,
-  userId: string,
-  reviewId: string,
+  { id, userId, placeId }: Pick<Review, 'id' | 'userId' | 'placeId'>,
   now: Date,
 ): Promise<void> {
-  const earnedPoints = await sumPointsOfSource(client, userId, reviewId);
+  const earnedPoints = await sumPointsOfSource(client, userId, id);
   if (earnedPoints > 0) {
-    await recordEntry(client, { userId, type: 'reviewReversal', amount: -earnedPoints, sourceId: reviewId }, now);
+    await recordEntry(client, { userId, type: 'reviewReversal', amount: -earnedPoints, sourceId: id, placeId }, now);
   }
 }
 

@@ -33,7 +33,7 @@ export async function applyReviewEffects(client: PoolClient, review: ReviewState
     await awardReviewPoints(client, review, now);
     await awardBadges(client, review.userId, now);
   } else {
-    await reverseReviewPoints(client, review.userId, review.id, now);
+    await reverseReviewPoints(client, review, now);
   }
 
   // These lock the place's row, which all its reviewers share, so they run last.

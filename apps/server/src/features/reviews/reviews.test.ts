@@ -159,7 +159,7 @@ describe('deleting', () => {
     await user.delete(`/reviews/${review.id}`);
 
     expect(await listItems(user, '/me/point-transactions')).toMatchObject([
-      { type: 'reviewReversal', amount: -50 },
+      { type: 'reviewReversal', amount: -50, placeName: 'Test Place' },
       { type: 'verifiedBonus', amount: 30 },
       { type: 'review', amount: 20 },
     ]);
