@@ -95,7 +95,7 @@ function createVerificationScene(state: string, location: Partial<LocationScript
     email,
     device: { location },
     async interact(context) {
-      await context.page.getByRole('link').scrollIntoViewIfNeeded();
+      await context.page.getByText(context.texts.reviewEditor.tags.hint).scrollIntoViewIfNeeded();
       await pressButton(context, context.texts.verification.offer.action);
     },
   };

@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button, Column, Row, Text } from '@/components/ui';
 import type { DraftPhoto } from '@/store/review-draft-store';
 
+import { TermsNotice } from './terms-notice';
+
 interface PostFooterProps {
   photos: DraftPhoto[];
   isVerified: boolean;
@@ -52,6 +54,7 @@ export function PostFooter({
           onPress={onPost}
         />
       </Row>
+      <TermsNotice />
     </>
   );
 }

@@ -15,7 +15,6 @@ import { updateReviewDraft, useReviewDraft, type ReviewDraft } from '@/store/rev
 import { PhotoField } from './photo-field';
 import { PostFooter } from './post-footer';
 import { StarInput } from './star-input';
-import { TermsNotice } from './terms-notice';
 import { usePickPhotos } from './use-pick-photos';
 import { countCharacters, validateDraft } from './validate-draft';
 
@@ -112,7 +111,6 @@ export function ReviewForm({ place, isVerified, verificationCard }: ReviewFormPr
             ))}
           </ChipGroup>
         </Section>
-        <TermsNotice />
       </Column>
     </ScrollScreen>
   );

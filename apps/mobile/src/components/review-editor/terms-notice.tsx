@@ -6,20 +6,21 @@ import { Text, Touchable } from '@/components/ui';
 import { openLegalDocument } from '@/lib/legal-documents';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
+/** The footer's own spacing completes the touch target. */
+const HIT_SLOP = 8;
+
 export function TermsNotice(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Touchable role="link" style={styles.notice} onPress={() => openLegalDocument('terms')}>
-      <Text variant="detail" color="textMuted" align="center">
-        {t('reviewEditor.terms.notice')}
-      </Text>
-      <Text variant="label" color="accent" align="center">
-        {t('reviewEditor.terms.link')}
+    <Touchable role="link" hitSlop={HIT_SLOP} style={styles.link} onPress={() => openLegalDocument('terms')}>
+      <Text variant="caption" color="textMuted" align="center" style={styles.text}>
+        {t('reviewEditor.terms')}
       </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: MIN_TOUCH_SIZE },
+  link: { minHeight: MIN_TOUCH_SIZE - 2 * HIT_SLOP, justifyContent: 'center' },
+  text: { textDecorationLine: 'underline' },
 });

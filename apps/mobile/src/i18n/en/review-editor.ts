@@ -30,7 +30,7 @@ export const reviewEditor = {
     rejected: 'Photo {{position}} isn’t a readable image. Remove it to post.',
   },
   tags: { title: 'What’s it like?', hint: 'Optional. Your picks help others find it.' },
-  terms: { notice: 'Reviews are public. By posting you accept the terms of use.', link: 'Read the terms' },
+  terms: 'By posting you accept the terms of use.',
   earnings: { label: 'You’ll earn', points: '{{points}} points' },
   post: 'Post review',
   invalid: 'Fix the fields marked above to post.',

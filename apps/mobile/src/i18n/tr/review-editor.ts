@@ -32,10 +32,7 @@ export const reviewEditor: Catalogue['reviewEditor'] = {
     rejected: '{{position}}. dosya fotoğraf olarak açılamadı. Paylaşmak için onu kaldır.',
   },
   tags: { title: 'Nasıl bir yer?', hint: 'İstersen seç; başkalarının burayı bulmasına yardım eder.' },
-  terms: {
-    notice: 'Yorumlar herkese açıktır. Paylaşarak kullanım koşullarını kabul etmiş olursun.',
-    link: 'Koşulları oku',
-  },
+  terms: 'Paylaşarak kullanım koşullarını kabul etmiş olursun.',
   earnings: { label: 'Kazanacağın', points: '{{points}} puan' },
   post: 'Yorumu paylaş',
   invalid: 'Paylaşmak için yukarıda işaretli alanları düzelt.',
