@@ -63,6 +63,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           keyExtractor={({ id }) => id}
           renderItem={renderPage}
           windowSize={3}
+          maxScale={3}
           onIndexChange={setIndex}
           onSwipe={(direction) => direction === 'down' && onClose()}
         />

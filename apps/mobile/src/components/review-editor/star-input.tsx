@@ -38,7 +38,7 @@ export function StarInput({ stars, error, onChange }: StarInputProps): ReactNode
         ))}
       </Row>
       <Text variant="bodyStrong" color={error ? 'error' : 'textMuted'} align="center">
-        {error ?? t(`reviewEditor.stars.${selectedValue ?? 'prompt'}`)}
+        {error ?? t(selectedValue ? `reviewEditor.stars.rating${selectedValue}` : 'reviewEditor.stars.prompt')}
       </Text>
     </Column>
   );

@@ -3,11 +3,11 @@ export const reviewEditor = {
   stars: {
     prompt: 'How was it?',
     missing: 'Choose a star rating.',
-    1: 'Poor',
-    2: 'Not great',
-    3: 'Okay',
-    4: 'Very good',
-    5: 'Loved it',
+    rating1: 'Poor',
+    rating2: 'Not great',
+    rating3: 'Okay',
+    rating4: 'Very good',
+    rating5: 'Loved it',
   },
   text: {
     label: 'Your experience',

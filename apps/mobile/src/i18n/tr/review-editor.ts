@@ -5,11 +5,11 @@ export const reviewEditor: Catalogue['reviewEditor'] = {
   stars: {
     prompt: 'Nasıldı?',
     missing: 'Kaç yıldız verdiğini seç.',
-    1: 'Kötüydü',
-    2: 'Pek sevmedim',
-    3: 'İdare eder',
-    4: 'Çok iyiydi',
-    5: 'Bayıldım',
+    rating1: 'Kötüydü',
+    rating2: 'Pek sevmedim',
+    rating3: 'İdare eder',
+    rating4: 'Çok iyiydi',
+    rating5: 'Bayıldım',
   },
   text: {
     label: 'Deneyimin',
