@@ -3,17 +3,20 @@ import type { AssistantCard } from '@semt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlaceCard } from '@/components/places/place-card';
 import { PlaceRow } from '@/components/places/place-row';
 import { useAddToRoute } from '@/components/routes/use-add-to-route';
 import { Badge, Button, ButtonRow, Card, Column, Icon, Text } from '@/components/ui';
 import { useSetPlaceInList } from '@/hooks/mutations/use-user-lists';
 import { useUser } from '@/hooks/queries/use-user';
 import { useUserLocation } from '@/hooks/queries/use-user-location';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 
 /** Both actions are confirmed on the card itself, because a toast would cover the chat's input. */
 export function SuggestionCard({ card: { place, reason, unconfirmedLabels } }: { card: AssistantCard }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { position } = useUserLocation();
   const { label, isInRoute, addToRoute } = useAddToRoute(place);
   const { mutate, isPending } = useSetPlaceInList('disliked-places');
@@ -33,7 +36,11 @@ export function SuggestionCard({ card: { place, reason, unconfirmedLabels } }: {
   }
   return (
     <Card style={styles.card}>
-      <PlaceRow place={place} position={position} action={false} />
+      {isNarrow ? (
+        <PlaceCard place={place} position={position} />
+      ) : (
+        <PlaceRow place={place} position={position} action={false} />
+      )}
       <Column style={styles.card}>
         <Text variant="label" color="accent">
           {reason}

@@ -1,14 +1,11 @@
 import { makeStyles } from '@rneui/themed';
 import type { PlaceSummary } from '@semt/domain';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { PlaceCover } from '@/components/places/place-cover';
 import { usePlaceText } from '@/components/places/use-place-text';
 import { Column, Text, Touchable } from '@/components/ui';
-
-/** Larger text needs the cover's width for the name. */
-const MAX_COVER_FONT_SCALE = 1.3;
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 
 interface StopRowProps {
   place: PlaceSummary;
@@ -20,11 +17,11 @@ interface StopRowProps {
 export function StopRow({ place, caption, onPress }: StopRowProps): ReactNode {
   const styles = useStyles();
   const { formatName, formatSubtitle } = usePlaceText();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Touchable style={styles.row} onPress={onPress}>
-      {fontScale <= MAX_COVER_FONT_SCALE && <PlaceCover place={place} style={styles.cover} />}
+      {!isNarrow && <PlaceCover place={place} style={styles.cover} />}
       <Column gap="xxs" style={styles.texts}>
         {caption !== undefined && (
           <Text variant="label" color="accent">
