@@ -1,9 +1,11 @@
-import type { Campaign, Code, CodeStatus, Page, PlaceSummary } from '@semt/domain';
+import type { Campaign, Code, CodeStatus, Page } from '@semt/domain';
 
+import { getSamplePlaceId } from '../../seed/sample-place-id';
 import { TEST_LOGINS } from '../../seed/test-logins';
 import type { Scene, SceneContext, SceneServer } from '../scene';
 
 const { email } = TEST_LOGINS.explorer;
+const REVIEWER_EMAIL = 'first-review@semt.test';
 
 async function getCampaignPath(server: SceneServer, campaignTitle: string): Promise<string> {
   const { data } = await (await server.signIn(email)).get<Page<Campaign>>('/campaigns');
@@ -33,16 +35,22 @@ async function createCodeWithFullVenue(server: SceneServer): Promise<Code> {
 }
 
 async function earnReviewPoints({ page, server, locale, texts }: SceneContext): Promise<void> {
-  const explorer = await server.signIn(email);
-  const { data: beaches } = await explorer.get<Page<PlaceSummary>>('/places', { params: { category: 'beach' } });
-  const placeId = beaches.items[locale === 'tr' ? 0 : 1]?.id;
-  await explorer.post(`/places/${placeId}/reviews`, { stars: 5, text: 'Hafta içi sabahları çok sakin oluyor.' });
+  const reviewer = await server.signIn(REVIEWER_EMAIL);
+  const placeId = getSamplePlaceId(locale === 'tr' ? 'palamar-kahve' : 'tekir-pencere');
+  await reviewer.post(`/places/${placeId}/reviews`, { stars: 5, text: 'Hafta içi sabahları çok sakin oluyor.' });
   await page.getByTestId('tab-bar').getByText(texts.common.tabs.rewards).click();
   await page.getByTestId('celebration').waitFor();
 }
 
 export default [
   { name: 'rewards-home', path: '/', email },
+  {
+    name: 'rewards-carousel',
+    path: '/',
+    email,
+    interact: ({ page, texts }) =>
+      page.getByText(texts.campaigns.nearby.title).evaluate((title) => title.scrollIntoView()),
+  },
   { name: 'rewards-campaigns', path: '/rewards', email },
   ...(['badges', 'earning'] as const).map((tabKey): Scene => ({
     name: `rewards-${tabKey}`,
@@ -53,7 +61,7 @@ export default [
   { name: 'rewards-new-account', path: '/rewards', email: TEST_LOGINS.newExplorer.email },
   { name: 'rewards-guest', path: '/rewards' },
   { name: 'rewards-history', path: '/points', email },
-  { name: 'rewards-celebration', path: '/', email, interact: earnReviewPoints },
+  { name: 'rewards-celebration', path: '/', email: REVIEWER_EMAIL, interact: earnReviewPoints },
   { name: 'campaign-affordable', path: (server) => getCampaignPath(server, 'Tatlı molası'), email },
   { name: 'campaign-missing-points', path: (server) => getCampaignPath(server, "Boğaz'da iki kişilik balık"), email },
   {

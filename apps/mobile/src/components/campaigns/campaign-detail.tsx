@@ -12,6 +12,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { CampaignFooter } from './campaign-footer';
 import { CampaignVenues } from './campaign-venues';
 import { CostLabel } from './cost-label';
+import { useCodeLifetimeText } from './use-code-lifetime-text';
 
 const COVER_HEIGHT = 210;
 
@@ -19,6 +20,7 @@ function CampaignContent({ campaign }: { campaign: Campaign }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const codeLifetimeText = useCodeLifetimeText(campaign);
   const status = getCampaignStatus(campaign, useNow());
   const date = formatDateTime(status === 'scheduled' ? campaign.startsAt : campaign.endsAt, 'long');
   const [nearestVenue] = campaign.venues;
@@ -35,11 +37,7 @@ function CampaignContent({ campaign }: { campaign: Campaign }): ReactNode {
       </Column>
       <ListGroup>
         <ListRow icon="calendar-outline" title={t(`campaigns.period.${status}`, { date })} />
-        <ListRow
-          icon="hourglass-outline"
-          title={t('campaigns.codeLifetime', { count: campaign.codeTtlHours })}
-          subtitle={t('campaigns.refundNote')}
-        />
+        <ListRow icon="hourglass-outline" title={codeLifetimeText} subtitle={t('campaigns.refundNote')} />
       </ListGroup>
       <CampaignVenues venues={campaign.venues} />
     </>

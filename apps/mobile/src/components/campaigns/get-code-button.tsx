@@ -9,6 +9,7 @@ import { useGuardedAction } from '@/hooks/use-guarded-action';
 import { translateError } from '@/i18n/translate-error';
 
 import { AllVenuesFullBanner } from './campaign-venues';
+import { useCodeLifetimeText } from './use-code-lifetime-text';
 
 /** The buttons that can replace this one share the id, so that any of them takes over a guest's tap after sign-in. */
 export const GET_CODE_ACTION_ID = 'get-code';
@@ -16,6 +17,7 @@ export const GET_CODE_ACTION_ID = 'get-code';
 export function GetCodeButton({ campaign }: { campaign: Campaign }): ReactNode {
   const { t } = useTranslation();
   const { formatPoints } = usePointsText();
+  const codeLifetimeText = useCodeLifetimeText(campaign);
   const [isConfirming, setIsConfirming] = useState(false);
   const createCode = useCreateCode();
   const openConfirmation = useGuardedAction(GET_CODE_ACTION_ID, () => {
@@ -29,7 +31,7 @@ export function GetCodeButton({ campaign }: { campaign: Campaign }): ReactNode {
       <ConfirmDialog
         isVisible={isConfirming && !createCode.isSuccess}
         title={t('campaigns.confirmation.title', { points: formatPoints(campaign.costPoints) })}
-        message={`${t('campaigns.codeLifetime', { count: campaign.codeTtlHours })}. ${t('campaigns.refundNote')}`}
+        message={`${codeLifetimeText}. ${t('campaigns.refundNote')}`}
         confirmLabel={t('campaigns.confirmation.confirm')}
         isLoading={createCode.isPending}
         onConfirm={() => createCode.mutate(campaign.id)}

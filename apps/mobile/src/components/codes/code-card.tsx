@@ -43,7 +43,7 @@ function ActiveCodeCard({ code: { id, expiresAt, campaign } }: { code: Code }): 
       <Perforation />
       <Column style={styles.venues}>
         {listedVenues.map((venue) => (
-          <Row key={venue.id} testID="code-venue" justify="space-between">
+          <Row key={venue.id} testID="code-venue" wrap justify="space-between">
             <Text color={venue.isQuotaFull ? 'textMuted' : 'text'}>{venue.name}</Text>
             {venue.isQuotaFull && <QuotaFullBadge />}
           </Row>

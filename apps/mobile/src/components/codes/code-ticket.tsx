@@ -45,27 +45,20 @@ export function CodeTicket({ code: { value, expiresAt, campaign } }: { code: Cod
               backgroundColor={colors.qrBackground}
             />
           </View>
-          <Text
-            aria-label={[...value].join(' ')}
-            variant="code"
-            color="qrForeground"
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text aria-label={[...value].join(' ')} variant="code" color="qrForeground" align="center">
             {value}
           </Text>
         </View>
       </GoldGradient>
       <Perforation />
       <Row wrap justify="space-between" style={styles.stub}>
-        <View>
+        <View style={styles.stubColumn}>
           <Text variant="caption" color="primary">
             {t('codes.timeLeft')}
           </Text>
           <Countdown expiresAt={expiresAt} variant="title" color="onImage" />
         </View>
-        <Column gap="xxs" align="flex-end">
+        <Column gap="xxs" style={styles.stubColumn}>
           <Row gap="xs">
             <Icon name={CODE_STATUS_STYLES.active.icon} size={14} color="primaryLight" />
             <Text variant="bodyStrong" color="primaryLight">
@@ -83,7 +76,7 @@ export function CodeTicket({ code: { value, expiresAt, campaign } }: { code: Cod
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   ticket: { overflow: 'hidden', borderRadius: radius.cover },
-  face: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xl },
+  face: { gap: spacing.md, paddingVertical: spacing.lg, paddingHorizontal: spacing.md },
   panel: {
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.lg,
@@ -91,5 +84,6 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     backgroundColor: colors.qrBackground,
   },
   quietZone: { alignSelf: 'center', padding: QR_QUIET_ZONE },
+  stubColumn: { flexShrink: 1 },
   stub: { padding: spacing.lg, backgroundColor: colors.inkSurface },
 }));

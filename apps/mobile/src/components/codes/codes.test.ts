@@ -43,6 +43,17 @@ describe('Campaign', () => {
     expect(screen.getByRole('button', { name: 'Get code' })).toBeDisabled();
   });
 
+  it.each([
+    [24, 'A code is valid for 24 hours'],
+    [168, 'A code is valid for 7 days'],
+  ])('describes codeTtlHours=%i as "%s"', async (codeTtlHours, expectedText) => {
+    campaign.codeTtlHours = codeTtlHours;
+
+    await openCampaign();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('offers no code once it has ended', async () => {
     campaign.endsAt = '2027-01-07T08:00:00.000Z';
 

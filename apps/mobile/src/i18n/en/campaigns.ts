@@ -6,8 +6,9 @@ export const campaigns = {
   empty: { title: 'No campaigns right now', message: 'Keep collecting points. New campaigns will show up here.' },
   moreVenues: '{{name}} and {{count}} more',
   period: { scheduled: 'Starts {{date}}', active: 'Runs until {{date}}', ended: 'Ended {{date}}' },
-  codeLifetime_one: 'A code is valid for {{count}} hour',
-  codeLifetime_other: 'A code is valid for {{count}} hours',
+  codeLifetimeHours_one: 'A code is valid for {{count}} hour',
+  codeLifetimeHours_other: 'A code is valid for {{count}} hours',
+  codeLifetimeDays: 'A code is valid for {{count}} days',
   refundNote: 'If you don’t use it, your points come back.',
   venues: {
     title: 'Where to use it',

@@ -8,8 +8,9 @@ export const campaigns: Catalogue['campaigns'] = {
   empty: { title: 'Şu an kampanya yok', message: 'Puan biriktirmeye devam et. Yeni kampanyalar burada görünecek.' },
   moreVenues: '{{name}} ve {{count}} mekân daha',
   period: { scheduled: 'Başlangıç: {{date}}', active: 'Bitiş: {{date}}', ended: 'Sona erdi: {{date}}' },
-  codeLifetime_one: 'Kod {{count}} saat geçerli',
-  codeLifetime_other: 'Kod {{count}} saat geçerli',
+  codeLifetimeHours_one: 'Kod {{count}} saat geçerli',
+  codeLifetimeHours_other: 'Kod {{count}} saat geçerli',
+  codeLifetimeDays: 'Kod {{count}} gün geçerli',
   refundNote: 'Kullanmazsan puanların geri gelir.',
   venues: {
     title: 'Geçerli olduğu mekânlar',
