@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { raceRequests } from '../../../test/race-requests';
+import { raceRequests, waitForBlockedConnections } from '../../../test/race-requests';
 import { createRewardFactories, createTestCode, getRewards, postRedemption } from '../../../test/test-rewards';
 import { startTestServer } from '../../../test/test-server';
 import { runInTransaction } from '../../database/transaction';
@@ -40,6 +40,23 @@ it('awards a day once when two devices report it', async () => {
   expect(await getRewards(user)).toMatchObject({ availablePoints: 5, streak: { current: 2 } });
 });
 
+it('continues the streak when a report before midnight commits during a report after it', async () => {
+  const user = await createTestUser();
+  const pendingResponses = [];
+
+  await runInTransaction(pool, async (client) => {
+    await client.query('lock table streaks in share mode');
+    for (const time of ['2027-01-08T23:59:59+03:00', '2027-01-09T00:00:00+03:00']) {
+      clock.setTime(time);
+      pendingResponses.push(Promise.resolve(user.post('/me/daily-visits')));
+      await waitForBlockedConnections(pool, pendingResponses.length);
+    }
+  });
+  await Promise.all(pendingResponses);
+
+  expect(await getRewards(user)).toMatchObject({ availablePoints: 10, streak: { current: 3 } });
+});
+
 it('awards one source once in parallel transactions', async () => {
   const user = await createTestUser();
   const earning = { userId: user.id, type: 'reservation', sourceId: 'reservation-1' };
@@ -58,6 +75,14 @@ it('redeems one of ten codes that race for the last slot', async () => {
   const responses = await Promise.all(codes.map((code) => postRedemption(staff, venue, code.value)));
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(9).fill(409)]);
+});
+
+it('redeems a code once for two parallel redemptions', async () => {
+  const { campaign, venue, staff } = await createTestCampaign();
+  const code = await createTestCode(await createUserWithPoints(200), campaign);
+  const requests = [postRedemption(staff, venue, code.value), postRedemption(staff, venue, code.value)];
+
+  expect(await raceRequests(pool, 'redemption_counts', requests)).toEqual([201, 409]);
 });
 
 it('refuses one of a parallel redemption and cancellation', async () => {
