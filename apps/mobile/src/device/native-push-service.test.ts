@@ -3,7 +3,22 @@ import { Platform } from 'react-native';
 
 import { nativePushService } from './native-push-service';
 
-jest.mock('expo-notifications');
+// An automatic mock would load the library, which warns on import.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+}));
 
 const DATA = { reservationId: '00000000-0000-4000-8000-000000000001' };
 const subscription = { remove: jest.fn() };
