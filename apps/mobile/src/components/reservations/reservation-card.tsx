@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePlaceText } from '@/components/places/use-place-text';
-import { Card, Column, Icon, Text } from '@/components/ui';
+import { Card, Column, Text } from '@/components/ui';
 import { useFormatters } from '@/i18n/use-formatters';
 import { getReservationPath } from '@/lib/navigation';
 
@@ -31,15 +31,12 @@ export function ReservationCard({ reservation }: { reservation: Reservation }): 
         </Text>
       </View>
       <Column gap="xs" flex={1}>
-        <Text variant="heading" numberOfLines={2}>
-          {formatName(reservation.place)}
-        </Text>
+        <Text variant="heading">{formatName(reservation.place)}</Text>
         <Text variant="detail" color="textMuted">
           {formatSlot(reservation)} · {t('reservations.partySize', { count: reservation.partySize })}
         </Text>
         <StatusBadge reservation={reservation} />
       </Column>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
     </Card>
   );
 }
