@@ -129,6 +129,14 @@ describe('a repeated import', () => {
     expect((await listPlaces())[0]).toMatchObject({ id, isArchived: false });
   });
 
+  it('keeps a venue that takes reservations listed when it leaves the source', async () => {
+    await importElements([CAFE, PARK]);
+    await editPlace((await listPlaces())[0], { features: { reservation: true } });
+
+    expect(await importElements([PARK])).toMatchObject({ archived: 0 });
+    expect((await listPlaces())[0]).toMatchObject({ name: 'Erguvan', isArchived: false });
+  });
+
   it('leaves a place alone that was not imported', async () => {
     await createTestPlace({ name: 'Akasya' });
 

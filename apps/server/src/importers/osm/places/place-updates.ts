@@ -41,6 +41,7 @@ export function addPhotoProminence(place: PlaceRecord): PlaceRecord {
   return { ...place, prominenceScore: place.prominenceScore + PHOTO_POINTS };
 }
 
+/** A venue that takes reservations has guests who expect it, so only an operator archives it. */
 export function archivePlaceRecord(stored: PlaceRecord): PlaceRecord {
-  return { ...stored, isArchived: true, ...getEditedValues(stored) };
+  return stored.features.reservation ? stored : { ...stored, isArchived: true, ...getEditedValues(stored) };
 }
