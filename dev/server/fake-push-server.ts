@@ -19,7 +19,7 @@ interface ScriptedResponse {
   body?: object;
 }
 
-/** A loopback stand-in for APNs or FCM. */
+/** A fake APNs or FCM server on loopback. */
 export class FakePushServer {
   requests: RecordedRequest[] = [];
   /** Each is used once, in order. After them, every request succeeds. */

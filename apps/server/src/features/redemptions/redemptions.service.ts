@@ -6,9 +6,9 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, requireRecord } from '../../http/api-error';
 import { recordAuditEntry } from '../audit/audit.queries';
 import { getCampaign } from '../campaigns/campaigns.service';
+import { assertCodeActive } from '../codes/assert-code-active';
 import { lockUserAndExpireCodes } from '../codes/code-expiry.service';
 import { findCodeById, findCodeOwner, markCodeRedeemed } from '../codes/codes.queries';
-import { assertCodeActive } from '../codes/assert-code-active';
 import { getUserCode } from '../codes/codes.service';
 import { createRecordOnce } from '../idempotency/idempotency.service';
 import { spendCodePoints } from '../ledger/ledger.service';
@@ -34,7 +34,7 @@ async function lockRedeemableCode(
   if (!owner) {
     throw new ApiError('code_unknown', `codeValue=${codeValue} was not found`);
   }
-  // The owner's lock gives a redemption that races with a cancellation, or with another redemption, one winner.
+  // The owner's lock serialises this with a concurrent cancellation or redemption of the code.
   await lockUserAndExpireCodes(client, owner.userId, now);
 
   const code = await getUserCode(client, owner.userId, owner.id, now);

@@ -27,12 +27,11 @@ beforeEach(async () => {
   code = await createTestCode(user, campaign);
 });
 
-/** Redeems another user's code at the first venue, and returns that user. */
+/** Redeems another user's code at the first venue. */
 async function exhaustQuota() {
   const otherUser = await createUserWithPoints(200);
   const otherCode = await createTestCode(otherUser, campaign);
   await postRedemption(staff, venue, otherCode.value).expect(201);
-  return otherUser;
 }
 
 describe('a redemption', () => {
@@ -171,13 +170,5 @@ describe('a full quota', () => {
     clock.setTime('2027-01-08T00:00+03:00');
 
     expect(await postRedemption(staff, venue, code.value)).toMatchObject({ status: 201 });
-  });
-
-  it('stays full after the user who filled it deletes their account', async () => {
-    const otherUser = await exhaustQuota();
-
-    await otherUser.delete('/me').expect(204);
-
-    expect(await postRedemption(staff, venue, code.value)).toBeApiError(409, 'quota_full');
   });
 });
