@@ -13,9 +13,24 @@ create index on campaigns (ends_at, id);
 create table campaign_venues (
   campaign_id uuid not null references campaigns,
   place_id uuid not null references places,
+  -- A copy from places, so that ordering campaigns by distance reads no place. Null while the place is archived.
+  projected_position point,
   primary key (campaign_id, place_id)
 );
 create index on campaign_venues (place_id);
+
+create function copy_venue_position() returns trigger
+language plpgsql as $$
+begin
+  update campaign_venues
+  set projected_position = case when not new.is_archived then new.projected_position end
+  where place_id = new.id;
+  return null;
+end $$;
+
+create trigger copy_venue_position after update of lat, lng, is_archived on places
+for each row when ((old.lat, old.lng, old.is_archived) <> (new.lat, new.lng, new.is_archived))
+execute function copy_venue_position();
 
 -- Separate from codes, so that a redemption counts toward its day's quota after its user is deleted.
 create table redemption_counts (

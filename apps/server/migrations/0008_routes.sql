@@ -17,9 +17,16 @@ create table route_stops (
 );
 create index on route_stops (place_id);
 
--- The assistant finds sparse facts across the whole city.
-create index places_cuisine_index on places using gin (cuisines) with (fastupdate = off) where not is_archived;
-create index places_amenity_index on places using gin (amenities) with (fastupdate = off) where not is_archived;
-create index places_open_minutes_index on places using gist (open_minutes) where not is_archived;
+-- What a request to the assistant can ask of a place. One index over all of it finds any combination.
+create function list_place_facts(
+  category text, cuisines text[], tags text[], amenities text[], open_minutes int4multirange
+) returns text[]
+language sql immutable parallel safe
+return category || cuisines || tags || amenities || case when not isempty(open_minutes) then array['hours'] end;
+
+create index places_facts_index on places
+using gin (list_place_facts(category, cuisines, tags, amenities, open_minutes), area_keys) with (fastupdate = off)
+where not is_archived;
+
 -- The planner recognises a chain by counting the places that share a name.
 create index places_name_index on places (name) where not is_archived;

@@ -17,6 +17,10 @@ export function listSufficientCuisines(criteria: Criteria): Cuisine[] {
   return [...criteria.cuisines, ...listDietCuisines(criteria)];
 }
 
+export function listSufficientKinds(criteria: Criteria): (Category | Cuisine)[] {
+  return [...listSufficientCategories(criteria), ...listSufficientCuisines(criteria)];
+}
+
 export function countKinds(criteria: Criteria): number {
   return listSufficientCategories(criteria).length + criteria.cuisines.length;
 }

@@ -12,6 +12,9 @@ import type { Location } from './locations.queries';
 // Every other criterion weighs 1.
 const DIET_WEIGHT = 5;
 
+/** An indexed expression on `places`. */
+export const PLACE_FACTS_SQL = 'list_place_facts(category, cuisines, tags, amenities, open_minutes)';
+
 /** Returns a condition on `places` that leaves out what is near but across the water. */
 export function buildReachableSql(parameters: SqlParameters, center: Location, radiusMeters: number): string {
   return `${buildWithinDistanceSql(parameters, center, radiusMeters)}

@@ -2,25 +2,24 @@ import type { Criteria } from '@semt/domain';
 
 import { queryRows, type Database } from '../../database/query';
 import { SqlParameters } from '../../database/sql-parameters';
-import { buildNotDislikedSql, buildRankScoreSql } from '../personalisation/rank-score';
+import { buildRankScoreSql } from '../personalisation/rank-score';
 import type { TasteProfile } from '../personalisation/taste-profile.queries';
-import { buildPositionSql, buildWithinDistanceSql, type StoredPlaceSummary } from '../places/place-columns';
+import { buildPositionSql, type StoredPlaceSummary } from '../places/place-columns';
 import { buildIsOpenSql } from '../places/place-filters';
-import { countKinds, listSufficientCategories, listSufficientCuisines } from './criteria-match';
+import { countKinds, listSufficientCategories, listSufficientCuisines, listSufficientKinds } from './criteria-match';
 import {
   buildKindSql,
   buildMandatorySql,
   buildMatchedKindSql,
   buildMatchScoreSql,
-  buildNameMatchesSql,
-  buildOverlapCountSql,
   buildReachableSql,
+  PLACE_FACTS_SQL,
 } from './criteria-sql';
 import type { Location } from './locations.queries';
+import { buildShortlistSql } from './shortlist-sql';
 
 const CANDIDATE_COUNT = 50;
 const CANDIDATES_PER_UNREQUESTED_KIND = 10;
-const BEST_PROFILE_COUNT = 40;
 // Within one band of distance the user's taste decides the order. Bands end at 1, 4, 9… times this distance.
 const FIRST_DISTANCE_BAND_METERS = 150;
 const CLOSE_TO_USER_METERS = 1500;
@@ -47,50 +46,6 @@ function countCandidatesPerKind(criteria: Criteria): number {
   return kindCount === 0 ? CANDIDATES_PER_UNREQUESTED_KIND : Math.ceil(CANDIDATE_COUNT / kindCount);
 }
 
-/** Narrows the city, through indexes, to the best places by category and tags and those with a requested sparse fact. */
-function buildCitySql(parameters: SqlParameters, { criteria, profile, userLocation, now }: Search): string {
-  const categories = parameters.add(listSufficientCategories(criteria), 'text[]');
-  const isAnyKind = parameters.add(criteria.categories.length + criteria.cuisines.length === 0, 'boolean');
-  const nameMatches = criteria.nameKeywords && `union all ${buildNameMatchesSql(parameters, criteria.nameKeywords)}`;
-  return `(
-    places.id = any(array(
-      select best.id
-      from (
-        select category, tags
-        from place_profiles as places
-        where ${isAnyKind} or category = any(${categories})
-        order by ${buildOverlapCountSql(parameters, 'tags', criteria.tags)} desc,
-                 ${buildRankScoreSql(parameters, profile)} desc
-        fetch first ${BEST_PROFILE_COUNT} rows with ties
-      ) as profiles
-      cross join lateral (
-        select id
-        from places
-        where category = profiles.category and tags = profiles.tags
-          and not is_archived and ${buildNotDislikedSql(parameters, profile)}
-        order by prominence_score desc, id
-        limit ${parameters.add(countCandidatesPerKind(criteria), 'integer')}
-      ) as best
-      ${nameMatches ?? ''}
-    ))
-    or places.cuisines && ${parameters.add(listSufficientCuisines(criteria), 'text[]')}
-    or places.amenities && ${parameters.add(criteria.amenities, 'text[]')}
-    or ${criteria.isOpenNow ? buildIsOpenSql(parameters, now) : 'false'}
-    or ${userLocation ? buildWithinDistanceSql(parameters, userLocation, CLOSE_TO_USER_METERS) : 'false'}
-  )`;
-}
-
-function buildScopeSql(parameters: SqlParameters, search: Search, scope: SearchScope): string {
-  switch (scope.type) {
-    case 'area':
-      return `places.area_keys @> ${parameters.add([scope.areaKey], 'text[]')}`;
-    case 'circle':
-      return buildReachableSql(parameters, scope.center, scope.radiusMeters);
-    case 'city':
-      return buildCitySql(parameters, search);
-  }
-}
-
 function buildFilterSql(parameters: SqlParameters, { criteria, profile, now }: Search): string {
   const conditions = [buildMandatorySql(parameters, criteria, profile)];
   if (countKinds(criteria) > 0) {
@@ -101,6 +56,29 @@ function buildFilterSql(parameters: SqlParameters, { criteria, profile, now }: S
   }
   // "is true" keeps the planner on the scope's index, which is the more selective one.
   return `not places.is_archived and (${conditions.join(' and ')}) is true`;
+}
+
+function buildAreaSql(parameters: SqlParameters, criteria: Criteria, areaKey: string): string {
+  const kinds = listSufficientKinds(criteria);
+  const isRequestedKind = kinds.length > 0 ? `${PLACE_FACTS_SQL} && ${parameters.add(kinds, 'text[]')}` : 'true';
+  return `places.area_keys @> ${parameters.add([areaKey], 'text[]')} and ${isRequestedKind}`;
+}
+
+function buildCitySql(parameters: SqlParameters, search: Search, origin = search.userLocation): string {
+  const filterSql = buildFilterSql(parameters, search);
+  const placesPerKind = countCandidatesPerKind(search.criteria);
+  return `places.id = any(array(${buildShortlistSql(parameters, { ...search, origin, filterSql, placesPerKind })}))`;
+}
+
+function buildScopeSql(parameters: SqlParameters, search: Search, scope: SearchScope): string {
+  switch (scope.type) {
+    case 'area':
+      return buildAreaSql(parameters, search.criteria, scope.areaKey);
+    case 'circle':
+      return buildReachableSql(parameters, scope.center, scope.radiusMeters);
+    case 'city':
+      return buildCitySql(parameters, search, scope.center);
+  }
 }
 
 function buildDistanceSql(parameters: SqlParameters, origin: Location | undefined): string {

@@ -2,10 +2,11 @@ import { assistantAnswerSchema } from '@semt/domain';
 import { expect, it } from 'vitest';
 
 import { askAssistant, getPositionAt } from '../../../test/test-assistant';
-import { createDailyHours } from '../../../test/test-records';
+import { buildPlaceRecord, createDailyHours } from '../../../test/test-records';
 import { createTestReview } from '../../../test/test-reviews';
 import { startTestServer } from '../../../test/test-server';
 import { replaceAreas } from '../geography/areas.queries';
+import { savePlaces } from '../places/place-records.queries';
 
 const { createTestPlace, createTestUser, pool } = await startTestServer();
 
@@ -58,6 +59,27 @@ it('offers only restaurants of the requested cuisine', async () => {
   await createTestPlace({ name: 'Ocak', category: 'restaurant', cuisines: ['kebab'] });
 
   expect(await askAsNewUser('fish restaurant')).toMatchObject({ names: ['Lüfer'] });
+});
+
+it('finds the best match by fact, taste, rating and distance among 400 places of one cuisine', async () => {
+  const kebab = { category: 'restaurant', cuisines: ['kebab'] };
+  await savePlaces(
+    pool,
+    Array.from({ length: 400 }, () => buildPlaceRecord({ ...kebab, prominenceScore: 10 })),
+  );
+  await createTestPlace({ ...kebab, name: 'Valeli', amenities: ['valet'] });
+  await createTestPlace({ ...kebab, name: 'Teras', tags: ['view'] });
+  await createTestPlace({ ...kebab, name: 'Komşu', ...getPositionAt(5000) });
+  await createTestReview(await createTestUser(), await createTestPlace({ ...kebab, name: 'Sevilen' }), { stars: 5 });
+
+  const answers = [
+    await askAsNewUser('kebab with valet'),
+    await askAsNewUser('kebab', { tasteTags: ['view'] }),
+    await askAsNewUser('kebab'),
+    await askAsNewUser('kebab', getPositionAt(5000)),
+  ];
+
+  expect(answers.map(({ names }) => names[0])).toEqual(['Valeli', 'Teras', 'Sevilen', 'Komşu']);
 });
 
 it('prefers a place whose name states the speciality', async () => {

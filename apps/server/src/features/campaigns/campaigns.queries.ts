@@ -31,7 +31,7 @@ export function buildCampaignSql(todayParameter: string, venueOrder = 'places.na
 }
 
 // Null without a position, which leaves the order to the name.
-const VENUE_DISTANCE = 'places.projected_position <-> project_position($2, $3)';
+const VENUE_DISTANCE = 'places.projected_position <-> (select project_position($2, $3))';
 const CAMPAIGN_WITH_NEAREST_VENUE_FIRST = buildCampaignSql('$1', `${VENUE_DISTANCE}, places.name`);
 
 interface RankedCampaign {
@@ -53,9 +53,8 @@ export function listActiveCampaigns(
      from (
        select campaigns.*, coalesce(min(${VENUE_DISTANCE}), extract(epoch from campaigns.ends_at)) as sort_value
        from campaigns
-       join campaign_venues on campaign_venues.campaign_id = campaigns.id
-       join places on places.id = campaign_venues.place_id
-       where campaigns.starts_at <= $4 and $4 < campaigns.ends_at and not places.is_archived
+       join campaign_venues as places on places.campaign_id = campaigns.id
+       where campaigns.starts_at <= $4 and $4 < campaigns.ends_at and places.projected_position is not null
        group by campaigns.id
      ) as campaigns
      where $6::float8 is null or (campaigns.sort_value, campaigns.id) > ($6, $7)
@@ -117,12 +116,15 @@ export async function insertCampaignVenues(
   campaignId: string,
   venueIds: string[],
 ): Promise<string[]> {
+  // Lock the places so that a concurrent move or archiving cannot leave a copied position stale.
   const rows = await queryRows<{ placeId: string }>(
     client,
-    `insert into campaign_venues (campaign_id, place_id)
-     select $1, id
+    `insert into campaign_venues (campaign_id, place_id, projected_position)
+     select $1, id, projected_position
      from places
      where id = any($2) and not is_archived
+     order by id
+     for share
      returning place_id as "placeId"`,
     [campaignId, venueIds],
   );

@@ -50,6 +50,17 @@ describe('GET /campaigns', () => {
     expect(await listCampaignTitles()).toEqual([]);
   });
 
+  it('orders by the new position of a venue that was archived, moved and restored', async () => {
+    const venue = await createTestPlace({ lat: 41.2, lng: 29 });
+    await createTestCampaign({ title: 'Moved', venues: [venue] });
+    await createTestCampaign({ title: 'Taksim', venues: [await createTestPlace(TAKSIM)] });
+
+    await createTestPlace({ ...venue, isArchived: true });
+    await createTestPlace({ ...venue, ...KADIKOY });
+
+    expect(await listCampaignTitles(KADIKOY)).toEqual(['Moved', 'Taksim']);
+  });
+
   it('pages 21 campaigns at one distance without a repeat', async () => {
     const venues = [await createTestPlace(TAKSIM)];
     await Promise.all(Array.from({ length: 21 }, () => createTestCampaign({ venues })));
