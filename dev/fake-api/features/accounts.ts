@@ -34,7 +34,7 @@ function createSignInRouter(data: FakeData): Router {
   router.post('/auth/apple/nonce', (_request, response) => response.json({ nonce: 'fake-nonce' }));
   for (const [path, bodySchema] of Object.entries(SIGN_IN_SCHEMAS)) {
     router.post(path, (request, response) => {
-      parseInput(bodySchema, request.body, 'body');
+      parseInput<unknown>(bodySchema, request.body, 'body');
       response.json({ sessionToken: 'fake-session-token', user: data.user } satisfies SignInResult);
     });
   }
