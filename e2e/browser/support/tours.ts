@@ -118,6 +118,10 @@ export function createTours({ page, panel, venue, staff, openVenuePage, texts, i
       await panel.openPage('/admin/reviews');
       await inspectPage('reviews', texts.moderation.approve);
       await inspectSheet('review-hiding', texts.moderation.hide);
+      await operator.patch(`/admin/reviews/${(await createTestReview(venue)).id}`, { status: 'hidden' });
+      await page.getByText(texts.moderation.lists.hidden, { exact: true }).click();
+      await inspectPage('hidden-reviews', texts.moderation.deleteAuthor);
+      await inspectSheet('author-deletion', texts.moderation.deleteAuthor);
     },
   };
 }
