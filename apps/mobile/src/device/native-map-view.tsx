@@ -1,7 +1,8 @@
 import { useTheme } from '@rneui/themed';
 import type { Position } from '@semt/domain';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Fragment, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
 
 import { NumberBadge } from '@/components/ui/number-badge';
@@ -26,10 +27,12 @@ export function NativeMapView({
   onRegionChange,
 }: MapViewProps): ReactNode {
   const { theme } = useTheme();
+  const isFocused = useIsFocused();
   const mapRef = useRef<MapView>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   // Apple Maps does not report whether a gesture caused a region change.
   const hasGestureRef = useRef(false);
+  const movedRegionRef = useRef<{ from: Region; to: Region }>(null);
   const cameraRegion = useMemo(
     () => ({ latitude: lat, longitude: lng, latitudeDelta: latDelta, longitudeDelta: lngDelta }),
     [lat, lng, latDelta, lngDelta],
@@ -39,16 +42,27 @@ export function NativeMapView({
     // Android drops a camera move that arrives before the map is ready.
     if (isMapReady) {
       hasGestureRef.current = false;
-      mapRef.current?.animateToRegion(cameraRegion);
+      const movedRegion = movedRegionRef.current;
+      mapRef.current?.animateToRegion(movedRegion?.from === cameraRegion ? movedRegion.to : cameraRegion);
     }
   }, [cameraRegion, isMapReady]);
+
+  // Android detaches the map of a covered screen, and then restores markers that have been removed since.
+  if (!isFocused && Platform.OS === 'android') {
+    if (isMapReady) {
+      setIsMapReady(false);
+    }
+    return null;
+  }
 
   function recordGesture(): void {
     hasGestureRef.current = true;
   }
 
-  function handleRegionChange({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): void {
+  function handleRegionChange(movedRegion: Region): void {
     if (hasGestureRef.current) {
+      const { latitude, longitude, latitudeDelta, longitudeDelta } = movedRegion;
+      movedRegionRef.current = { from: cameraRegion, to: movedRegion };
       onRegionChange?.({ lat: latitude, lng: longitude, latDelta: latitudeDelta, lngDelta: longitudeDelta });
     }
   }
@@ -65,7 +79,8 @@ export function NativeMapView({
       style={StyleSheet.absoluteFill}
       initialRegion={cameraRegion}
       userInterfaceStyle={theme.mode}
-      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+      // Android crashes on a padding that arrives between the layout and the map's readiness.
+      mapPadding={isMapReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
       showsUserLocation={Boolean(userPosition)}
       showsMyLocationButton={false}
       showsPointsOfInterests={false}
@@ -84,18 +99,21 @@ export function NativeMapView({
       {polyline && (
         <Polyline coordinates={polyline.map(convertToLatLng)} strokeColor={theme.colors.accent} strokeWidth={3} />
       )}
-      {markers.map((marker) => (
-        <Marker
-          key={`${marker.id}:${marker.number}`}
-          coordinate={convertToLatLng(marker)}
-          title={marker.title}
-          pinColor={marker.id === selectedMarkerId ? theme.colors.error : theme.colors.primary}
-          anchor={marker.number === undefined ? undefined : CENTER_ANCHOR}
-          onPress={() => onSelectMarker?.(marker.id)}
-        >
-          {marker.number === undefined ? undefined : <NumberBadge number={marker.number} />}
-        </Marker>
-      ))}
+      {/* Android overwrites the marker at an inserted index, so a changed list replaces every marker. */}
+      <Fragment key={markers.map(({ id }) => id).join()}>
+        {markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            coordinate={convertToLatLng(marker)}
+            title={marker.title}
+            pinColor={marker.id === selectedMarkerId ? theme.colors.error : theme.colors.primary}
+            anchor={marker.number === undefined ? undefined : CENTER_ANCHOR}
+            onPress={() => onSelectMarker?.(marker.id)}
+          >
+            {marker.number === undefined ? undefined : <NumberBadge number={marker.number} />}
+          </Marker>
+        ))}
+      </Fragment>
     </MapView>
   );
 }
