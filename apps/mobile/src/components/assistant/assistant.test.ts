@@ -7,7 +7,8 @@ import { endSession } from '@/store/session-store';
 import { addPlace } from '../../../../../dev/fake-api/features/places';
 import { measureChat, sendMessage } from '../../../test/chat';
 import { serveFakeApi } from '../../../test/fake-api-server';
-import { press, renderScreen, restartApp, waitUntilGone } from '../../../test/render-screen';
+import { press, renderScreen, restartApp, typeText, waitUntilGone } from '../../../test/render-screen';
+import { RequestBubble } from './chat-bubble';
 
 const api = serveFakeApi();
 
@@ -149,4 +150,16 @@ it('stops at the form when a plan from the chat would replace a draft', async ()
   expect(await screen.findByRole('button', { name: 'Limonluk', selected: true })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Create route', busy: false })).toBeOnTheScreen();
   expect(api.requests.map(({ originalUrl }) => originalUrl)).not.toContain('/assistant/route');
+});
+
+it('renders no message again on a keystroke', async () => {
+  await openChat();
+  await sendMessage('quiet café');
+  await screen.findByRole('button', { name: 'More' });
+  const bubbleProps = screen.UNSAFE_getByType(RequestBubble).props;
+
+  await typeText('Message to the assistant', 'c');
+
+  expect(screen.getByDisplayValue('c')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(RequestBubble).props).toBe(bubbleProps);
 });

@@ -7,11 +7,12 @@ import { DraftChip } from '@/components/routes/draft-chip';
 import { Chip, ChipStrip, Column, IconButton, Row, TextField } from '@/components/ui';
 import { openPlanner } from '@/lib/route-navigation';
 
-import type { Chat } from './use-chat';
+import { setInputText, useChatInputStore, type Chat } from './use-chat';
 
-export function ChatToolbar({ chat: { inputText, setInputText, sendRequest, request } }: { chat: Chat }): ReactNode {
+export function ChatToolbar({ chat: { sendRequest, request } }: { chat: Chat }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { inputText } = useChatInputStore();
   const sendInput = (): void => sendRequest(inputText);
 
   return (

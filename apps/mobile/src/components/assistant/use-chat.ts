@@ -1,18 +1,26 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import { create } from 'zustand';
 
 import { useAskAssistant } from '@/hooks/mutations/use-ask-assistant';
 import { useGuardedAction } from '@/hooks/use-guarded-action';
 import { openPlanner } from '@/lib/route-navigation';
 import type { ChatExchange } from '@/store/chat-store';
+import { subscribeToSignOut } from '@/store/session-store';
+
+/** Outside the screen's state, so that a keystroke renders only the toolbar. */
+export const useChatInputStore = create(() => ({ inputText: '' }));
+
+export function setInputText(inputText: string): void {
+  useChatInputStore.setState({ inputText });
+}
+
+subscribeToSignOut(() => setInputText(''));
 
 export interface Chat {
-  inputText: string;
   /** The latest request; its `variables` are the text. */
   request: UseMutationResult<ChatExchange, Error, string>;
-  setInputText: (text: string) => void;
   /** A guest signs in first. */
   sendRequest: (text: string) => void;
 }
@@ -20,7 +28,6 @@ export interface Chat {
 export function useChat(): Chat {
   const navigation = useNavigation();
   const request = useAskAssistant();
-  const [inputText, setInputText] = useState('');
 
   function presentAnswer({ id, answer }: ChatExchange): void {
     AccessibilityInfo.announceForAccessibility(answer.message);
@@ -33,17 +40,17 @@ export function useChat(): Chat {
     if (request.isPending || text.trim() === '') {
       return;
     }
-    if (text === inputText) {
+    if (text === useChatInputStore.getState().inputText) {
       setInputText('');
     }
     // The cards do not fit above the keyboard.
     Keyboard.dismiss();
     request.mutate(text.trim(), {
       onSuccess: presentAnswer,
-      onError: (_error, failedText) => setInputText((currentText) => currentText || failedText),
+      onError: (_error, failedText) => setInputText(useChatInputStore.getState().inputText || failedText),
     });
   }
 
   const sendRequest = useGuardedAction('ask-assistant', sendText, { isAllowedOffline: true });
-  return { inputText, request, setInputText, sendRequest };
+  return { request, sendRequest };
 }

@@ -1,7 +1,7 @@
 import { TEXT_LIMITS, type PlaceSummary, type RouteStop } from '@semt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { PlaceListSkeleton } from '@/components/places/place-list-skeleton';
 import { usePlaceText } from '@/components/places/use-place-text';
@@ -14,29 +14,37 @@ import { StopRow } from './stop-row';
 
 const DEBOUNCE_MS = 300;
 
+/** Uncontrolled, so that a keystroke renders nothing. */
+function StopSearchField({ onSearch }: { onSearch: (searchText: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const scheduleSearch = useDebouncedCallback((text: string) => onSearch(text.trim()), DEBOUNCE_MS);
+
+  return (
+    <TextField
+      label={t('routes.editor.search')}
+      isLabelHidden
+      icon="search"
+      placeholder={t('routes.editor.search')}
+      maxLength={TEXT_LIMITS.search}
+      autoCorrect={false}
+      enterKeyHint="search"
+      onChangeText={scheduleSearch}
+    />
+  );
+}
+
 /** Searches from the last stop, so that the nearest places are offered before anything is typed. */
 function StopSearch({ stops, onSelect }: { stops: RouteStop[]; onSelect: (place: PlaceSummary) => void }): ReactNode {
   const { t } = useTranslation();
   const { formatDistanceFrom } = usePlaceText();
-  const [inputText, setInputText] = useState('');
-  const [searchText] = useDebounce(inputText.trim(), DEBOUNCE_MS);
+  const [searchText, setSearchText] = useState('');
   const lastPlace = stops.at(-1)?.place;
   const query = usePlaceList({ q: searchText || undefined, lat: lastPlace?.lat, lng: lastPlace?.lng });
   const places = query.data?.filter(({ id }) => !stops.some(({ placeId }) => placeId === id));
 
   return (
     <>
-      <TextField
-        label={t('routes.editor.search')}
-        isLabelHidden
-        icon="search"
-        placeholder={t('routes.editor.search')}
-        value={inputText}
-        maxLength={TEXT_LIMITS.search}
-        autoCorrect={false}
-        enterKeyHint="search"
-        onChangeText={setInputText}
-      />
+      <StopSearchField onSearch={setSearchText} />
       {!places && (
         <QueryFallback
           query={query}

@@ -8,7 +8,7 @@ import { createStops } from '../../../../../dev/fake-api/features/assistant';
 import { addPlace } from '../../../../../dev/fake-api/features/places';
 import { addRoute } from '../../../../../dev/fake-api/features/routes';
 import { serveFakeApi } from '../../../test/fake-api-server';
-import { press, renderScreen, restartApp, setAirplaneMode, waitUntilGone } from '../../../test/render-screen';
+import { press, renderScreen, restartApp, setAirplaneMode, typeText, waitUntilGone } from '../../../test/render-screen';
 
 const api = serveFakeApi();
 
@@ -218,4 +218,16 @@ describe('saved routes', () => {
     expect(await screen.findByText('No saved routes yet')).toBeOnTheScreen();
     expect(api.data.routes).toEqual([]);
   });
+});
+
+it('renders no search result again until typing pauses', async () => {
+  addPlace(api.data, { name: 'Third' });
+  await openWithDraft('/routes/draft', buildRoute());
+  await press('Add a stop');
+  const resultProps = (await screen.findByText('Third')).props;
+
+  await typeText('Search for a place', 'x');
+
+  expect(screen.getByText('Third').props).toBe(resultProps);
+  await waitUntilGone('Third');
 });
