@@ -14,6 +14,16 @@ const FORBIDDEN_IN_SHIPPED_CODE = [
   { group: ['react-native-web'], message: 'react-native-web belongs to the preview in dev/mobile.' },
 ];
 
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Map', 'Object'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((builtIn) => ({ ...builtIn, message: 'Hermes, the JavaScript engine on phones, does not have it.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', '**/expo-env.d.ts']),
   javascript.configs.recommended,
@@ -49,5 +59,10 @@ export default defineConfig(
     files: ['apps/**', 'packages/**'],
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: FORBIDDEN_IN_SHIPPED_CODE }] },
+  },
+  {
+    files: ['apps/mobile/**', 'packages/domain/**', 'dev/{fake-device,mobile}/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
   },
 );
