@@ -14,7 +14,10 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  // The Banner of an error announces itself.
+  if (toast.tone !== 'error') {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+  }
   if (toast.tone === 'success') {
     playSuccessHaptic();
   }

@@ -16,7 +16,8 @@ export function SceneCanvas({ Scene, palette, landmark, isMirrored }: SceneVaria
       style={StyleSheet.absoluteFill}
       aria-hidden
     >
-      <G transform={isMirrored ? 'translate(400 0) scale(-1 1)' : undefined}>
+      {/* Never undefined: iOS keeps a removed transform, so a recycled list row would stay mirrored. */}
+      <G transform={isMirrored ? 'translate(400 0) scale(-1 1)' : 'scale(1)'}>
         <Sky palette={palette} />
         <Scene palette={palette} landmark={landmark} />
       </G>

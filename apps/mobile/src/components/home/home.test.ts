@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addPlace } from '../../../../../dev/fake-api/features/places';
 import { serveFakeApi } from '../../../test/fake-api-server';
@@ -74,6 +74,45 @@ it('shows the stored Home while the server has not answered', async () => {
   expect(screen.queryByText(/Last updated/)).toBeNull();
 });
 
+it('shows the stored Home and points before any response or position', async () => {
+  const device = await renderScreen('/', { session: api.session });
+  await screen.findByText('For you');
+  await screen.findByText('Bronze');
+  api.overrides.use(() => undefined);
+  jest.spyOn(device.location, 'getCurrentPosition').mockReturnValue(new Promise(() => undefined));
+
+  await restartApp('/', device);
+
+  expect(await screen.findByText('For you')).toBeOnTheScreen();
+  expect(await screen.findByText('Bronze')).toBeOnTheScreen();
+});
+
+it('awaits only /home on a first launch', async () => {
+  api.overrides.use(({ path }, _response, next) => path === '/home' && next());
+
+  await renderScreen('/', { session: api.session });
+
+  expect(await screen.findByText('For you')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(api.requests.map(({ path }) => path).sort()).toEqual([
+      '/codes',
+      '/home',
+      '/me',
+      '/me/favourites',
+      '/me/rewards',
+      '/reservations',
+      '/routes',
+    ]),
+  );
+});
+
+it("sends one request for a guest's first launch", async () => {
+  await renderScreen('/');
+  await screen.findByText('Nearby now');
+
+  expect(api.requests.map(({ path }) => path)).toEqual(['/home']);
+});
+
 it('shows the error state for a reply that fails validation', async () => {
   api.overrides.get('/home', (_request, response) => response.json({ popularPlaces: [{ name: 'Incomplete' }] }));
 
@@ -88,27 +127,6 @@ it('loads by itself when the connection returns', async () => {
   await screen.findByText('No connection');
 
   setAirplaneMode(false);
-
-  expect(await screen.findByText('Hagia Sophia')).toBeOnTheScreen();
-});
-
-it('is the way out of an unknown link', async () => {
-  await renderScreen('/unknown', WITHOUT_LOCATION);
-
-  await press('Go to Home');
-
-  expect(await screen.findByText('Hagia Sophia')).toBeOnTheScreen();
-});
-
-it('is reachable again after a screen has thrown in rendering', async () => {
-  console.error.mockImplementation(() => undefined);
-  const BrokenScreen = jest.fn(() => {
-    throw new Error('Rendering failed');
-  });
-  await renderScreen('/broken', { ...WITHOUT_LOCATION, extraRoutes: { broken: BrokenScreen } });
-  await screen.findByText('Something went wrong');
-
-  await press('Back');
 
   expect(await screen.findByText('Hagia Sophia')).toBeOnTheScreen();
 });

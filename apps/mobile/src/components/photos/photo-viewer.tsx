@@ -1,5 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import type { Photo } from '@semt/domain';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const credit = photos[index]?.credit;
@@ -52,10 +54,17 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      visible={isFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
       <StatusBar style="light" />
       {/* On Android a Modal lies outside the app's own gesture root. */}
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureHandlerRootView style={styles.viewer} onAccessibilityEscape={onClose}>
         <Gallery
           ref={galleryRef}
           data={photos}

@@ -72,7 +72,7 @@ export function ReviewForm({ place, isVerified, verificationCard }: ReviewFormPr
         />
       }
     >
-      <Column gap="lg" style={{ pointerEvents: isPosting ? 'none' : 'auto' }}>
+      <Column gap="lg" collapsable={false} style={{ pointerEvents: isPosting ? 'none' : 'auto' }}>
         <VenueSummary place={place} />
         <StarInput
           stars={draft.stars}

@@ -71,7 +71,12 @@ export function RouteEditor(props: RouteEditorProps): ReactNode {
       onRefresh={onRefresh}
     >
       {/* A successful save deletes the draft, so an edit made meanwhile would be lost. */}
-      <Column gap="md" style={{ pointerEvents: saveState.isPending ? 'none' : 'auto' }}>
+      <Column
+        gap="md"
+        // A flattened view would move its children, the map too, to a new native parent when `pointerEvents` changes.
+        collapsable={false}
+        style={{ pointerEvents: saveState.isPending ? 'none' : 'auto' }}
+      >
         {header}
         <RouteMap stops={route.stops} />
         <ScheduleCard route={route} onChange={(changedRoute) => setRouteDraft(draftId, changedRoute)} />

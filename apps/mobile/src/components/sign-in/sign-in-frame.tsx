@@ -1,4 +1,5 @@
 import { makeStyles, ThemeProvider } from '@rneui/themed';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -51,9 +52,10 @@ function SkylineLayout({ children }: PropsWithChildren): ReactNode {
 
 /** A dark screen whose content lies on the skyline's water. A short phone shows less of the sky. */
 export function SignInFrame({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
   return (
     <ThemeProvider theme={DARK_THEME}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <SkylineLayout>{children}</SkylineLayout>
     </ThemeProvider>
   );

@@ -1,6 +1,7 @@
 import { makeStyles, useTheme } from '@rneui/themed';
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { TONE_COLORS, type Tone } from '@/theme/colors';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
@@ -26,11 +27,14 @@ export function Banner({
   const styles = useStyles();
   const { colors } = useTheme().theme;
   const { foreground, background } = TONE_COLORS[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError && message);
+
   return (
     <Row wrap justify="flex-end" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Row style={styles.message}>
         <Icon name={icon} color={foreground} />
-        <Text variant="detail" role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
+        <Text variant="detail" role={isError ? 'alert' : undefined} aria-live={isError ? 'off' : 'polite'}>
           {message}
         </Text>
       </Row>

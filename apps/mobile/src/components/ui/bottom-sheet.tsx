@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
@@ -24,10 +25,12 @@ export function BottomSheet({ isVisible, title, footer, onClose, children }: Bot
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // On iOS a Modal would stay on top of a screen that a push or a link opens.
+  const isFocused = useIsFocused();
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -36,7 +39,11 @@ export function BottomSheet({ isVisible, title, footer, onClose, children }: Bot
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top }]}>
         <Pressable aria-hidden style={styles.dismissArea} onPress={onClose} />
-        <Animated.View entering={FadeInDown} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <Animated.View
+          entering={FadeInDown}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+          onAccessibilityEscape={onClose}
+        >
           <Row justify="space-between" style={styles.header}>
             <Text role="heading" variant="title">
               {title}

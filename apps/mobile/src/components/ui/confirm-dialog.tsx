@@ -1,4 +1,5 @@
 import { makeStyles, Overlay } from '@rneui/themed';
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -24,10 +25,11 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { isVisible, title, message, confirmLabel, cancelLabel, isDestructive, isLoading, onConfirm, onCancel } = props;
   const styles = useStyles();
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
 
   return (
     <Overlay
-      isVisible={isVisible}
+      isVisible={isVisible && isFocused}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,7 @@
 import { makeStyles } from '@rneui/themed';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -18,6 +20,14 @@ interface StepperProps {
 
 export function Stepper({ label, decreaseLabel, increaseLabel, value, min, max, onChange }: StepperProps): ReactNode {
   const styles = useStyles();
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged && label);
+
+  function changeValue(newValue: number): void {
+    setHasChanged(true);
+    onChange(newValue);
+  }
+
   return (
     <Row justify="space-between" style={styles.stepper}>
       <IconButton
@@ -25,9 +35,9 @@ export function Stepper({ label, decreaseLabel, increaseLabel, value, min, max, 
         label={decreaseLabel}
         background="background"
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text variant="heading" align="center" aria-live="polite">
+      <Text variant="heading" align="center">
         {label}
       </Text>
       <IconButton
@@ -35,7 +45,7 @@ export function Stepper({ label, decreaseLabel, increaseLabel, value, min, max, 
         label={increaseLabel}
         background="background"
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

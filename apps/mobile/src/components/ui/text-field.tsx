@@ -2,6 +2,7 @@ import { Input, makeStyles, useTheme } from '@rneui/themed';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { Icon, type IconName } from './icon';
@@ -32,6 +33,7 @@ export function TextField({
   const { colors, mode } = useTheme().theme;
   const [isFocused, setIsFocused] = useState(false);
   const note = error || hint;
+  useAnnouncement(error);
 
   return (
     <Column gap="xs">

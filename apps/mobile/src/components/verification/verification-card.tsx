@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { Button, ButtonRow, Card, Column, Icon, Row, Text, type IconName } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { TONE_COLORS, type Tone } from '@/theme/colors';
 
 import { RING_SIZE, SamplingRing } from './sampling-ring';
@@ -37,13 +38,14 @@ export function VerificationCard({ check, eligibility }: VerificationCardProps):
   const { colors } = useTheme().theme;
   const { stage, title, message } = useVerificationText(check, eligibility);
   const needsSettings = check.outcome === 'denied' || check.outcome === 'approximate';
+  useAnnouncement(Boolean(check.hasSamplingStarted || check.outcome || check.error) && `${title}. ${message}`);
 
   return (
     <Card style={stage === 'verified' && { backgroundColor: colors.successSurface }}>
       <Column gap="md">
         <Row gap="md">
           {stage === 'sampling' ? <SamplingRing /> : <StageIcon {...STAGE_ICONS[stage]} />}
-          <Column gap="xxs" flex={1} aria-live="polite">
+          <Column gap="xxs" flex={1}>
             <Text variant="heading">{title}</Text>
             <Text variant="detail" color="textMuted" role={stage === 'failed' ? 'alert' : undefined}>
               {message}

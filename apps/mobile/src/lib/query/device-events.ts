@@ -17,6 +17,10 @@ export function subscribeToDeviceEvents(): () => void {
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
+    if (state === 'active') {
+      // iOS reports no network change that happened in the background.
+      void NetInfo.refresh();
+    }
   });
 
   return () => {
