@@ -7,7 +7,7 @@ export const codes = {
   countdownWithDays_one: '{{count}} day {{time}}',
   countdownWithDays_other: '{{count}} days {{time}}',
   validUntil: 'Until {{date}}',
-  openCampaign: 'View the campaign',
+  openCampaign: 'View campaign',
   statuses: { active: 'Active', redeemed: 'Redeemed', expired: 'Expired', cancelled: 'Cancelled' },
   spent: 'Enjoy! You spent {{points}} on this reward.',
   released: '{{points}} returned to your card.',
@@ -30,6 +30,6 @@ export const codes = {
       message: 'Pick a campaign and get its code with your points.',
       action: 'See campaigns',
     },
-    noPast: { title: 'No past codes', message: 'Codes that you use, cancel or let expire will be kept here.' },
+    noPast: { title: 'No past codes', message: 'Redeemed, cancelled and expired codes will show up here.' },
   },
 } as const;

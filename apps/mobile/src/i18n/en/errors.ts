@@ -6,7 +6,7 @@ export const errors = {
   unauthenticated: 'Your session has ended. Please sign in again.',
   forbidden: 'Your account can’t do that.',
   not_found: 'This is no longer available.',
-  payload_too_large: 'That is too large to send.',
+  payload_too_large: 'That’s too large to send.',
   invalid_value: 'Something you entered isn’t valid. Check it and try again.',
   rate_limited: 'You’ve reached the limit for now. Please try again later.',
   internal_error: 'Something went wrong on our side. Please try again.',
@@ -21,7 +21,7 @@ export const errors = {
   slot_unavailable: 'That time is no longer available. Pick another.',
   reservation_overlap: 'You already have a reservation here within 2 hours of that time.',
   reservation_status_conflict: 'This reservation has changed in the meantime.',
-  cancellation_too_late: 'Less than 2 hours remain. Call the venue to cancel.',
+  cancellation_too_late: 'It’s less than 2 hours away. Call the venue to cancel.',
 
   review_too_soon: 'You can review a place once every 30 days.',
   photo_invalid: 'That photo couldn’t be read. Try another.',
@@ -36,7 +36,7 @@ export const errors = {
   code_expired: 'This code has expired.',
   code_cancelled: 'This code was cancelled.',
 
-  route_area_unknown: 'We don’t know that area. Try a district or quarter, such as Kadıköy.',
+  route_area_unknown: 'We don’t know that area. Try a district or neighbourhood, such as Kadıköy.',
   route_too_few_places: 'Too few places are within walking distance there. Try a livelier area.',
   route_places_closed: 'Too few places are open then. Try another start time or day.',
   route_crosses_water: 'One of your stops is across the water. Keep to one shore.',

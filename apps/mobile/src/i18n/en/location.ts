@@ -7,7 +7,7 @@ export const location = {
   off: {
     prompt: 'Location is off. Share it to see the nearest places first.',
     denied: 'Location is off. Allow it in Settings to see the nearest places first.',
-    unavailable: 'Your position couldn’t be found. Check that location services are on.',
+    unavailable: 'Your location couldn’t be found. Check that location services are on.',
     outsideCity: 'You’re away from Istanbul, so distances aren’t shown.',
   },
   ratingOrder: 'Sorted by rating.',

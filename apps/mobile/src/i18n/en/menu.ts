@@ -10,7 +10,7 @@ export const menu = {
   filter: {
     title: 'Allergens to avoid',
     titleWithCount: 'Allergens to avoid ({{count}})',
-    explanation: 'Dishes that declare any of these are hidden. Dishes with no declaration stay, and are marked.',
+    explanation: 'We hide dishes that list any of these. Dishes without allergen information stay, with a warning.',
     showMenu: 'Show menu',
     hidden_one: '{{count}} dish is hidden because it contains something you avoid: {{allergens}}.',
     hidden_other: '{{count}} dishes are hidden because they contain something you avoid: {{allergens}}.',

@@ -1,11 +1,11 @@
 export const notifications = {
   title: 'Notifications',
-  errorTitle: 'Your settings could not be loaded',
+  errorTitle: 'Your settings couldn’t be loaded',
   channelName: 'Reservations and codes',
   footnote: 'These choices apply on all your phones.',
   primer: {
     title: 'Hear back right away',
-    message: 'We’ll notify you when a venue answers, and remind you before you go. No advertising.',
+    message: 'We’ll notify you when a venue answers, and remind you before you go. No ads.',
     action: 'Turn on notifications',
   },
   denied: 'Notifications are off on this phone. You’ll see a venue’s answer when you open Semt.',

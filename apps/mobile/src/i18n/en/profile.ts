@@ -6,7 +6,7 @@ export const profile = {
   sections: { activity: 'My Istanbul', preferences: 'Preferences', app: 'App' },
   guest: {
     title: 'Make Istanbul yours',
-    message: 'Sign in to save places, book tables, earn points and get suggestions that suit your taste.',
+    message: 'Sign in to save places, reserve tables, earn points and get suggestions that suit your taste.',
     action: 'Sign in',
   },
   tastes: { title: 'My tastes', none: 'None picked yet' },
@@ -32,7 +32,7 @@ export const profile = {
     title: 'Not for me',
     subtitle: 'What Semt won’t suggest',
     note: 'These stay off Home, the assistant and planned routes. Explore still finds them.',
-    tags: 'Kinds and areas',
+    tags: 'Types and areas',
     places: 'Places',
     added: 'We won’t suggest this place again',
     active: 'You said this place isn’t for you, so we don’t suggest it.',
@@ -41,7 +41,7 @@ export const profile = {
     emptyTitle: 'Nothing ruled out',
     emptyMessage: 'Choose “Not for me” on a place, or tell the assistant what you don’t like.',
   },
-  language: { title: 'Language', system: 'Same as the phone', tr: 'Türkçe', en: 'English' },
+  language: { title: 'Language', system: 'Phone language', tr: 'Türkçe', en: 'English' },
   about: {
     title: 'About Semt',
     version: 'Version {{version}}',
@@ -56,7 +56,7 @@ export const profile = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your points and favourites stay in your account. What is saved on this phone is removed.',
+    message: 'Your points and favourites stay in your account. Anything stored on this phone is removed.',
     pending_one: '{{count}} change to your favourites hasn’t synced yet and will be lost.',
     pending_other: '{{count}} changes to your favourites haven’t synced yet and will be lost.',
   },

@@ -8,14 +8,14 @@ export const reservations = {
   partySize_other: '{{count}} people',
   form: {
     title: 'Reserve a table',
-    errorTitle: 'The venue could not be loaded',
+    errorTitle: 'The venue couldn’t be loaded',
     date: 'Date',
     time: 'Time',
     party: 'Party size',
     decreaseParty: 'Fewer people',
     increaseParty: 'More people',
     partyLimit: 'For more than {{limit}} people, contact the venue.',
-    nameMissing: 'Add your name, so that the venue knows who to expect.',
+    nameMissing: 'Add your name so the venue knows who to expect.',
     addName: 'Add name',
     phone: 'Phone (optional)',
     phoneHint: 'The venue sees it, in case they need to reach you.',
@@ -23,7 +23,8 @@ export const reservations = {
     note: 'Note (optional)',
     notePlaceholder: 'A window table, a high chair, an allergy…',
     noteError: 'A note can have up to {{limit}} characters.',
-    policy: 'Times are Istanbul’s. The venue confirms each request. You can cancel until {{hours}} hours before.',
+    policy:
+      'The table is yours once the venue confirms. You can cancel up to {{hours}} hours before. All times are Istanbul time.',
     tooNear: 'Under {{hours}} hours away: you won’t be able to cancel.',
     invalid: { phone: 'Check your phone number.', note: 'Check your note.' },
     pickTime: 'Pick a time',
@@ -32,10 +33,10 @@ export const reservations = {
     openOverlap: 'View',
   },
   slots: {
-    errorTitle: 'The times could not be loaded',
+    errorTitle: 'Available times couldn’t be loaded',
     groups: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', afterMidnight: 'After midnight' },
     closed: 'The venue is closed on this day.',
-    finished: 'No times are left for this day.',
+    finished: 'No times left on this day.',
     nextDate: 'See {{date}}',
   },
   statuses: {
@@ -62,7 +63,7 @@ export const reservations = {
   },
   detail: {
     title: 'Reservation',
-    errorTitle: 'The reservation could not be loaded',
+    errorTitle: 'The reservation couldn’t be loaded',
     reason: 'From the venue',
     points: 'You earned {{points}} points',
     guestName: 'Under the name {{name}}',
@@ -83,7 +84,7 @@ export const reservations = {
   },
   list: {
     title: 'My reservations',
-    errorTitle: 'Your reservations could not be loaded',
+    errorTitle: 'Your reservations couldn’t be loaded',
     periods: { upcoming: 'Upcoming', past: 'Past' },
     groups: { pending: 'Waiting for an answer', confirmed: 'Confirmed tables' },
     allStatuses: 'All',

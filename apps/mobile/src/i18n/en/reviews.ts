@@ -1,6 +1,6 @@
 export const reviews = {
   title: 'Reviews',
-  tile: 'Rate',
+  tile: 'Add review',
   write: 'Write a review',
   continueDraft: 'Continue your draft',
   errorTitle: 'The reviews couldn’t be loaded',

@@ -20,7 +20,7 @@ export const rewards = {
   earning: {
     review: { title: 'Write a review', detail: 'Once every 30 days for each place' },
     verifiedBonus: { title: 'Verify that you’re there', detail: 'On top of the review’s points' },
-    reservation: { title: 'Keep a reservation', detail: 'When the venue marks it completed' },
+    reservation: { title: 'Complete a reservation', detail: 'When the venue marks it completed' },
     streak: { title: 'Drop by every day', detail: 'Every {{days}}th day in a row adds {{bonus}} more' },
     note: 'Your level follows all the points you have earned. Spending never lowers it.',
   },

@@ -1,5 +1,5 @@
 export const signIn = {
-  tagline: 'Find your Istanbul, one quarter at a time.',
+  tagline: 'Find your Istanbul, one neighbourhood at a time.',
   email: { label: 'E-mail', placeholder: 'you@example.com', invalid: 'Enter an address like you@example.com.' },
   submit: 'Continue with e-mail',
   browse: 'Browse as a guest',
@@ -8,7 +8,7 @@ export const signIn = {
     title: 'Check your mail',
     message: 'We sent a link and a code to {{email}}. Tap the link, or type the code here within {{minutes}} minutes.',
     label: 'Sign-in code',
-    incomplete: 'The code has {{length}} letters and digits.',
+    incomplete: 'The code has {{length}} characters.',
     submit: 'Sign in',
     resend: 'Send a new code',
     resent: 'A new code is on its way. Check your spam folder too.',

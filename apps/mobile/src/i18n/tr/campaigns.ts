@@ -22,5 +22,5 @@ export const campaigns: Catalogue['campaigns'] = {
   missing: '{{points}} daha gerekiyor',
   getCode: 'Kodu al',
   showCode: 'Kodumu göster',
-  confirmation: { title: 'Bu kodu {{points}} karşılığında alıyor musun?', confirm: 'Evet, kodu al' },
+  confirmation: { title: 'Kod {{points}} karşılığında alınsın mı?', confirm: 'Evet, kodu al' },
 };

@@ -8,7 +8,7 @@ export const codes: Catalogue['codes'] = {
   timeLeft: 'Kalan süre',
   countdownWithDays_one: '{{count}} gün {{time}}',
   countdownWithDays_other: '{{count}} gün {{time}}',
-  validUntil: 'Bitiş: {{date}}',
+  validUntil: 'Son kullanım: {{date}}',
   openCampaign: 'Kampanyayı gör',
   statuses: { active: 'Aktif', redeemed: 'Kullanıldı', expired: 'Süresi doldu', cancelled: 'İptal edildi' },
   spent: 'Keyfini çıkar! Bu ödül için {{points}} harcadın.',
@@ -18,7 +18,7 @@ export const codes: Catalogue['codes'] = {
     title: 'Kod iptal edilsin mi?',
     message: 'Kod artık kullanılamaz, {{points}} kartına geri döner.',
     confirm: 'Evet, iptal et',
-    keep: 'Kod kalsın',
+    keep: 'Hayır, kalsın',
   },
   list: {
     title: 'Kodlarım',
@@ -34,7 +34,7 @@ export const codes: Catalogue['codes'] = {
     },
     noPast: {
       title: 'Geçmiş kodun yok',
-      message: 'Kullandığın, iptal ettiğin ya da süresi dolan kodlar burada durur.',
+      message: 'Kullandığın, iptal ettiğin ya da süresi dolan kodlar burada görünür.',
     },
   },
 };

@@ -16,12 +16,12 @@ export const place: Catalogue['place'] = {
   },
   rating: {
     none: 'Henüz yorum yok',
-    label_one: '{{count}} yorumda {{rating}} puan',
-    label_other: '{{count}} yorumda {{rating}} puan',
+    label_one: '{{count}} yorum, ortalama {{rating}} yıldız',
+    label_other: '{{count}} yorum, ortalama {{rating}} yıldız',
   },
   hours: {
     title: 'Çalışma saatleri',
-    unknown: 'Saatleri bilinmiyor',
+    unknown: 'Saat bilgisi yok',
     unknownHint: 'Buranın saatleri elimizde yok. Gitmeden önce kontrol et.',
     open: 'Açık · kapanış {{time}}',
     closed: 'Kapalı · açılış {{time}}',
@@ -33,7 +33,7 @@ export const place: Catalogue['place'] = {
     title: 'Doluluk',
     unknown: 'Bilinmiyor',
     unknownHint: 'Mekân son bir saatte bilgi paylaşmadı',
-    updated: 'Son güncelleme {{age}}',
+    updated: 'Son güncelleme: {{age}}',
   },
   amenities: 'Olanaklar',
   transit: {

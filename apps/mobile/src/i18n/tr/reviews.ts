@@ -20,7 +20,7 @@ export const reviews: Catalogue['reviews'] = {
     pending: 'Onay bekliyor. Onaylanınca yayımlanır, puanını da o zaman alırsın.',
     hidden: 'Moderatör bu yorumu gizledi. Yalnızca sen görüyorsun; puan kazandırmıyor.',
   },
-  menu: { title: 'Şikâyet et veya engelle' },
+  menu: { title: 'Şikâyet et ya da engelle' },
   report: {
     title: 'Yorumu şikâyet et',
     message: 'Sorun ne? Yorumu yazan, kimin şikâyet ettiğini görmez.',
@@ -62,7 +62,7 @@ export const reviews: Catalogue['reviews'] = {
     errorTitle: 'Engellediğin kişiler yüklenemedi',
     emptyTitle: 'Kimseyi engellemedin',
     emptyMessage: 'Yorumlarını görmek istemediğin birini, yorumunun yanındaki menüden engelleyebilirsin.',
-    since: '{{date}} tarihinde',
+    since: '{{date}} tarihinde engelledin',
     unblock: 'Engeli kaldır',
     unblocked: 'Engel kaldırıldı',
   },

@@ -11,7 +11,7 @@ export const rewards: Catalogue['rewards'] = {
   levelBar: {
     remaining: '{{level}} için {{points}} kaldı',
     highest: 'En üst seviyedesin',
-    lifetime: 'Toplam kazanç: {{amount}}',
+    lifetime: 'Toplam {{amount}} puan',
   },
   tabs: { campaigns: 'Kampanyalar', badges: 'Rozetler', earning: 'Puan kazan' },
   guest: {
@@ -22,7 +22,7 @@ export const rewards: Catalogue['rewards'] = {
   earning: {
     review: { title: 'Yorum yaz', detail: 'Her yer için 30 günde bir' },
     verifiedBonus: { title: 'Orada olduğunu doğrula', detail: 'Yorum puanına ek olarak' },
-    reservation: { title: 'Rezervasyonuna git', detail: 'Mekân tamamlandı olarak işaretleyince' },
+    reservation: { title: 'Rezervasyonuna git', detail: 'Mekân geldiğini onaylayınca' },
     streak: { title: 'Her gün uğra', detail: 'Üst üste her {{days}}. günde {{bonus}} puan daha' },
     note: 'Seviyeni bugüne kadar kazandığın puanlar belirler. Harcamak seviyeni düşürmez.',
   },
@@ -56,7 +56,7 @@ export const rewards: Catalogue['rewards'] = {
       both_continents: { name: 'İki Yaka', criterion: 'Aynı gün iki yakada birer yere git' },
       districts_5: { name: 'Şehir Gezgini', criterion: '5 farklı ilçede bir yere git' },
       cafes_5: { name: 'Kahve Tiryakisi', criterion: '5 farklı kafeye git' },
-      cultural_sights_5: { name: 'Kültür Meraklısı', criterion: '5 müze, galeri ya da tarihî yer gez' },
+      cultural_sights_5: { name: 'Kültür Meraklısı', criterion: '5 müze, galeri ya da tarihi yapı gez' },
       outdoor_sights_3: { name: 'Temiz Hava', criterion: '3 park, plaj ya da seyir noktasına git' },
       reservations_5: { name: 'Müdavim', criterion: '5 rezervasyon tamamla' },
       streak_7: { name: 'Yedide Yedi', criterion: 'Semt’i 7 gün üst üste aç' },

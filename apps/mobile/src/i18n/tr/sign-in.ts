@@ -5,16 +5,16 @@ export const signIn: Catalogue['signIn'] = {
   email: { label: 'E-posta', placeholder: 'adin@ornek.com', invalid: 'adin@ornek.com gibi bir adres yaz.' },
   submit: 'E-postayla devam et',
   browse: 'Misafir olarak göz at',
-  consent: 'Devam ederek kullanım koşullarını kabul edersin.',
+  consent: 'Devam ederek kullanım koşullarını kabul etmiş olursun.',
   code: {
     title: 'E-postana bak',
     message:
       '{{email}} adresine bir bağlantı ve kod gönderdik. {{minutes}} dakika içinde bağlantıya dokun ya da kodu buraya yaz.',
     label: 'Giriş kodu',
-    incomplete: 'Kod, harf ve rakamlardan oluşan {{length}} karakterdir.',
+    incomplete: 'Kod {{length}} karakter olmalı.',
     submit: 'Giriş yap',
     resend: 'Yeni kod gönder',
-    resent: 'Yeni kodun yolda. Gereksiz klasörüne de bak.',
+    resent: 'Yeni kodun yolda. Gelmezse spam klasörüne de bak.',
   },
   link: {
     verifying: 'Giriş yapılıyor…',
