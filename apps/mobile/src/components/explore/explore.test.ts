@@ -166,7 +166,7 @@ describe('filters', () => {
 describe('location off', () => {
   it.each([
     [{ permission: 'prompt' }, /Sorted by rating. Location is off/],
-    [{ position: null }, /Sorted by rating. Your position couldn’t be found/],
+    [{ position: null }, /Sorted by rating. Your location couldn’t be found/],
     [{ position: BERLIN }, /Sorted by rating. You’re away from Istanbul/],
   ])('sends no position and shows a banner for %j', async (location, expectedText) => {
     await renderExplore({ location });

@@ -98,7 +98,7 @@ it('starts on tomorrow once today is finished, and says so for today', async () 
 
   await press('Thursday 7 January');
 
-  expect(await screen.findByText('No times are left for this day.')).toBeOnTheScreen();
+  expect(await screen.findByText('No times left on this day.')).toBeOnTheScreen();
 });
 
 it.each([

@@ -214,7 +214,7 @@ describe('verification', () => {
     addReview(api.data, place, { userId: api.data.user.id, createdAt: '2027-01-06T08:00:00.000Z' });
     await renderScreen(editorPath, { session: api.session });
 
-    expect(await screen.findByText('A verified visit counts toward your badges.')).toBeOnTheScreen();
+    expect(await screen.findByText('A verified visit counts towards your badges.')).toBeOnTheScreen();
     await press('Verify I’m here');
 
     expect(await screen.findByText('Visit verified')).toBeOnTheScreen();
@@ -244,7 +244,7 @@ describe('verification', () => {
   it.each([
     ['a denied permission', { permission: 'denied' }, /^Location access is off/],
     ['an approximate location', { permission: 'approximate' }, /Turn on precise location/],
-    ['no reading', { readings: [] }, /^No location signal arrived/],
+    ['no reading', { readings: [] }, /^We couldn’t get a location signal/],
     ['a weak signal', { readings: [{ accuracyMeters: 200 }] }, /^The location signal is too weak/],
     ['a mocked reading', { readings: [{ isMocked: true }] }, 'A simulated location can’t be verified.'],
     [
@@ -276,4 +276,16 @@ describe('verification', () => {
 
     expect(remove).toHaveBeenCalledTimes(1);
   });
+});
+
+it('deletes a photo that the picker returns after the session has ended', async () => {
+  const { photoPicker } = await writeDraft();
+  jest.spyOn(photoPicker, 'pickPhotos').mockImplementation(async () => {
+    endSession();
+    return { fileNames: ['private.png'], failure: null };
+  });
+
+  await press('Library');
+
+  await waitFor(() => expect(photoPicker.deletedFileNames).toEqual(['private.png']));
 });

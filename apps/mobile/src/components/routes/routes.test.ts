@@ -46,7 +46,7 @@ describe('Add to route', () => {
 
     await press('Add to route');
 
-    expect(await screen.findByText('A route has up to 6 stops. Remove one first.')).toBeOnTheScreen();
+    expect(await screen.findByText('A route can have up to 6 stops. Remove one first.')).toBeOnTheScreen();
   });
 });
 

@@ -58,7 +58,7 @@ describe('e-mail sign-in', () => {
   });
 
   it.each([
-    ['K7MP', 'The code has 8 letters and digits.', 0],
+    ['K7MP', 'The code has 8 characters.', 0],
     ['K7MP4XQ2', 'That code is wrong or has expired.', 1],
   ])('explains why the code %s is refused', async (code, expectedText, expectedAttemptCount) => {
     refuseRequests('/auth/verify', 422, 'sign_in_code_invalid');
