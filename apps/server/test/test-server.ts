@@ -8,6 +8,7 @@ import { createDevLogger } from '../../../dev/server/dev-logger';
 import { FakeMailer } from '../../../dev/server/fake-mailer';
 import { FakePushSender } from '../../../dev/server/fake-push-sender';
 import { createApp } from '../src/app';
+import { createHttpServer } from '../src/http/http-server';
 import { createPool } from '../src/database/pool';
 import { createJobQueue } from '../src/jobs/job-queue';
 import { FakePhotoStore } from './fake-photo-store';
@@ -45,7 +46,7 @@ export async function startTestServer(dependencyOverrides = {}) {
     photoStore,
     ...dependencyOverrides,
   };
-  const server = createApp(dependencies).listen(0, '127.0.0.1');
+  const server = createHttpServer(createApp(dependencies)).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
   beforeEach(async () => {
