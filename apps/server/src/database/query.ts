@@ -3,7 +3,18 @@ import type { Pool, PoolClient, QueryResult, QueryResultRow } from 'pg';
 /** The pool for a single statement, or the client of an open transaction. */
 export type Database = Pool | PoolClient;
 
+/** Each connection keeps a plan for every named statement, and combinations of filters can form thousands of texts. */
+const MAX_NAMED_STATEMENT_COUNT = 500;
+
 const statementNames = new Map<string, string>();
+
+/** Returns undefined past the limit. PostgreSQL plans an unnamed statement each time and keeps nothing. */
+function getStatementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_NAMED_STATEMENT_COUNT) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
 
 /** Runs `text` as a named statement, which PostgreSQL parses once per connection. Values never belong in `text`. */
 function runStatement<Row extends QueryResultRow>(
@@ -11,10 +22,7 @@ function runStatement<Row extends QueryResultRow>(
   text: string,
   values: unknown[],
 ): Promise<QueryResult<Row>> {
-  if (!statementNames.has(text)) {
-    statementNames.set(text, `statement_${statementNames.size}`);
-  }
-  return database.query<Row>({ name: statementNames.get(text), text, values });
+  return database.query<Row>({ name: getStatementName(text), text, values });
 }
 
 export async function queryRows<Row extends QueryResultRow>(
