@@ -76,16 +76,27 @@ create extension if not exists btree_gist;
 create index on places using gist (projected_position) where not is_archived;
 create index on places using gist (category, projected_position) where not is_archived;
 create index on places using gist (district_key, projected_position) where not is_archived;
-create index on places using gist (projected_position) where not is_archived and amenities <> '{}';
 create index on places using gist (projected_position) where not is_archived and not isempty(open_minutes);
 create index on places using gist (projected_position) where not is_archived and is_occupancy_enabled;
 
 create index on places (rating_score, prominence_score, id) where not is_archived;
 create index on places (category, rating_score, prominence_score, id) where not is_archived;
 create index on places (district_key, rating_score, prominence_score, id, category) where not is_archived;
-create index on places (rating_score, prominence_score, id) where not is_archived and amenities <> '{}';
 create index on places (rating_score, prominence_score, id) where not is_archived and not isempty(open_minutes);
 create index on places (rating_score, prominence_score, id) where not is_archived and is_occupancy_enabled;
+
+do $$
+declare
+  amenity text;
+begin
+  foreach amenity in array '{wifi, parking, valet, outdoor_seating, wheelchair, card_payment, pets}'::text[] loop
+    execute format(
+      'create index on places using gist (projected_position) where not is_archived and %1$L = any(amenities);
+       create index on places (rating_score, prominence_score, id) where not is_archived and %1$L = any(amenities)',
+      amenity
+    );
+  end loop;
+end $$;
 
 create index on places (prominence_score desc, id) where not is_archived;
 create index on places (category, tags, prominence_score desc, id) where not is_archived;

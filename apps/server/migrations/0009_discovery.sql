@@ -12,6 +12,8 @@ create table search_documents (
 );
 -- Without a pending list, reads after an import do not wait for a vacuum to become fast.
 create index on search_documents using gin (lexemes) with (fastupdate = off);
+-- About a tenth of the city. A broad search reads these places first.
+create index on search_documents using gin (lexemes) with (fastupdate = off) where prominence_score >= 10;
 
 -- The spelling dictionary. Each word of a name is stored under itself and under every deletion of one letter, so two
 -- words that are one typo apart share a variant.

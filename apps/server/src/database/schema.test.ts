@@ -1,3 +1,4 @@
+import { AMENITIES } from '@semt/domain';
 import { expect, it } from 'vitest';
 
 import { startTestServer } from '../../test/test-server';
@@ -18,4 +19,12 @@ it('indexes every foreign key', async () => {
       )`);
 
   expect(unindexedForeignKeys).toEqual([]);
+});
+
+it.each(AMENITIES)('indexes the places with %s by distance and by rating', async (amenity) => {
+  const { rowCount } = await pool.query('select from pg_indexes where strpos(indexdef, $1) > 0', [
+    `'${amenity}'::text = ANY (amenities)`,
+  ]);
+
+  expect(rowCount).toBe(2);
 });

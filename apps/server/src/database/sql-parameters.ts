@@ -7,8 +7,13 @@ export class SqlParameters {
    * generic plan for the statement instead of planning each execution.
    */
   add(value: unknown, sqlType: string): string {
+    return `(select ${this.addPlaceholder(value, sqlType)})::${sqlType}`;
+  }
+
+  /** Returns a bare placeholder, for the argument of an SQL function: a subquery there would prevent inlining. */
+  addPlaceholder(value: unknown, sqlType: string): string {
     this.values.push(value);
-    return `(select $${this.values.length}::${sqlType})::${sqlType}`;
+    return `$${this.values.length}::${sqlType}`;
   }
 
   /** Returns a row constructor, for comparison with a sort key. */

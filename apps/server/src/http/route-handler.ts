@@ -1,17 +1,26 @@
 import { promisify } from 'node:util';
 
 import { createTextSchema } from '@semt/domain';
-import express, { type RequestHandler } from 'express';
+import express, { type RequestHandler, type Response } from 'express';
 
 import type { Dependencies } from '../dependencies';
 import { authorizeRequest } from './access';
 import { getRequestLocale } from './locale';
 import { getSuccessStatus, type Route } from './route';
+import { SerializedJson } from './serialized-json';
 import { parseInput, parsePathParams } from './validation';
 
 export const idempotencyKeySchema = createTextSchema(1, 200).optional();
 
 const readJsonBody = promisify(express.json({ limit: '256kb' }));
+
+/** `response.json` would parse the Content-Type header again and test for a cached copy, which API responses never have. */
+function sendJson(response: Response, result: unknown): void {
+  const body = Buffer.from(result instanceof SerializedJson ? result.text : JSON.stringify(result));
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Content-Length', body.length);
+  response.end(body);
+}
 
 export function createRouteHandler(dependencies: Dependencies, route: Route): RequestHandler {
   return async (request, response) => {
@@ -40,7 +49,7 @@ export function createRouteHandler(dependencies: Dependencies, route: Route): Re
     response.set({ Date: dependencies.clock.now().toUTCString(), 'Cache-Control': 'no-store' });
     response.status(getSuccessStatus(route));
     if (route.response) {
-      response.json(result);
+      sendJson(response, result);
     } else {
       response.end();
     }

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 
 import type { Dependencies } from '../dependencies';
 import type { SessionUser } from '../features/sessions/sessions.queries';
+import type { SerializedJson } from './serialized-json';
 
 /**
  * - `public`: anyone; the session is not read.
@@ -46,7 +47,7 @@ export interface Route<
   status?: number;
   /** Types the handler's result and describes it in the OpenAPI document. */
   response?: z.ZodType<Result>;
-  handle(context: RouteContext<Access, Params, Query, Body>): Promise<NoInfer<Result>>;
+  handle(context: RouteContext<Access, Params, Query, Body>): Promise<NoInfer<Result | SerializedJson<Result>>>;
 }
 
 /** Infers the handler's argument and result types from the route's schemas. */

@@ -11,7 +11,8 @@ export function createPlaceSummary(summary: StoredPlaceSummary, now: Date): Plac
 
 /** Returns the SQL for `position` in the plane of `places.projected_position`, where `<->` gives metres. */
 export function buildPositionSql(parameters: SqlParameters, { lat, lng }: Position): string {
-  return `(select project_position(${parameters.add(lat, 'float8')}, ${parameters.add(lng, 'float8')}))`;
+  const coordinates = [lat, lng].map((degrees) => parameters.addPlaceholder(degrees, 'float8'));
+  return `(select project_position(${coordinates.join(', ')}))`;
 }
 
 /** Returns an indexed condition on `places`. */

@@ -27,11 +27,11 @@ function buildMaxOccupancySql(parameters: SqlParameters, maxOccupancy: Occupancy
 }
 
 /**
- * `indexPredicate` selects a partial index. `coalesce` hides `condition` from the planner, which would expect it to
- * match less than a page and would sort every match instead of reading the index in order.
+ * The planner would expect `condition` to match less than a page, and would sort every match instead of reading the
+ * filter's partial index in order.
  */
-function combineWithIndexPredicate(indexPredicate: string, condition: string): string {
-  return `${indexPredicate} and coalesce(${condition}, false)`;
+function hideFromPlanner(condition: string): string {
+  return `coalesce(${condition}, false)`;
 }
 
 /**
@@ -48,15 +48,14 @@ export function buildFilterConditions(parameters: SqlParameters, query: PlaceLis
     conditions.push(`places.district_key = ${parameters.add(createNameKey(query.district), 'text')}`);
   }
   if (query.amenities?.length) {
-    const hasAmenities = `places.amenities @> ${parameters.add(query.amenities, 'text[]')}`;
-    conditions.push(combineWithIndexPredicate("places.amenities <> '{}'", hasAmenities));
+    conditions.push(hideFromPlanner(`places.amenities @> ${parameters.add(query.amenities, 'text[]')}`));
   }
   if (query.openNow) {
-    conditions.push(combineWithIndexPredicate('not isempty(places.open_minutes)', buildIsOpenSql(parameters, now)));
+    conditions.push(`not isempty(places.open_minutes) and ${hideFromPlanner(buildIsOpenSql(parameters, now))}`);
   }
   if (query.maxOccupancy) {
     const isBelowMaximum = buildMaxOccupancySql(parameters, query.maxOccupancy, now);
-    conditions.push(combineWithIndexPredicate('places.is_occupancy_enabled', isBelowMaximum));
+    conditions.push(`places.is_occupancy_enabled and ${hideFromPlanner(isBelowMaximum)}`);
   }
   if (query.maxDistanceMeters && position) {
     conditions.push(buildWithinDistanceSql(parameters, position, query.maxDistanceMeters));

@@ -1,19 +1,22 @@
 import { idSchema, type PlaceListQuery, type Position } from '@semt/domain';
+import pg from 'pg';
 import { z } from 'zod';
 
 import { queryRows, type Database } from '../../database/query';
 import { SqlParameters } from '../../database/sql-parameters';
 import { decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging';
-import { buildPositionSql, type StoredPlaceSummary } from './place-columns';
+import { buildPositionSql } from './place-columns';
 import { buildFilterConditions } from './place-filters';
-
-export interface PlaceListRow {
-  summary: StoredPlaceSummary;
-  sortKey: unknown[];
-}
+import { PLACE_LIST_COLUMNS, type PlaceListRow } from './place-page';
 
 const ratingCursorSchema = z.tuple([z.int32(), z.int32(), idSchema]);
 const distanceCursorSchema = z.tuple([z.number(), idSchema]);
+
+/** Each amenity has partial indexes of its own, and a generic plan uses one only when the statement names its value. */
+function buildIndexPredicate({ amenities = [] }: PlaceListQuery): string {
+  const [amenity] = amenities;
+  return amenity ? `not is_archived and ${pg.escapeLiteral(amenity)} = any(amenities)` : 'not is_archived';
+}
 
 /**
  * Returns a from clause with the rows of the page that `buildPageSql` selects under the query's filters. An index is
@@ -25,7 +28,7 @@ function buildCandidatesSql(
   now: Date,
   buildPageSql: (conditions: string) => string,
 ): string {
-  const conditions = ['not is_archived', ...buildFilterConditions(parameters, filters, now)].join(' and ');
+  const conditions = [buildIndexPredicate(filters), ...buildFilterConditions(parameters, filters, now)].join(' and ');
   if (categories.length === 0) {
     return `(${buildPageSql(conditions)}) as candidates`;
   }
@@ -38,7 +41,7 @@ export function listPlacesByRating(database: Database, query: PlaceListQuery, no
   const cursor = decodeCursor(ratingCursorSchema, query.cursor);
   const cursorSql = cursor && parameters.addRow(cursor, ['integer', 'integer', 'uuid']);
   const buildPageSql = (conditions: string): string =>
-    `select id, summary, rating_score, prominence_score
+    `select ${PLACE_LIST_COLUMNS}, rating_score, prominence_score, id
      from places
      where ${conditions} ${cursorSql ? `and (rating_score, prominence_score, id) < ${cursorSql}` : ''}
      order by rating_score desc, prominence_score desc, id desc
@@ -46,7 +49,7 @@ export function listPlacesByRating(database: Database, query: PlaceListQuery, no
 
   return queryRows<PlaceListRow>(
     database,
-    `select summary, json_build_array(rating_score, prominence_score, id) as "sortKey"
+    `select candidates.*
      from ${buildCandidatesSql(parameters, query, now, buildPageSql)}
      order by rating_score desc, prominence_score desc, id desc
      limit ${PAGE_QUERY_LIMIT}`,
@@ -66,7 +69,7 @@ export function listPlacesByDistance(
   const distanceSql = `projected_position <-> ${buildPositionSql(parameters, position)}`;
   // A GiST index orders by distance alone, so the page keeps ties and the outer query orders them by id.
   const buildPageSql = (conditions: string): string =>
-    `select id, summary, ${distanceSql} as distance_meters
+    `select ${PLACE_LIST_COLUMNS}, ${distanceSql} as distance_meters, id
      from places
      where ${conditions} ${cursorSql ? `and (${distanceSql}, id) > ${cursorSql}` : ''}
      order by distance_meters
@@ -74,7 +77,7 @@ export function listPlacesByDistance(
 
   return queryRows<PlaceListRow>(
     database,
-    `select summary, json_build_array(distance_meters, id) as "sortKey"
+    `select candidates.*
      from ${buildCandidatesSql(parameters, query, now, buildPageSql)}
      order by distance_meters, id
      limit ${PAGE_QUERY_LIMIT}`,

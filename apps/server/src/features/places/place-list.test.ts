@@ -1,3 +1,4 @@
+import { placeSummarySchema } from '@semt/domain';
 import { describe, expect, it } from 'vitest';
 
 import { listPlaceNames, summarizePlacePages } from '../../../test/place-lists';
@@ -72,6 +73,15 @@ describe.each([
     );
 
     expect(await summarizePlacePages(guest, query)).toEqual({ pageSizes: [20, 20, 5], distinctCount: 45 });
+  });
+
+  it.each([false, true])('returns the fields of the place detail with features.occupancy=%s', async (occupancy) => {
+    const { id } = await createTestPlace({ name: 'Test "Şale" \\ {1}', category: 'museum', features: { occupancy } });
+
+    const { body: page } = await guest.get('/places').query(query);
+    const { body: place } = await guest.get(`/places/${id}`);
+
+    expect(page).toEqual({ items: [placeSummarySchema.parse(place)], nextCursor: null });
   });
 
   it('omits a place once it is archived', async () => {

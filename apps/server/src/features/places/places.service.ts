@@ -2,10 +2,10 @@ import { resolvePosition, type Page, type PlaceListQuery, type PlaceSummary } fr
 
 import type { Database } from '../../database/query';
 import type { Dependencies } from '../../dependencies';
-import { createPage } from '../../http/paging';
+import type { SerializedJson } from '../../http/serialized-json';
 import { searchPlaces } from '../search/search.service';
-import { createPlaceSummary } from './place-columns';
-import { listPlacesByDistance, listPlacesByRating, type PlaceListRow } from './place-list.queries';
+import { listPlacesByDistance, listPlacesByRating } from './place-list.queries';
+import { serializePlacePage, type PlaceListRow } from './place-page';
 
 function listPlaceRows(database: Database, query: PlaceListQuery, now: Date): Promise<PlaceListRow[]> {
   if (query.q) {
@@ -15,8 +15,10 @@ function listPlaceRows(database: Database, query: PlaceListQuery, now: Date): Pr
   return position ? listPlacesByDistance(database, query, position, now) : listPlacesByRating(database, query, now);
 }
 
-export async function listPlaces({ pool, clock }: Dependencies, query: PlaceListQuery): Promise<Page<PlaceSummary>> {
+export async function listPlaces(
+  { pool, clock }: Dependencies,
+  query: PlaceListQuery,
+): Promise<SerializedJson<Page<PlaceSummary>>> {
   const now = clock.now();
-  const { items, nextCursor } = createPage(await listPlaceRows(pool, query, now), ({ sortKey }) => sortKey);
-  return { items: items.map(({ summary }) => createPlaceSummary(summary, now)), nextCursor };
+  return serializePlacePage(await listPlaceRows(pool, query, now), now);
 }

@@ -13,7 +13,8 @@ export type SearchablePlace = Pick<Place, 'id' | 'name' | 'englishName' | 'alias
 };
 
 export function createLexeme(field: SearchField, foldedText: string): string {
-  return FIELD_MARKERS[field] + Array.from(foldedText).slice(0, MAX_LEXEME_LENGTH).join('');
+  const isTooLong = foldedText.length > MAX_LEXEME_LENGTH;
+  return FIELD_MARKERS[field] + (isTooLong ? Array.from(foldedText).slice(0, MAX_LEXEME_LENGTH).join('') : foldedText);
 }
 
 export function splitSearchWords(text: string): string[] {

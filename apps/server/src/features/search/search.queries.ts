@@ -6,9 +6,11 @@ import { SqlParameters } from '../../database/sql-parameters';
 import { PAGE_QUERY_LIMIT } from '../../http/paging';
 import { buildPositionSql } from '../places/place-columns';
 import { buildFilterConditions } from '../places/place-filters';
-import type { PlaceListRow } from '../places/place-list.queries';
+import { PLACE_LIST_COLUMNS, type PlaceListRow } from '../places/place-page';
 
 const SORT_COLUMNS = 'match_rank, negated_prominence, distance_meters, place_id';
+/** The first range has a partial index, with about a tenth of the city. */
+const PROMINENCE_RANGES = ['prominence_score >= 10', 'prominence_score < 10'];
 export const searchCursorSchema = z.tuple([z.int32(), z.int32(), z.number(), idSchema]);
 
 interface MatchRequest {
@@ -17,37 +19,47 @@ interface MatchRequest {
   tiers: string[];
   /** The rank of the first tier. */
   firstRank: number;
+  /** Reads each tier's prominent places first, which often fill the page. The result is the same either way. */
+  isBroad: boolean;
 }
 
-/** Each tier is a branch of a union, and PostgreSQL runs a branch only while the page is not full. */
+/** A lateral join is a nested loop, which keeps each tier's order and reads a tier only while the page is not full. */
 export function listMatches(
   database: Database,
-  { query, cursor, tiers, firstRank }: MatchRequest,
+  { query, cursor, tiers, firstRank, isBroad }: MatchRequest,
   now: Date,
 ): Promise<PlaceListRow[]> {
   const parameters = new SqlParameters();
   const position = resolvePosition(query);
+  const tiersSql = parameters.add([...new Set(tiers)], 'tsquery[]');
   const distanceSql = position ? `projected_position <-> ${buildPositionSql(parameters, position)}` : '0';
-  const filters = buildFilterConditions(parameters, query, now);
-  const cursorSql = cursor && parameters.addRow(cursor, ['integer', 'integer', 'float8', 'uuid']);
-  const tierConditions = tiers.map((tier) => `lexemes @@ ${parameters.add(tier, 'tsquery')}`);
-
-  const branches = tierConditions.map((tierCondition, index) => {
-    const sortKeySql = `${firstRank + index}, -prominence_score, ${distanceSql}, id`;
-    const notInEarlierTiers = tierConditions.slice(0, index).map((condition) => `not ${condition}`);
-    return `(
+  const sortKeySql = `${parameters.add(firstRank, 'integer')} + tier_number - 1, -prominence_score, ${distanceSql}, id`;
+  const conditions = [
+    'lexemes @@ tier',
+    `not lexemes @@ any((${tiersSql})[:tier_number - 1])`,
+    ...buildFilterConditions(parameters, query, now),
+    ...(cursor ? [`(${sortKeySql}) > ${parameters.addRow(cursor, ['integer', 'integer', 'float8', 'uuid'])}`] : []),
+  ];
+  const branches = (isBroad ? PROMINENCE_RANGES : ['true']).map(
+    (prominenceRange) => `(
       select ${sortKeySql}
       from search_documents as places (id)
-      where ${[tierCondition, ...filters, ...notInEarlierTiers].join(' and ')}
-        ${cursorSql ? `and (${sortKeySql}) > ${cursorSql}` : ''}
+      where ${[prominenceRange, ...conditions].join(' and ')}
       order by 2, 3, 4
       limit ${PAGE_QUERY_LIMIT}
-    )`;
-  });
+    )`,
+  );
   return queryRows<PlaceListRow>(
     database,
-    `select (select summary from places where id = place_id), json_build_array(${SORT_COLUMNS}) as "sortKey"
-     from (${branches.join(' union all ')} limit ${PAGE_QUERY_LIMIT}) as page (${SORT_COLUMNS})
+    `select ${PLACE_LIST_COLUMNS}, ${SORT_COLUMNS}
+     from (
+       select matches.*
+       from unnest(${tiersSql}) with ordinality as tiers (tier, tier_number)
+       cross join lateral (${branches.join(' union all ')}) as matches (${SORT_COLUMNS})
+       order by tier_number
+       limit ${PAGE_QUERY_LIMIT}
+     ) as page
+     join places on id = place_id
      order by ${SORT_COLUMNS}`,
     parameters.values,
   );

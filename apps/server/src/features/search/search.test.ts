@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { listPlaceNames } from '../../../test/place-lists';
+import { listPlaceNames, summarizePlacePages } from '../../../test/place-lists';
 import { buildPlaceRecord } from '../../../test/test-records';
 import { startTestServer } from '../../../test/test-server';
 import { savePlaces } from '../places/place-records.queries';
@@ -135,6 +135,17 @@ describe('ranking', () => {
       'Fincan Far',
     ]);
   });
+});
+
+it.each(['kafe', 'moda sahil kafe'])('pages %s across tiers and prominence scores without a repeat', async (q) => {
+  const places = ['Kafe', 'Moda Sahil Kafe', 'Sahil'].flatMap((name) =>
+    Array.from({ length: 15 }, (_, prominenceScore) =>
+      buildPlaceRecord({ name, prominenceScore, areaNames: ['Moda Sahil'] }),
+    ),
+  );
+  await savePlaces(pool, places);
+
+  expect(await summarizePlacePages(guest, { q })).toEqual({ pageSizes: [20, 20, 5], distinctCount: 45 });
 });
 
 it('finds a renamed place by its new name only', async () => {
