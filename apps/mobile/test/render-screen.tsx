@@ -71,8 +71,8 @@ export function returnToForeground() {
 
 /** Waits until the control is there and enabled, then presses it. Of several matches it takes the last, as in a dialog. */
 export async function press(name: string | RegExp, role = 'button') {
-  const control = await waitFor(() => screen.getAllByRole(role, { name, disabled: false, busy: false }).at(-1));
-  await act(async () => fireEvent.press(control));
+  const controls = await screen.findAllByRole(role, { name, disabled: false, busy: false });
+  await act(async () => fireEvent.press(controls.at(-1)));
 }
 
 export async function typeText(label: string | RegExp, text: string) {
