@@ -1,14 +1,20 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useRoute } from 'expo-router';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { create } from 'zustand';
 
 import { checkConnection } from '@/lib/check-connection';
-import { useIsSignedIn } from '@/store/session-store';
+import { subscribeToSignOut, useIsSignedIn } from '@/store/session-store';
 
-const usePendingActionStore = create<{ actionId: string | null; args: unknown[] }>(() => ({
-  actionId: null,
+const usePendingActionStore = create<{ actionKey: string | null; args: unknown[] }>(() => ({
+  actionKey: null,
   args: [],
 }));
+
+function clearPendingAction(): void {
+  usePendingActionStore.setState(usePendingActionStore.getInitialState());
+}
+
+subscribeToSignOut(clearPendingAction);
 
 /**
  * Guards an action that writes, or leads to a form that does. Offline it shows "No connection"; a guest is sent to
@@ -23,6 +29,8 @@ export function useGuardedAction<Args extends unknown[]>(
   { isAllowedOffline = false } = {},
 ): (...args: Args) => void {
   const isSignedIn = useIsSignedIn();
+  // The route's key keeps an action that was never resumed from running on another place's screen.
+  const actionKey = `${useRoute().key}/${actionId}`;
   const actionRef = useRef(action);
   useLayoutEffect(() => {
     actionRef.current = action;
@@ -31,14 +39,14 @@ export function useGuardedAction<Args extends unknown[]>(
   useFocusEffect(
     useCallback(() => {
       const pendingAction = usePendingActionStore.getState();
-      if (pendingAction.actionId !== actionId) {
+      if (pendingAction.actionKey !== actionKey) {
         return;
       }
-      usePendingActionStore.setState({ actionId: null, args: [] });
+      clearPendingAction();
       if (isSignedIn) {
         actionRef.current(...(pendingAction.args as Args));
       }
-    }, [actionId, isSignedIn]),
+    }, [actionKey, isSignedIn]),
   );
 
   return useCallback(
@@ -50,10 +58,10 @@ export function useGuardedAction<Args extends unknown[]>(
       if (isSignedIn) {
         actionRef.current(...args);
       } else {
-        usePendingActionStore.setState({ actionId, args });
+        usePendingActionStore.setState({ actionKey, args });
         router.navigate('/sign-in');
       }
     },
-    [actionId, isSignedIn, isAllowedOffline],
+    [actionKey, isSignedIn, isAllowedOffline],
   );
 }

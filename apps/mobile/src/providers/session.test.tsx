@@ -120,6 +120,35 @@ describe('end of a session', () => {
   });
 });
 
+describe("a guest's link to an account screen", () => {
+  it.each([
+    '/codes',
+    '/codes/any',
+    '/onboarding',
+    '/place/any/reserve',
+    '/place/any/review',
+    '/points',
+    '/profile/blocked-users',
+    '/profile/delete',
+    '/profile/dislikes',
+    '/profile/edit',
+    '/profile/favourites',
+    '/profile/notifications',
+    '/profile/reviews',
+    '/profile/visited',
+    '/reservations',
+    '/reservations/any',
+    '/routes',
+    '/routes/any',
+    '/routes/draft',
+    '/routes/plan',
+  ])('offers sign-in at %s', async (route) => {
+    await renderScreen(route);
+
+    expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
+  });
+});
+
 describe('guarded action', () => {
   it('runs at once for a signed-in user', async () => {
     await renderScreen('/guarded', { session: api.session, extraRoutes });
@@ -147,6 +176,23 @@ describe('guarded action', () => {
     act(() => startSession(api.session));
 
     expect(screen.getByText('Saved: nothing')).toBeOnTheScreen();
+  });
+
+  it('does not run for another place when its own screen failed to load after sign-in', async () => {
+    const place = addPlace(api.data);
+    const otherPlace = addPlace(api.data, { name: 'Other place' });
+    await renderScreen(`/place/${place.id}`, { extraRoutes });
+    await press('Add to route');
+    api.overrides.get(`/places/${place.id}`, (_request, response) => response.sendStatus(503));
+    await press('Finish sign-in');
+    await screen.findByText('Try again');
+    await press('Back');
+
+    await press(/Other place/);
+
+    await screen.findByRole('heading', { name: 'Other place' });
+    await press('Add to route');
+    expect(await screen.findByText('View route')).toBeOnTheScreen();
   });
 
   it('shows "No connection" offline, before any sign-in prompt', async () => {

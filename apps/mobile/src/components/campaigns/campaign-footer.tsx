@@ -32,6 +32,7 @@ function BalanceText({ availablePoints }: { availablePoints: number }): ReactNod
 function MissingPoints({ availablePoints, costPoints }: { availablePoints: number; costPoints: number }): ReactNode {
   const { t } = useTranslation();
   const { formatPoints } = usePointsText();
+  // Consumes a guest's tap after sign-in, so that no confirmation opens when the balance rises later.
   const discardAction = useGuardedAction(GET_CODE_ACTION_ID, noop);
   const label = t('campaigns.missing', { points: formatPoints(costPoints - availablePoints) });
 
