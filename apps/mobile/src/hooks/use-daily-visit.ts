@@ -2,6 +2,7 @@ import { focusManager, noop, onlineManager, useQueryClient, type QueryClient } f
 import { useEffect } from 'react';
 
 import { queryKeys } from '@/lib/query/query-keys';
+import { subscribeToReactivation } from '@/lib/query/reactivation';
 import { reportDailyVisit } from '@/services/rewards.service';
 import { useIsSignedIn } from '@/store/session-store';
 
@@ -32,11 +33,6 @@ export function useDailyVisit(): void {
       }
     }
     sendVisitIfActive();
-    const unsubscribeFromFocus = focusManager.subscribe(sendVisitIfActive);
-    const unsubscribeFromNetwork = onlineManager.subscribe(sendVisitIfActive);
-    return () => {
-      unsubscribeFromFocus();
-      unsubscribeFromNetwork();
-    };
+    return subscribeToReactivation(sendVisitIfActive);
   }, [isSignedIn, queryClient]);
 }

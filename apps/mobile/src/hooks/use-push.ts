@@ -6,11 +6,10 @@ import { useEffect } from 'react';
 import { useDeviceServices } from '@/device/device-services';
 import { getCodePath, getReservationPath } from '@/lib/navigation';
 import { startTokenRemoval, startTokenUpload, usePushRegistrationStore } from '@/lib/push-token-sync';
-import { queryKeys } from '@/lib/query/query-keys';
+import { invalidateAffectedQueries } from '@/lib/query/invalidation';
 import { useIsSignedIn } from '@/store/session-store';
 
 import { usePushPermission } from './queries/use-push-permission';
-import { useRefreshRewards } from './queries/use-rewards';
 
 /** Keeps the device registered while a user is signed in and allows notifications. It never asks for permission. */
 export function usePushRegistration(): void {
@@ -31,18 +30,16 @@ export function usePushMessages(): void {
   const { push } = useDeviceServices();
   const isSignedIn = useIsSignedIn();
   const queryClient = useQueryClient();
-  const refreshRewards = useRefreshRewards();
 
   // A guest subscribes too, so that a tap is consumed instead of reaching the next account.
   useEffect(
     () =>
       push.onMessage(({ data, isTapped }) => {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.reservations.all });
-        refreshRewards();
+        invalidateAffectedQueries(queryClient, 'reservationStatus');
         if (isTapped && isSignedIn) {
           router.navigate(getPushPath(data));
         }
       }),
-    [isSignedIn, push, queryClient, refreshRewards],
+    [isSignedIn, push, queryClient],
   );
 }

@@ -1,7 +1,8 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { noop } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import type { PushRegistration, PushService } from '@/device/push-service';
+import { subscribeToReactivation } from '@/lib/query/reactivation';
 import { savePushToken } from '@/services/push.service';
 import { createPersistedStore } from '@/store/persisted-store';
 
@@ -14,14 +15,11 @@ export const usePushRegistrationStore = createPersistedStore({
   initialState: { isRegistered: false },
 });
 
-/** Runs `task` now, and at each reconnection or return to the foreground. The app works without pushes, so a failure is silent. */
+/** Runs `task` now and at each reactivation. The app works without pushes, so a failure is silent. */
 function runWithRetries(task: () => Promise<void>): { run(): void; stop(): void } {
-  const run = (): void => void task().catch(() => undefined);
-  const unsubscribeFunctions = [focusManager, onlineManager].map((manager) =>
-    manager.subscribe((isActive) => isActive && run()),
-  );
-  run();
-  return { run, stop: () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()) };
+  const runTask = (): void => void task().catch(noop);
+  runTask();
+  return { run: runTask, stop: subscribeToReactivation(runTask) };
 }
 
 /** Uploads the device's token, and each rotated one, until the returned function is called. */

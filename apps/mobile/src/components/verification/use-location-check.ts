@@ -6,8 +6,8 @@ import { useDeviceServices } from '@/device/device-services';
 import { useRequestLocation } from '@/hooks/mutations/use-request-location';
 import { useGuardedAction } from '@/hooks/use-guarded-action';
 import { sampleLocation } from '@/lib/location-sampler';
-import { queryKeys } from '@/lib/query/query-keys';
-import { invalidateReviewQueries, updateCachedEligibility } from '@/lib/query/update-cached-reviews';
+import { invalidateAffectedQueries } from '@/lib/query/invalidation';
+import { updateCachedEligibility } from '@/lib/query/update-cached-data';
 import { createVerification } from '@/services/reviews.service';
 
 /** How a check ended, unless its request failed. `explanation` waits for the user before the system's dialog. */
@@ -24,15 +24,18 @@ export interface LocationCheck {
   start: () => void;
 }
 
+interface CheckOptions {
+  /** The user has read the explanation, so the system's permission dialog may open. */
+  isExplained: boolean;
+  signal: AbortSignal;
+}
+
 function applyVerification(queryClient: QueryClient, { placeId, review }: Verification): void {
   updateCachedEligibility(queryClient, placeId, {
     hasFreshVerification: true,
     ...(review && { currentReview: review }),
   });
-  invalidateReviewQueries(queryClient);
-  // A verification also marks the place visited.
-  void queryClient.invalidateQueries({ queryKey: queryKeys.user });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.userPlaces('visited') });
+  invalidateAffectedQueries(queryClient, 'verification');
 }
 
 /** Leaving the screen stops the position watch, and sends nothing. */
@@ -44,13 +47,7 @@ export function useLocationCheck(place: Place): LocationCheck {
   const abortControllerRef = useRef<AbortController>(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function runCheck({
-    isExplained,
-    signal,
-  }: {
-    isExplained: boolean;
-    signal: AbortSignal;
-  }): Promise<CheckOutcome> {
+  async function runCheck({ isExplained, signal }: CheckOptions): Promise<CheckOutcome> {
     const permission = await (isExplained ? requestPermission() : location.getPermission());
     if (permission === 'prompt') {
       return isExplained ? 'denied' : 'explanation';

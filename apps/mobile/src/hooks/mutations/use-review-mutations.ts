@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '@/device/device-services';
 import { hasErrorCode } from '@/lib/api/request-error';
 import { queryKeys } from '@/lib/query/query-keys';
-import { invalidateReviewQueries, updateCachedEligibility } from '@/lib/query/update-cached-reviews';
+import { invalidateAffectedQueries } from '@/lib/query/invalidation';
+import { updateCachedEligibility } from '@/lib/query/update-cached-data';
 import { submitReviewDraft } from '@/lib/review-submission';
 import { createReview, deleteReview, reportReview } from '@/services/reviews.service';
 import { setListEntry } from '@/services/user.service';
@@ -26,11 +27,11 @@ export function usePostReview(placeId: string): UseMutationResult<Review, Error,
       const nextReviewAt = getNextReviewTime(review.createdAt, new Date(review.createdAt))?.toISOString();
       updateCachedEligibility(queryClient, placeId, { currentReview: review, nextReviewAt });
       deleteReviewDraft(placeId);
-      invalidateReviewQueries(queryClient);
+      invalidateAffectedQueries(queryClient, 'review');
     },
     onError(error) {
       if (hasErrorCode(error, 'review_too_soon')) {
-        invalidateReviewQueries(queryClient);
+        invalidateAffectedQueries(queryClient, 'review');
       }
     },
   });
@@ -44,7 +45,7 @@ export function useDeleteReview(reviewId: string): UseMutationResult<void, Error
     meta: { hasInlineError: true },
     onSuccess: () => showToast({ message: t('reviews.delete.done') }),
     // A request that timed out may have deleted the review too.
-    onSettled: () => invalidateReviewQueries(queryClient),
+    onSettled: () => invalidateAffectedQueries(queryClient, 'review'),
   });
 }
 

@@ -1,6 +1,7 @@
 import type { UpdateUserBody, User } from '@semt/domain';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
+import { invalidateAffectedQueries } from '@/lib/query/invalidation';
 import { queryKeys } from '@/lib/query/query-keys';
 import { updateCachedUser } from '@/lib/query/update-cached-data';
 import { updateUser } from '@/services/user.service';
@@ -17,7 +18,11 @@ export function useUpdateUser({ hasInlineError = false } = {}): UseMutationResul
       if (changes.locale) {
         // The server words its texts in the account's locale.
         void queryClient.invalidateQueries();
-      } else if (changes.tasteTags) {
+      }
+      if (changes.displayName !== undefined) {
+        invalidateAffectedQueries(queryClient, 'displayName');
+      }
+      if (changes.tasteTags) {
         void queryClient.invalidateQueries({ queryKey: queryKeys.home });
       }
     },

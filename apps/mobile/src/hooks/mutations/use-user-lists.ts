@@ -27,7 +27,7 @@ async function savePlaceListChange(
   await setListEntry(listName, placeId, isListed);
   const field = USER_FIELDS[listName];
   updateCachedUser(queryClient, (user) => ({ [field]: toggleItem(user[field], placeId, isListed) }));
-  void queryClient.invalidateQueries({ queryKey: queryKeys.userPlaces(listName) });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.userPlaces.list(listName) });
   void queryClient.invalidateQueries({ queryKey: queryKeys.home });
 }
 
@@ -46,6 +46,7 @@ export function useDislikePlace(): PlaceListMutation {
   const queryClient = useQueryClient();
   const mutation: PlaceListMutation = useMutation({
     mutationFn: (change) => savePlaceListChange(queryClient, 'disliked-places', change),
+    scope: { id: 'disliked-places' },
     onSuccess(_result, { placeId, isListed }) {
       if (isListed) {
         const action = { label: t('common.undo'), onPress: () => mutation.mutate({ placeId, isListed: false }) };

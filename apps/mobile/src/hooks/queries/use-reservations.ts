@@ -1,7 +1,9 @@
 import { reservationSchema, type Reservation, type ReservationListQuery, type Slot } from '@semt/domain';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { QueryFallbackProps } from '@/components/ui';
+import { invalidateAffectedQueries } from '@/lib/query/invalidation';
 import { queryKeys } from '@/lib/query/query-keys';
 import { getReservation, listPlaceSlots, listReservations } from '@/services/reservations.service';
 import { useIsSignedIn } from '@/store/session-store';
@@ -42,13 +44,25 @@ function useListedCopy(
 
 /** Until its own request succeeds, it has the newest copy of the reservation, from the lists that the phone keeps. */
 export function useReservation(reservationId: string): QueryFallbackProps<Reservation>['query'] {
+  const queryClient = useQueryClient();
   const query = useQuery({
     queryKey: queryKeys.reservations.detail(reservationId),
     queryFn: () => getReservation(reservationId),
     staleTime: STATUS_STALE_TIME_MS,
     refetchInterval: ({ state }) => state.data?.status === 'pending' && POLL_INTERVAL_MS,
   });
-  const [newestCopy] = [query, useListedCopy(reservationId, 'upcoming'), useListedCopy(reservationId, 'past')]
+  const upcomingCopy = useListedCopy(reservationId, 'upcoming');
+  const pastCopy = useListedCopy(reservationId, 'past');
+
+  // Without a push, only this query's poll or pull to refresh reads the venue's answer.
+  const isListOutdated = query.data && upcomingCopy.data && query.data.status !== upcomingCopy.data.status;
+  useEffect(() => {
+    if (isListOutdated) {
+      invalidateAffectedQueries(queryClient, 'reservationStatus');
+    }
+  }, [isListOutdated, queryClient]);
+
+  const [newestCopy] = [query, upcomingCopy, pastCopy]
     .filter(({ data }) => data !== undefined)
     .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
 

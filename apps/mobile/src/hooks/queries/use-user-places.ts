@@ -12,7 +12,7 @@ import { userQueryOptions } from './use-user';
 
 export function useUserPlaces(listName: PlaceListName, options?: { staleTime: number }): PagedQuery<PlaceSummary> {
   return usePagedQuery({
-    queryKey: queryKeys.userPlaces(listName),
+    queryKey: queryKeys.userPlaces.list(listName),
     fetchPage: (cursor) => listUserPlaces(listName, cursor),
     enabled: useIsSignedIn(),
     offlineItemSchema: listName === 'favourites' ? placeSummarySchema : undefined,

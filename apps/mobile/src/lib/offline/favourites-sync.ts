@@ -1,9 +1,10 @@
 import type { Page, PlaceSummary } from '@semt/domain';
-import { focusManager, onlineManager, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { onlineManager, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 
 import { i18n } from '@/i18n/i18n';
 import { RequestError } from '@/lib/api/request-error';
 import { queryKeys } from '@/lib/query/query-keys';
+import { subscribeToReactivation } from '@/lib/query/reactivation';
 import { updateCachedData, updateCachedUser } from '@/lib/query/update-cached-data';
 import { toggleItem } from '@/lib/toggle-item';
 import { setListEntry } from '@/services/user.service';
@@ -17,7 +18,7 @@ function cacheAcceptedChange(queryClient: QueryClient, { place, isFavourite }: F
   updateCachedUser(queryClient, (user) => ({
     favouritePlaceIds: toggleItem(user.favouritePlaceIds, place.id, isFavourite),
   }));
-  updateCachedData<InfiniteData<Page<PlaceSummary>>>(queryClient, queryKeys.userPlaces('favourites'), (list) => ({
+  updateCachedData<InfiniteData<Page<PlaceSummary>>>(queryClient, queryKeys.userPlaces.list('favourites'), (list) => ({
     ...list,
     pages: list.pages.map((page, pageIndex) => {
       const otherPlaces = page.items.filter(({ id }) => id !== place.id);
@@ -62,15 +63,13 @@ export function startFavouritesSync(queryClient: QueryClient): () => void {
   }
 
   const retryTimer = setInterval(flushQueue, RETRY_INTERVAL_MS);
-  const subscriptions = [
-    useFavouritesQueueStore.subscribe(flushQueue),
-    onlineManager.subscribe(flushQueue),
-    focusManager.subscribe(flushQueue),
-  ];
+  const unsubscribeFromQueue = useFavouritesQueueStore.subscribe(flushQueue);
+  const unsubscribeFromReactivation = subscribeToReactivation(flushQueue);
   void flushQueue();
 
   return () => {
     clearInterval(retryTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribeFromQueue();
+    unsubscribeFromReactivation();
   };
 }

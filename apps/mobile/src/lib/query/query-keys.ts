@@ -5,7 +5,10 @@ export const queryKeys = {
   userLocation: ['user-location'],
   home: ['home'],
   user: ['user'],
-  userPlaces: (listName: string) => ['user-places', listName] as const,
+  userPlaces: {
+    all: ['user-places'],
+    list: (listName: string) => ['user-places', listName] as const,
+  },
   authOptions: ['auth-options'],
   appleAvailability: ['apple-availability'],
   places: {
@@ -30,6 +33,7 @@ export const queryKeys = {
     blockedUsers: ['reviews', 'blocked-users'],
   },
   routes: {
+    all: ['routes'],
     list: ['routes', 'list'],
     detail: (routeId: string) => ['routes', 'detail', routeId] as const,
   },

@@ -1,4 +1,4 @@
-import type { User } from '@semt/domain';
+import type { ReviewEligibility, User } from '@semt/domain';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { queryKeys } from './query-keys';
@@ -19,4 +19,13 @@ export function updateCachedData<Data>(
 
 export function updateCachedUser(queryClient: QueryClient, getChanges: (user: User) => Partial<User>): void {
   updateCachedData<User>(queryClient, queryKeys.user, (user) => ({ ...user, ...getChanges(user) }));
+}
+
+export function updateCachedEligibility(
+  queryClient: QueryClient,
+  placeId: string,
+  changes: Partial<ReviewEligibility>,
+): void {
+  const queryKey = queryKeys.reviews.eligibility(placeId);
+  updateCachedData<ReviewEligibility>(queryClient, queryKey, (eligibility) => ({ ...eligibility, ...changes }));
 }
