@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListGroup, ListRow, QueryState, ScrollScreen, Skeleton, Text } from '@/components/ui';
 import { useUpdateUser } from '@/hooks/mutations/use-update-user';
 import { useUser } from '@/hooks/queries/use-user';
-import { checkConnection } from '@/lib/check-connection';
 
 import { PushPermissionNotice } from './push-permission-notice';
 
@@ -15,12 +14,6 @@ function SettingRow({ name, settings }: { name: keyof Settings; settings: Settin
   const { colors, spacing } = useTheme().theme;
   const { mutate: updateUser, isPending, variables } = useUpdateUser();
   const title = t(`notifications.settings.${name}.title`);
-
-  function saveSetting(isEnabled: boolean): void {
-    if (checkConnection()) {
-      updateUser({ notificationSettings: { [name]: isEnabled } });
-    }
-  }
 
   return (
     <ListRow
@@ -34,7 +27,7 @@ function SettingRow({ name, settings }: { name: keyof Settings; settings: Settin
           thumbColor={colors.onImage}
           trackColor={{ false: colors.outline, true: colors.primaryDark }}
           ios_backgroundColor={colors.outline}
-          onValueChange={saveSetting}
+          onValueChange={(isEnabled) => updateUser({ notificationSettings: { [name]: isEnabled } })}
         />
       }
     />

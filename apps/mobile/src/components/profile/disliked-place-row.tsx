@@ -6,7 +6,6 @@ import { PlaceRow } from '@/components/places/place-row';
 import { usePlaceText } from '@/components/places/use-place-text';
 import { IconButton } from '@/components/ui';
 import { useSetPlaceInList } from '@/hooks/mutations/use-user-lists';
-import { checkConnection } from '@/lib/check-connection';
 
 export function DislikedPlaceRow({ place }: { place: PlaceSummary }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export function DislikedPlaceRow({ place }: { place: PlaceSummary }): ReactNode 
         <IconButton
           icon="close"
           label={t('profile.dislikes.restoreNamed', { name })}
-          onPress={() => checkConnection() && setDisliked({ placeId: place.id, isListed: false })}
+          onPress={() => setDisliked({ placeId: place.id, isListed: false })}
         />
       }
     />

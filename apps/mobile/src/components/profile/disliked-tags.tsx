@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup, Section } from '@/components/ui';
 import { useSetDislikedTag } from '@/hooks/mutations/use-user-lists';
 import { useVocabulary } from '@/i18n/use-locale';
-import { checkConnection } from '@/lib/check-connection';
 import { formatDislikedTag } from '@/lib/format-disliked-tag';
 
 export function DislikedTags({ tags }: { tags: string[] }): ReactNode {
@@ -23,7 +22,7 @@ export function DislikedTags({ tags }: { tags: string[] }): ReactNode {
               icon="close"
               label={name}
               accessibilityLabel={t('profile.dislikes.restoreNamed', { name })}
-              onPress={() => checkConnection() && setDislikedTag({ tag, isListed: false })}
+              onPress={() => setDislikedTag({ tag, isListed: false })}
             />
           );
         })}

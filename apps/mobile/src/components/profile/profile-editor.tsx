@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, DiscardGuard, QueryFallback, ScrollScreen, Section, Skeleton, TextField } from '@/components/ui';
 import { useUpdateUser } from '@/hooks/mutations/use-update-user';
 import { useUser } from '@/hooks/queries/use-user';
-import { checkConnection } from '@/lib/check-connection';
 import { navigateBack } from '@/lib/navigation';
 import { toggleItem } from '@/lib/toggle-item';
 import { showToast } from '@/store/toast-store';
@@ -38,9 +37,7 @@ function ProfileForm({ user, title, isOnboarding = false }: ProfileEditorProps &
   }, [isSuccess]);
 
   function saveProfile(): void {
-    if (checkConnection()) {
-      updateUser(changes, { onSuccess: () => showToast({ message: t('profile.saved'), tone: 'success' }) });
-    }
+    updateUser(changes, { onSuccess: () => showToast({ message: t('profile.saved'), tone: 'success' }) });
   }
 
   return (

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { useCreateReservation } from '@/hooks/mutations/use-reservation-mutations';
 import { useSlots } from '@/hooks/queries/use-reservations';
 import { useNow } from '@/hooks/use-now';
-import { checkConnection } from '@/lib/check-connection';
 import { findDateWithSlots } from '@/lib/reservation-slots';
 
 const DEFAULT_PARTY_SIZE = 2;
@@ -63,7 +62,7 @@ export function useReservationForm({ id: placeId, hours }: Place): ReservationFo
     Keyboard.dismiss();
     setHasSubmitted(true);
     const { data: request } = reservationRequestSchema.safeParse({ ...values, placeId });
-    if (request && checkConnection()) {
+    if (request) {
       creation.mutate(request);
     }
   }

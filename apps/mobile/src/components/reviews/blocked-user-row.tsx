@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Row } from '@/components/ui';
 import { useSetUserBlocked } from '@/hooks/mutations/use-review-mutations';
 import { useFormatters } from '@/i18n/use-formatters';
-import { checkConnection } from '@/lib/check-connection';
 
 import { AuthorLine } from './author-line';
 
@@ -22,7 +21,7 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
           variant="secondary"
           label={t('reviews.blockedUsers.unblock')}
           isLoading={isPending && pendingUserId === user.id}
-          onPress={() => checkConnection() && unblockUser(user.id)}
+          onPress={() => unblockUser(user.id)}
         />
       </Row>
     </Card>

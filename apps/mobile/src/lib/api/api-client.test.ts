@@ -1,3 +1,5 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { translateError } from '@/i18n/translate-error';
 import { startSession, useSessionStore } from '@/store/session-store';
 
@@ -17,6 +19,21 @@ it('reports a timeout as "No connection"', async () => {
   api.overrides.get('/health', () => undefined);
 
   expect(await apiClient.get('/health', { timeout: 10 }).catch(translateError)).toBe('No connection');
+});
+
+describe('on a network without internet access', () => {
+  beforeEach(() => onlineManager.setOnline(false));
+  afterEach(() => onlineManager.setOnline(true));
+
+  it.each(['post', 'put', 'patch', 'delete'])('rejects a %s request without sending it', async (method) => {
+    await expect(apiClient.request({ method, url: '/me' })).rejects.toMatchObject({ code: 'no_connection' });
+
+    expect(api.requests).toEqual([]);
+  });
+
+  it('still attempts a read', async () => {
+    expect((await apiClient.get('/health')).status).toBe(200);
+  });
 });
 
 it.each([

@@ -1,4 +1,5 @@
-import axios, { type AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { onlineManager } from '@tanstack/react-query';
+import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { i18n } from '@/i18n/i18n';
 import { recordServerDate } from '@/store/server-clock-store';
@@ -21,6 +22,10 @@ function getAuthorization(): string | undefined {
 }
 
 function prepareRequest(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
+  // On a network without internet access a write would otherwise fail only after REQUEST_TIMEOUT_MS.
+  if (config.method !== 'get' && !onlineManager.isOnline()) {
+    throw new AxiosError(`url=${config.url} was not sent, because the phone is offline`, AxiosError.ERR_NETWORK);
+  }
   config.baseURL = getServerUrl();
   config.headers.set('Authorization', getAuthorization());
   config.headers.set('Accept-Language', i18n.language);
