@@ -5,6 +5,8 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 /** Returns a list's `refreshControl`. It spins only after a pull, not during a background refresh. */
 export function useRefreshControl(
   refresh: (() => Promise<unknown>) | undefined,
+  /** For a list that starts under the status bar. */
+  topInset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme().theme;
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -16,6 +18,7 @@ export function useRefreshControl(
         tintColor={colors.accent}
         colors={[colors.accent]}
         progressBackgroundColor={colors.floatingSurface}
+        progressViewOffset={topInset}
         onRefresh={() => {
           setIsRefreshing(true);
           void refresh().finally(() => setIsRefreshing(false));

@@ -177,6 +177,18 @@ describe('Code', () => {
     expect(screen.UNSAFE_getByType(QRCode).props).toBe(qrProps);
   });
 
+  it('counts down in the list without rendering its row again', async () => {
+    addCode(api.data, campaign);
+    await renderScreen('/codes', { session: api.session });
+    await screen.findByText('Nearby now', { includeHiddenElements: true });
+    const initialTime = (await screen.findByRole('timer')).props.children;
+    const venueProps = screen.getByText('Mavna').props;
+
+    await waitFor(() => expect(screen.getByRole('timer')).not.toHaveTextContent(initialTime));
+
+    expect(screen.getByText('Mavna').props).toBe(venueProps);
+  });
+
   it('turns expired at zero without a connection', async () => {
     await openCode();
     setAirplaneMode(true);

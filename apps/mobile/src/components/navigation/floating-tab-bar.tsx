@@ -10,9 +10,8 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 
 import { Icon, Text, Touchable } from '@/components/ui';
 
-import { TabBarSurface } from './tab-bar-surface';
+import { BAR_HEIGHT, TabBarSurface } from './tab-bar-surface';
 
-const BAR_HEIGHT = 64;
 const BAR_PADDING = 4;
 const BAR_MARGIN = 8;
 const MAX_TAB_WIDTH = 96;

@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReserveFooter } from '@/components/reservations/reserve-button';
 import { useReviewsTab } from '@/components/reviews/use-reviews-tab';
@@ -28,6 +29,7 @@ interface PlaceDetailProps {
 export function PlaceDetail({ place, notice, onRefresh }: PlaceDetailProps): ReactNode {
   const styles = useStyles();
   const { spacing } = useTheme().theme;
+  const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const [isPastPhoto, setIsPastPhoto] = useState(false);
 
@@ -55,7 +57,7 @@ export function PlaceDetail({ place, notice, onRefresh }: PlaceDetailProps): Rea
             </Column>
           </>
         }
-        refreshControl={useRefreshControl(() => Promise.all([onRefresh(), selectedTab.onRefresh?.()]))}
+        refreshControl={useRefreshControl(() => Promise.all([onRefresh(), selectedTab.onRefresh?.()]), topInset)}
         // A sheet that a row opens is a descendant of this list, which would otherwise take its first tap.
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
