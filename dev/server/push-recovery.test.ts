@@ -16,7 +16,7 @@ const { createPendingReservation } = createReservationFactories(testServer);
 async function startDevServer() {
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'semt-photos-'));
   const environment = { DATABASE_URL: databaseUrl, PHOTO_DIRECTORY: photoDirectory };
-  const server = await startServerProcess(['--import', 'tsx', 'dev/server/main.ts'], environment);
+  const server = await startServerProcess(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], environment);
   onTestFinished(async () => {
     await server.stop();
     await rm(photoDirectory, { recursive: true });

@@ -8,7 +8,7 @@ import { runInTransaction } from './database/transaction';
 const { databaseUrl, pool } = await startTestServer();
 
 async function startProductionServer(environment = {}) {
-  const server = await startServerProcess(['--import', 'tsx', 'apps/server/src/main.ts'], {
+  const server = await startServerProcess(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
     DATABASE_URL: databaseUrl,
     LISTEN_HOST: '127.0.0.1',
     SUPPORT_EMAIL: 'destek@semt.test',
