@@ -1,5 +1,4 @@
 import type { Locale, VerifyCodeBody } from '@semt/domain';
-import type { PoolClient } from 'pg';
 
 import { runInTransaction } from '../../database/transaction';
 import { lockUser } from '../../database/user-lock';
