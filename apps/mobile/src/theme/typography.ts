@@ -7,7 +7,6 @@ export const FONT_ASSETS = { Roboto_400Regular, Roboto_500Medium, Roboto_700Bold
 
 export const typography = {
   figure: { fontFamily: 'Roboto_700Bold', fontSize: 42, lineHeight: 50, letterSpacing: -1 },
-  // No lineHeight: once a fixed line exceeds its rounded frame, `adjustsFontSizeToFit` shrinks the text to 4 pt on iOS.
   code: { fontFamily: 'Roboto_700Bold', fontSize: 36, letterSpacing: 4 },
   display: { fontFamily: 'Roboto_700Bold', fontSize: 30, lineHeight: 36, letterSpacing: -0.5 },
   title: { fontFamily: 'Roboto_700Bold', fontSize: 21, lineHeight: 27, letterSpacing: -0.2 },

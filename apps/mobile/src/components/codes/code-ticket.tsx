@@ -2,7 +2,7 @@ import { makeStyles, useTheme } from '@rneui/themed';
 import type { Code } from '@semt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Column, GoldGradient, Icon, Row, Text } from '@/components/ui';
@@ -16,12 +16,15 @@ import { Perforation } from './perforation';
 const QR_MODULE_SIZE = 8;
 const QR_SIZE = 21 * QR_MODULE_SIZE;
 const QR_QUIET_ZONE = 4 * QR_MODULE_SIZE;
+/** The screen width, in font sizes, at which a code of the eight widest letters fits one line. */
+const MIN_SCREEN_WIDTH_EM = 10.6;
 
 /** An active code, as the venue's staff see it. */
 export function CodeTicket({ code: { value, expiresAt, campaign } }: { code: Code }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors } = useTheme().theme;
+  const { colors, typography } = useTheme().theme;
+  const fontSize = Math.min(typography.code.fontSize, useWindowDimensions().width / MIN_SCREEN_WIDTH_EM);
   const { formatDateTime } = useFormatters();
 
   return (
@@ -45,7 +48,14 @@ export function CodeTicket({ code: { value, expiresAt, campaign } }: { code: Cod
               backgroundColor={colors.qrBackground}
             />
           </View>
-          <Text aria-label={[...value].join(' ')} variant="code" color="qrForeground" align="center">
+          <Text
+            aria-label={[...value].join(' ')}
+            variant="code"
+            color="qrForeground"
+            align="center"
+            allowFontScaling={false}
+            style={{ fontSize }}
+          >
             {value}
           </Text>
         </View>

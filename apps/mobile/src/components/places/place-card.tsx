@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { Column, Row, Text, Touchable } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { openPlace } from '@/lib/navigation';
 
 import { CoverLabel } from './cover-label';
@@ -27,18 +28,20 @@ export const PlaceCard = memo(function PlaceCard({ place, reason, position }: Pl
   const { formatName, formatSubtitle, formatDistanceFrom, formatCredit } = usePlaceText();
   const distance = formatDistanceFrom(position, place);
   const credit = place.coverPhoto?.credit;
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? undefined : 2;
 
   return (
     <View>
       <Touchable style={styles.card} onPress={() => openPlace(place.id)}>
         <Column gap="xxs">
-          <Row align="flex-start" justify="space-between">
-            <Text variant="heading" numberOfLines={2}>
+          <Row wrap={isLargeText} align="flex-start" justify="space-between">
+            <Text variant="heading" numberOfLines={maxLineCount}>
               {formatName(place)}
             </Text>
             {place.ratingCount > 0 && <PlaceRating place={place} />}
           </Row>
-          <Text variant="detail" color="textMuted" numberOfLines={2}>
+          <Text variant="detail" color="textMuted" numberOfLines={maxLineCount}>
             {formatSubtitle(place)}
           </Text>
           {reason ? (

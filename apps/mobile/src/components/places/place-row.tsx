@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 
 import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { openPlace } from '@/lib/navigation';
 
 import { OpeningStatusText } from './opening-status';
@@ -26,16 +27,18 @@ export const PlaceRow = memo(function PlaceRow({ place, position, action }: Plac
   const styles = useStyles();
   const { formatName, formatSubtitle, formatDistanceFrom } = usePlaceText();
   const distance = formatDistanceFrom(position, place);
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? undefined : 2;
 
   return (
-    <Row gap="xxs">
-      <Touchable style={styles.row} onPress={() => openPlace(place.id)}>
-        <PlaceCover place={place} style={styles.cover} />
-        <Column gap="xxs" flex={1} justify="center">
-          <Text variant="heading" numberOfLines={2}>
+    <Row gap="xxs" align={isLargeText ? 'flex-start' : 'center'}>
+      <Touchable style={isLargeText ? styles.column : styles.row} onPress={() => openPlace(place.id)}>
+        <PlaceCover place={place} style={isLargeText ? styles.wideCover : styles.cover} />
+        <Column gap="xxs" flex={isLargeText ? undefined : 1} justify="center">
+          <Text variant="heading" numberOfLines={maxLineCount}>
             {formatName(place)}
           </Text>
-          <Text variant="detail" color="textMuted" numberOfLines={2}>
+          <Text variant="detail" color="textMuted" numberOfLines={maxLineCount}>
             {formatSubtitle(place)}
           </Text>
           <Row wrap style={styles.facts}>
@@ -60,5 +63,7 @@ export const PlaceRow = memo(function PlaceRow({ place, position, action }: Plac
 const useStyles = makeStyles(({ spacing }) => ({
   row: { flex: 1, flexDirection: 'row', gap: spacing.md },
   cover: { width: ROW_COVER_SIZE, height: ROW_COVER_SIZE },
+  column: { flex: 1, gap: spacing.sm },
+  wideCover: { height: ROW_COVER_SIZE },
   facts: { rowGap: 0 },
 }));

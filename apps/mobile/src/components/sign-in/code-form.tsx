@@ -42,6 +42,7 @@ export function CodeForm({ email }: { email: string }): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="go"
+        maxFontSizeMultiplier={1.2}
         style={styles.code}
         onChangeText={changeText}
         onSubmitEditing={submitCode}

@@ -60,7 +60,7 @@ export function ChipStrip({ children, ref }: PropsWithChildren<{ ref?: Ref<Scrol
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing, radius }) => ({
+const useStyles = makeStyles(({ colors, spacing }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   strip: { flexGrow: 0, marginHorizontal: -spacing.md },
   stripContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
@@ -71,7 +71,8 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.full,
+    // A full radius would cut into a label of several lines.
+    borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.surface,
   },
   selectedChip: { backgroundColor: colors.primary },

@@ -2,6 +2,7 @@ import { Divider, makeStyles, useTheme } from '@rneui/themed';
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { Icon, type IconName } from './icon';
@@ -19,13 +20,15 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-/** A row of settings or details, inside a ListGroup. */
+/** A row of settings or details, inside a ListGroup. Large text takes the width of its icon and chevron. */
 export function ListRow({ title, subtitle, icon, trailing, isDestructive, onPress }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'accent'} />}
-      <Column gap="xxs" flex={1}>
+      {icon && !isLargeText && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'accent'} />}
+      <Column gap="xxs" style={styles.texts}>
         <Text color={isDestructive ? 'error' : 'text'}>{title}</Text>
         {subtitle !== undefined && (
           <Text variant="detail" color="textMuted">
@@ -33,15 +36,15 @@ export function ListRow({ title, subtitle, icon, trailing, isDestructive, onPres
           </Text>
         )}
       </Column>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      {trailing ?? (onPress && !isLargeText && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
-    <Touchable style={styles.row} onPress={onPress}>
+    <Touchable style={rowStyle} onPress={onPress}>
       {content}
     </Touchable>
   );
@@ -66,6 +69,8 @@ export function ListGroup({ children }: PropsWithChildren): ReactNode {
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   group: { borderRadius: radius.card, backgroundColor: colors.surface },
   divider: { marginHorizontal: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
