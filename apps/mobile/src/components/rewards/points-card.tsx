@@ -9,18 +9,18 @@ import { SkylineWatermark } from '@/components/artwork/skyline-watermark';
 import { Banner, GoldGradient, Row, Skeleton, Text } from '@/components/ui';
 import { useRewardsSummary } from '@/hooks/queries/use-rewards';
 import { useFormatters } from '@/i18n/use-formatters';
-import type { TextVariant } from '@/theme/typography';
 
-const SKELETON_HEIGHT = 160;
+const SKELETON_HEIGHT = 132;
 
-function Balance({ label, amount, variant }: { label: string; amount: number; variant: TextVariant }): ReactNode {
+function Balance({ label, amount, isInline }: { label: string; amount: number; isInline?: boolean }): ReactNode {
+  const styles = useStyles();
   const formattedAmount = useFormatters().formatNumber(amount);
   return (
-    <View accessible aria-label={`${label}: ${formattedAmount}`}>
+    <View accessible aria-label={`${label}: ${formattedAmount}`} style={isInline && styles.inlineBalance}>
       <Text variant="label" color="onPrimary">
         {label}
       </Text>
-      <Text variant={variant} color="onPrimary">
+      <Text variant={isInline ? 'heading' : 'figure'} color="onPrimary">
         {formattedAmount}
       </Text>
     </View>
@@ -36,7 +36,7 @@ export function PointsCard({ summary, children }: PropsWithChildren<{ summary: R
       <GoldGradient style={styles.face}>
         <SkylineWatermark />
         <Row wrap align="flex-start" justify="space-between">
-          <Balance label={t('rewards.available')} amount={summary.availablePoints} variant="figure" />
+          <Balance label={t('rewards.available')} amount={summary.availablePoints} />
           <Row gap="xs" style={styles.level}>
             <LevelMedal level={summary.level} size={24} />
             <Text variant="label" color="primaryLight">
@@ -44,7 +44,7 @@ export function PointsCard({ summary, children }: PropsWithChildren<{ summary: R
             </Text>
           </Row>
         </Row>
-        <Balance label={t('rewards.pending')} amount={summary.pendingPoints} variant="title" />
+        <Balance label={t('rewards.pending')} amount={summary.pendingPoints} isInline />
       </GoldGradient>
       {children}
     </View>
@@ -74,6 +74,7 @@ export function SummaryState({ children }: { children: (summary: RewardsSummary)
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   card: { overflow: 'hidden', borderRadius: radius.cover },
   face: { gap: spacing.sm, padding: spacing.md },
+  inlineBalance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   level: {
     padding: spacing.xs,
     paddingRight: spacing.sm + spacing.xs,

@@ -21,6 +21,7 @@ export const place = {
     closed: 'Closed · opens {{time}}',
     allDay: 'Open 24 hours',
     closedAllDay: 'Closed',
+    everyDay: 'Every day',
     today: '{{weekday}} (today)',
   },
   occupancy: {

@@ -27,6 +27,7 @@ export const place: Catalogue['place'] = {
     closed: 'Kapalı · açılış {{time}}',
     allDay: '24 saat açık',
     closedAllDay: 'Kapalı',
+    everyDay: 'Her gün',
     today: '{{weekday}} (bugün)',
   },
   occupancy: {
