@@ -94,6 +94,7 @@ function matchesQuery(place: Place, query: PlaceListQuery, now: Date): boolean {
     (categories.length === 0 || categories.includes(place.category)) &&
     amenities.every((amenity) => place.amenities.includes(amenity)) &&
     (!openNow || ['open', 'alwaysOpen'].includes(getOpeningStatus(place.hours, now).state)) &&
+    (!query.reservable || place.features.reservation) &&
     (!position || calculateDistanceMeters(position, place) <= maxDistanceMeters) &&
     (!maxOccupancy || occupancyRank <= OCCUPANCY_LEVELS.indexOf(maxOccupancy))
   );

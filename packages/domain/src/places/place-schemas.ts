@@ -101,6 +101,7 @@ export const placeListQuerySchema = z.object({
   amenities: queryListSchema.pipe(z.array(z.enum(AMENITIES))).optional(),
   district: createTextSchema(1, TEXT_LIMITS.search).optional(),
   openNow: z.stringbool().optional(),
+  reservable: z.stringbool().optional(),
   maxDistanceMeters: queryNumberSchema.pipe(z.number().positive().max(200_000)).optional(),
   maxOccupancy: z.enum(OCCUPANCY_LEVELS).optional(),
   ...positionQuerySchema.shape,

@@ -53,6 +53,9 @@ export function buildFilterConditions(parameters: SqlParameters, query: PlaceLis
   if (query.openNow) {
     conditions.push(`not isempty(places.open_minutes) and ${hideFromPlanner(buildIsOpenSql(parameters, now))}`);
   }
+  if (query.reservable) {
+    conditions.push('places.id in (select id from places where is_reservation_enabled)');
+  }
   if (query.maxOccupancy) {
     const isBelowMaximum = buildMaxOccupancySql(parameters, query.maxOccupancy, now);
     conditions.push(`places.is_occupancy_enabled and ${hideFromPlanner(isBelowMaximum)}`);

@@ -157,6 +157,14 @@ describe('filters', () => {
     expect(await listPlaceNames(guest, { openNow: true })).toEqual(['Always open']);
   });
 
+  it.each([{}, POSITION, { q: 'sofra' }])('keeps only venues that take reservations, with %j', async (query) => {
+    const hours = createDailyHours('12:00', '23:00');
+    await createTestPlace({ name: 'Partner Sofra', hours, features: { reservation: true } });
+    await createTestPlace({ name: 'Other Sofra', hours });
+
+    expect(await listPlaceNames(guest, { ...query, reservable: true })).toEqual(['Partner Sofra']);
+  });
+
   it('applies maxOccupancy only to venues that have occupancy switched on', async () => {
     await createOccupiedPlace('Moderate', 'moderate');
     await createOccupiedPlace('Busy', 'busy');
