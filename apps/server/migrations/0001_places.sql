@@ -98,7 +98,9 @@ begin
   end loop;
 end $$;
 
+-- Venues that take reservations are few, so their filter reads them all.
 create index on places (id) where is_reservation_enabled;
+
 create index on places (prominence_score desc, id) where not is_archived;
 create index on places (category, tags, prominence_score desc, id) where not is_archived;
 create index on places using gin (area_keys) with (fastupdate = off) where not is_archived;

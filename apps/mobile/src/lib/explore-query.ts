@@ -22,6 +22,7 @@ export function buildPlaceListQuery(search: ExploreSearch, position: Position | 
     categories,
     amenities: filters.amenities,
     openNow: filters.isOpenNow || undefined,
+    reservable: filters.isReservable || undefined,
     maxOccupancy: filters.isNotCrowded ? 'moderate' : undefined,
     ...buildProximityQuery(search, position),
   };
@@ -29,6 +30,6 @@ export function buildPlaceListQuery(search: ExploreSearch, position: Position | 
 
 /** The distance filter has no effect without a position, so it does not count then. */
 export function countActiveFilters(filters: ExploreFilters, position: Position | null): number {
-  const { isOpenNow, isNotCrowded, maxDistanceMeters, amenities } = filters;
-  return [isOpenNow, isNotCrowded, position && maxDistanceMeters, ...amenities].filter(Boolean).length;
+  const { isOpenNow, isNotCrowded, isReservable, maxDistanceMeters, amenities } = filters;
+  return [isOpenNow, isNotCrowded, isReservable, position && maxDistanceMeters, ...amenities].filter(Boolean).length;
 }

@@ -9,6 +9,7 @@ import { subscribeToSignOut } from './session-store';
 export interface ExploreFilters {
   isOpenNow: boolean;
   isNotCrowded: boolean;
+  isReservable: boolean;
   maxDistanceMeters: number | null;
   amenities: Amenity[];
 }
@@ -25,6 +26,7 @@ export interface ExploreSearch {
 export const EMPTY_FILTERS: ExploreFilters = {
   isOpenNow: false,
   isNotCrowded: false,
+  isReservable: false,
   maxDistanceMeters: null,
   amenities: [],
 };
@@ -53,15 +55,16 @@ export function setSearchArea(area: MapRegion | null): void {
 }
 
 /** Opens Explore on a new search. */
-export function openExplore({
-  searchText = '',
-  categories = [],
-}: Partial<Pick<ExploreSearch, 'searchText' | 'categories'>> = {}): void {
-  useExploreStore.setState({ ...useExploreStore.getInitialState(), inputText: searchText, searchText, categories });
+export function openExplore(search: Partial<Pick<ExploreSearch, 'categories' | 'filters'>> = {}): void {
+  useExploreStore.setState({ ...useExploreStore.getInitialState(), ...search });
   if (router.canDismiss()) {
     router.dismissAll();
   }
   router.navigate('/explore');
+}
+
+export function openReservableVenues(): void {
+  openExplore({ filters: { ...EMPTY_FILTERS, isReservable: true } });
 }
 
 subscribeToSignOut(resetExploreSearch);

@@ -17,9 +17,12 @@ export function ExploreList(): ReactNode {
   const { position, offReason } = useUserLocation();
   const unknownValuesNote = useUnknownValuesNote();
   const isSortedByRating = useExploreStore(({ searchText, area }) => !searchText.trim() && !area);
+  // A new search mounts a new list, which would otherwise keep the previous scroll offset and row measurements.
+  const searchKey = useExploreStore(({ inputText, ...search }) => JSON.stringify(search));
 
   return (
     <PagedList
+      key={searchKey}
       query={results}
       renderItem={({ item }) => <PlaceRow place={item} position={position} />}
       skeleton={<PlaceListSkeleton />}

@@ -18,7 +18,9 @@ export function FilterOptions(): ReactNode {
   const vocabulary = useVocabulary();
   const { formatDistance } = useFormatters();
   const { offReason } = useUserLocation();
-  const { isOpenNow, isNotCrowded, maxDistanceMeters, amenities } = useExploreStore((state) => state.filters);
+  const { isOpenNow, isNotCrowded, isReservable, maxDistanceMeters, amenities } = useExploreStore(
+    (state) => state.filters,
+  );
 
   return (
     <>
@@ -56,6 +58,12 @@ export function FilterOptions(): ReactNode {
       </Section>
       <Section variant="heading" title={t('explore.filters.amenities')}>
         <ChipGroup>
+          <Chip
+            icon="calendar-outline"
+            label={t('explore.filters.reservable')}
+            isSelected={isReservable}
+            onPress={() => updateFilters({ isReservable: !isReservable })}
+          />
           {AMENITIES.map((amenity) => (
             <Chip
               key={amenity}

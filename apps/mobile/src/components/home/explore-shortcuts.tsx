@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipStrip } from '@/components/ui';
 import { useVocabulary } from '@/i18n/use-locale';
-import { openExplore } from '@/store/explore-store';
+import { openExplore, openReservableVenues } from '@/store/explore-store';
 import { CATEGORY_ICONS } from '@/theme/vocabulary-icons';
 
 export function ExploreShortcuts(): ReactNode {
@@ -13,6 +13,7 @@ export function ExploreShortcuts(): ReactNode {
   return (
     <ChipStrip>
       <Chip icon="search" label={t('home.search')} onPress={openExplore} />
+      <Chip icon="calendar-outline" label={t('reservations.form.title')} onPress={openReservableVenues} />
       {CATEGORIES.map((category) => (
         <Chip
           key={category}

@@ -8,6 +8,7 @@ export const explore = {
     rightNow: 'Right now',
     openNow: 'Open now',
     notCrowded: 'Not crowded',
+    reservable: 'Takes reservations',
     distance: 'Distance',
     amenities: 'Amenities',
     showResults: 'Show results',

@@ -10,6 +10,7 @@ export const explore: Catalogue['explore'] = {
     rightNow: 'Şu an',
     openNow: 'Şu an açık',
     notCrowded: 'Kalabalık değil',
+    reservable: 'Rezervasyon alıyor',
     distance: 'Mesafe',
     amenities: 'Olanaklar',
     showResults: 'Sonuçları göster',
