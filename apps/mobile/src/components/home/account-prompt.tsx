@@ -8,15 +8,19 @@ import { View } from 'react-native';
 import { TasteScene } from '@/components/artwork/taste-scene';
 import { Card, Column, Icon, Text } from '@/components/ui';
 import { useUser } from '@/hooks/queries/use-user';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useIsSignedIn } from '@/store/session-store';
 
 function PromptCard({ title, message, path }: { title: string; message: string; path: string }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card} onPress={() => router.navigate(path)}>
-      <View style={styles.picture}>
-        <TasteScene tag="historic_atmosphere" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.picture}>
+          <TasteScene tag="historic_atmosphere" />
+        </View>
+      )}
       <Column gap="xxs" flex={1}>
         <Text variant="heading">{title}</Text>
         <Text variant="detail" color="textMuted">

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { usePlaceText } from '@/components/places/use-place-text';
 import { Card, Column, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { getReservationPath } from '@/lib/navigation';
 
@@ -15,13 +16,17 @@ import { useReservationText } from './use-reservation-text';
 
 export function ReservationCard({ reservation }: { reservation: Reservation }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatName } = usePlaceText();
   const { formatSlot } = useReservationText();
 
   return (
-    <Card style={styles.card} onPress={() => router.navigate(getReservationPath(reservation.id))}>
+    <Card
+      style={[styles.card, isLargeText && styles.stackedCard]}
+      onPress={() => router.navigate(getReservationPath(reservation.id))}
+    >
       <View style={styles.date}>
         <Text variant="title" maxFontSizeMultiplier={1.4}>
           {formatDate(reservation.date, 'day')}
@@ -30,7 +35,7 @@ export function ReservationCard({ reservation }: { reservation: Reservation }): 
           {formatDate(reservation.date, 'month')}
         </Text>
       </View>
-      <Column gap="xs" flex={1}>
+      <Column gap="xs" style={isLargeText ? styles.stackedTexts : styles.texts}>
         <Text variant="heading">{formatName(reservation.place)}</Text>
         <Text variant="detail" color="textMuted">
           {formatSlot(reservation)} · {t('reservations.partySize', { count: reservation.partySize })}
@@ -53,6 +58,9 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
+  stackedCard: { flexDirection: 'column', alignItems: 'flex-start' },
+  texts: { flex: 1 },
+  stackedTexts: { alignSelf: 'stretch' },
   date: {
     minWidth: ARCH_WIDTH,
     minHeight: 72,

@@ -5,14 +5,16 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { PlaceCover } from '@/components/places/place-cover';
 import { usePlaceText } from '@/components/places/use-place-text';
 import { Column, Row, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 /** `children` follow the text, at the end of the row. */
 export function VenueSummary({ place, children }: PropsWithChildren<Pick<Reservation, 'place'>>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { formatName, formatSubtitle } = usePlaceText();
   return (
     <Row gap="md">
-      <PlaceCover place={place} style={styles.cover} />
+      {!isLargeText && <PlaceCover place={place} style={styles.cover} />}
       <Column gap="xxs" flex={1}>
         <Text variant="heading">{formatName(place)}</Text>
         <Text variant="detail" color="textMuted">

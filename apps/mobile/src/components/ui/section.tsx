@@ -1,4 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Button, type ButtonAction } from './button';
 import { Column, Row } from './layout';
@@ -13,9 +16,11 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, subtitle, variant = 'title', action }: SectionHeaderProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Row>
-      <Column gap="xxs" flex={1}>
+    <Row wrap={isLargeText}>
+      <Column gap="xxs" style={styles.texts}>
         <Text role="heading" variant={variant}>
           {title}
         </Text>
@@ -38,3 +43,5 @@ export function Section({ children, ...headerProps }: PropsWithChildren<SectionH
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ texts: { flexGrow: 1, flexShrink: 1 } });
