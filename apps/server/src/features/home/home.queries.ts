@@ -35,12 +35,16 @@ function buildPopularSql(notDisliked: string): string {
   limit ${CANDIDATE_COUNT}`;
 }
 
-/** Reads the profiles in score order, and stops once they have supplied RANKED_PLACE_COUNT places. */
+/**
+ * Reads the profiles in score order, and stops once they have supplied RANKED_PLACE_COUNT places. Without `offset 0`
+ * the planner computes each score twice.
+ */
 function buildRecommendedSql(notDisliked: string, rankScore: string): string {
   return `with profiles as (
       select category, tags, ${rankScore} as score
       from place_profiles as places
       order by score desc
+      offset 0
     ), best_places as (
       select id, category, score, prominence_score
       from profiles
