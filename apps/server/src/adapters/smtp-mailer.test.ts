@@ -6,6 +6,8 @@ import { startTestServer } from '../../test/test-server';
 import { createSignInHelpers } from '../../test/test-sign-in';
 import { createSmtpMailer } from './smtp-mailer';
 
+// An earlier test file in this worker may have loaded the mailer without the spy.
+vi.hoisted(() => vi.resetModules());
 vi.mock('nodemailer', { spy: true });
 
 const SENDER = 'Semt <merhaba@semt.test>';
