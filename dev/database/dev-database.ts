@@ -13,7 +13,7 @@ export function getDevDatabaseUrl(): string {
   return loadEnvironment(z.object({ DATABASE_URL: databaseUrlSchema.default(DEFAULT_DATABASE_URL) })).DATABASE_URL;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -54,12 +54,21 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-/** Creates a database with a random name, empty or as a copy of `templateUrl`, and returns its address. */
-export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+/**
+ * Creates a database with a random name, empty or as a copy of `templateUrl`, and returns its address. `file_copy` is
+ * faster for a large template, but forces two checkpoints.
+ */
+export async function createTemporaryDatabase(
+  templateUrl?: string,
+  strategy: 'wal_log' | 'file_copy' = 'wal_log',
+): Promise<string> {
   const name = `semt_temporary_${randomBytes(8).toString('hex')}`;
   const templateName = pg.escapeIdentifier(templateUrl ? getDatabaseName(templateUrl) : 'template0');
   const databaseUrl = replaceDatabaseName(templateUrl ?? getDevDatabaseUrl(), name);
-  await runMaintenanceStatement(databaseUrl, `create database ${name} template ${templateName} encoding 'UTF8'`);
+  await runMaintenanceStatement(
+    databaseUrl,
+    `create database ${name} template ${templateName} encoding 'UTF8' strategy ${strategy}`,
+  );
   return databaseUrl;
 }
 
