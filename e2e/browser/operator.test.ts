@@ -128,7 +128,7 @@ test('ends a campaign', async ({ page, panel, venue }) => {
   await expect(page.getByText('Ended', { exact: true })).toBeVisible();
 });
 
-test('approves a held review, which pays its author', async ({ page, panel, venue }) => {
+test('approves a pending review, which awards its author 20 points', async ({ page, panel, venue }) => {
   const { author } = await createTestReview(venue, 'Menünün tamamı www.lokanta.com adresinde.');
   await panel.openPage('/admin/reviews');
   const card = page.getByRole('article', { name: venue.name });

@@ -36,7 +36,7 @@ test('declines a request with a reason', async ({ panel, venue, openVenuePage })
   expect(await readAsGuest(reservation)).toMatchObject({ status: 'declined', reason: 'Bu akşam doluyuz' });
 });
 
-test('completes a reservation, which pays the guest', async ({ panel, venue, openVenuePage }) => {
+test('completes a reservation, which awards the guest 50 points', async ({ panel, venue, openVenuePage }) => {
   const { guest } = await createTestReservation(venue, { isConfirmed: true });
   await openVenuePage('today');
 

@@ -5,6 +5,9 @@ import { i18n } from './i18n';
 /** Day numbers in display order: Monday first, and Sunday, which is 0, last. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
+/** From these values on, an age is shown in the next larger unit. */
+const AGE_LIMITS = { minutes: 120, hours: 48 };
+
 function formatDate(date: string | number, options: Intl.DateTimeFormatOptions): string {
   return new Date(date).toLocaleDateString(i18n.t('common.localeTag'), { ...options, timeZone: 'UTC' });
 }
@@ -33,11 +36,11 @@ export function formatAge(instant: string, now: Date): string {
     return i18n.t('common.justNow');
   }
   const format = new Intl.RelativeTimeFormat(i18n.language);
-  if (minutes < 120) {
+  if (minutes < AGE_LIMITS.minutes) {
     return format.format(-minutes, 'minute');
   }
   const hours = Math.floor(minutes / 60);
-  return hours < 48 ? format.format(-hours, 'hour') : format.format(-Math.floor(hours / 24), 'day');
+  return hours < AGE_LIMITS.hours ? format.format(-hours, 'hour') : format.format(-Math.floor(hours / 24), 'day');
 }
 
 export function formatAmount(amount: number, options?: Intl.NumberFormatOptions): string {
