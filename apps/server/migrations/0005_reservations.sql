@@ -17,6 +17,7 @@ create table reservations (
 );
 create index on reservations (user_id, date_time, id);
 create index on reservations (place_id, date_time, id);
+create index reservations_pending_by_user on reservations (user_id, date_time, id) where status = 'pending';
 create index on reservations (place_id, date_time, id) where status = 'pending';
 create index on reservations (date_time) where status = 'pending';
 create index on reservations (remind_at) where remind_at is not null;
