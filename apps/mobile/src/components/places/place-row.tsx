@@ -31,10 +31,10 @@ export const PlaceRow = memo(function PlaceRow({ place, position, action }: Plac
   const maxLineCount = isLargeText ? undefined : 2;
 
   return (
-    <Row gap="xxs" align={isLargeText ? 'flex-start' : 'center'}>
-      <Touchable style={isLargeText ? styles.column : styles.row} onPress={() => openPlace(place.id)}>
-        <PlaceCover place={place} style={isLargeText ? styles.wideCover : styles.cover} />
-        <Column gap="xxs" flex={isLargeText ? undefined : 1} justify="center">
+    <Row gap="xxs">
+      <Touchable style={styles.row} onPress={() => openPlace(place.id)}>
+        {!isLargeText && <PlaceCover place={place} style={styles.cover} />}
+        <Column gap="xxs" flex={1} justify="center">
           <Text variant="heading" numberOfLines={maxLineCount}>
             {formatName(place)}
           </Text>
@@ -63,7 +63,5 @@ export const PlaceRow = memo(function PlaceRow({ place, position, action }: Plac
 const useStyles = makeStyles(({ spacing }) => ({
   row: { flex: 1, flexDirection: 'row', gap: spacing.md },
   cover: { width: ROW_COVER_SIZE, height: ROW_COVER_SIZE },
-  column: { flex: 1, gap: spacing.sm },
-  wideCover: { height: ROW_COVER_SIZE },
   facts: { rowGap: 0 },
 }));

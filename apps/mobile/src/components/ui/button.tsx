@@ -3,6 +3,7 @@ import { Children, type Component, type PropsWithChildren, type ReactNode } from
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { GoldGradient } from './gold-gradient';
@@ -45,6 +46,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme().theme;
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANT_COLORS[variant];
   const backgroundStyle = { backgroundColor: colors[background] };
 
@@ -62,7 +64,7 @@ export function Button({
       disabledStyle={[styles.disabled, backgroundStyle]}
       onPress={() => onPress()}
     >
-      {icon && <Icon name={icon} color={foreground} />}
+      {icon && !isLargeText && <Icon name={icon} color={foreground} />}
       <Text variant="bodyStrong" color={foreground} align="center">
         {label}
       </Text>
