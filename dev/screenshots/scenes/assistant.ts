@@ -32,6 +32,15 @@ export default [
     },
   },
   {
+    name: 'assistant-dismissed',
+    path: '/assistant',
+    email: TEST_LOGINS.restaurantStaff.email,
+    async interact(context) {
+      await pressButton(context, context.texts.assistant.examples.work);
+      await pressButton(context, context.texts.profile.dislikes.title);
+    },
+  },
+  {
     name: 'assistant-dislike',
     path: '/assistant',
     email: TEST_LOGINS.cafeStaff.email,
@@ -72,6 +81,12 @@ export default [
   },
   { name: 'route-list', path: '/routes', email },
   { name: 'route-saved', path: getSavedRoutePath, email },
+  {
+    name: 'route-schedule',
+    path: getSavedRoutePath,
+    email,
+    interact: (context) => pressButton(context, /stops|durak/),
+  },
   {
     name: 'route-add-stop',
     path: getSavedRoutePath,

@@ -22,6 +22,11 @@ function createStatusScene(status: ReservationStatus): Scene {
 /** Requests the earliest slot of a venue that is open late, which in the evening is too near to cancel. */
 async function requestEarliestSlot(server: SceneServer): Promise<string> {
   const user = await server.signIn(TEST_LOGINS.cafeStaff.email);
+  const { data: pending } = await user.get('/reservations', { params: { status: 'pending' } });
+  // An earlier run on the same server has made the request.
+  if (pending.items[0]) {
+    return `/reservations/${pending.items[0].id}`;
+  }
   const placeId = getSamplePlaceId('son-tramvay-ocakbasi');
   const today = getIstanbulDate(new Date((await user.get('/health')).headers.date));
   const responses = await Promise.all(
@@ -37,7 +42,7 @@ async function selectFridayNight({ page }: SceneContext): Promise<void> {
     .getByRole('button', { name: /^Friday|Cuma$/ })
     .first()
     .click();
-  await page.getByRole('button', { name: '00:30' }).click();
+  await page.getByRole('button', { name: '00:30' }).last().click();
 }
 
 export default [
