@@ -5,7 +5,7 @@ import path from 'node:path';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 
-import { findChromiumPath } from '../../dev/chromium';
+import { getLaunchOptions } from '../../dev/chromium';
 import { expect, test } from './support/fixtures';
 import { createTestCampaign, createTestCode } from './support/records';
 
@@ -14,10 +14,10 @@ const VIDEO_PATH = path.join(tmpdir(), `semt-camera-${process.pid}.mjpeg`);
 
 test.use({
   permissions: ['camera'],
-  launchOptions: {
-    executablePath: findChromiumPath(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${VIDEO_PATH}`],
-  },
+  launchOptions: getLaunchOptions([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
+  ]),
 });
 
 test.afterEach(() => rm(VIDEO_PATH, { force: true }));

@@ -11,20 +11,20 @@ import {
 } from './records';
 
 /**
- * Together the tours open every page and sheet, and call `inspect` with the name of each.
+ * Together the traversals open every page and sheet, and call `inspectView` with the name of each.
  * `texts` is the catalogue of the browser's language.
  */
-export function createTours({ page, panel, venue, staff, openVenuePage, texts, inspect }) {
+export function createTraversals({ page, panel, venue, staff, openVenuePage, texts, inspectView }) {
   async function inspectPage(name: string, visibleText: string) {
     await page.getByText(visibleText).first().waitFor();
     await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
-    await inspect(name);
+    await inspectView(name);
   }
 
   async function inspectSheet(name: string, buttonName: string) {
     await panel.getButton(buttonName).first().click();
     await page.getByRole('dialog').waitFor();
-    await inspect(name);
+    await inspectView(name);
     await panel.clickButton(texts.common.close);
   }
 
