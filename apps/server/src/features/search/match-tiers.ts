@@ -1,4 +1,4 @@
-import { createLexeme, type SearchField } from './search-lexemes';
+import { createLexeme, findPrefixLexeme, type SearchField } from './search-lexemes';
 import { findVocabularyByPrefix, findVocabularyByTypo, findVocabularyByWord } from './vocabulary-words';
 
 // A tier is the text of a tsquery. A list of tiers has the best match first.
@@ -16,7 +16,8 @@ function matchLexeme(field: SearchField, text: string): string {
 }
 
 function matchPrefix(field: SearchField, prefix: string): string {
-  return `${matchLexeme(field, prefix)}:*`;
+  const prefixLexeme = findPrefixLexeme(field, prefix);
+  return prefixLexeme ? `'${prefixLexeme}'` : `${matchLexeme(field, prefix)}:*`;
 }
 
 function matchAny(queries: string[]): string {

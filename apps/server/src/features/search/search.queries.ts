@@ -23,39 +23,48 @@ interface MatchRequest {
   isBroad: boolean;
 }
 
-/** A lateral join is a nested loop, which keeps each tier's order and reads a tier only while the page is not full. */
-export function listMatches(
-  database: Database,
-  { query, cursor, tiers, firstRank, isBroad }: MatchRequest,
+/** Returns the best matches of the `tier` in scope, in order, as their sort key and lexemes. */
+function buildTierMatchesSql(
+  parameters: SqlParameters,
+  { query, cursor, firstRank, isBroad }: MatchRequest,
+  notInEarlierTiers: string,
   now: Date,
-): Promise<PlaceListRow[]> {
-  const parameters = new SqlParameters();
+): string {
   const position = resolvePosition(query);
-  const tiersSql = parameters.add([...new Set(tiers)], 'tsquery[]');
   const distanceSql = position ? `projected_position <-> ${buildPositionSql(parameters, position)}` : '0';
   const sortKeySql = `${parameters.add(firstRank, 'integer')} + tier_number - 1, -prominence_score, ${distanceSql}, id`;
-  const conditions = [
-    'lexemes @@ tier',
-    `not lexemes @@ any((${tiersSql})[:tier_number - 1])`,
-    ...buildFilterConditions(parameters, query, now),
-    ...(cursor ? [`(${sortKeySql}) > ${parameters.addRow(cursor, ['integer', 'integer', 'float8', 'uuid'])}`] : []),
-  ];
+  const conditions = ['lexemes @@ tier', ...buildFilterConditions(parameters, query, now)];
+  if (cursor) {
+    // The first page holds every match of the earlier tiers, so it can exclude them after the limit, which is cheaper.
+    conditions.push(notInEarlierTiers);
+    conditions.push(`(${sortKeySql}) > ${parameters.addRow(cursor, ['integer', 'integer', 'float8', 'uuid'])}`);
+  }
   const branches = (isBroad ? PROMINENCE_RANGES : ['true']).map(
     (prominenceRange) => `(
-      select ${sortKeySql}
+      select ${sortKeySql}, lexemes
       from search_documents as places (id)
       where ${[prominenceRange, ...conditions].join(' and ')}
       order by 2, 3, 4
       limit ${PAGE_QUERY_LIMIT}
     )`,
   );
+  return branches.join(' union all ');
+}
+
+/** A lateral join is a nested loop, which keeps each tier's order and reads a tier only while the page is not full. */
+export function listMatches(database: Database, request: MatchRequest, now: Date): Promise<PlaceListRow[]> {
+  const parameters = new SqlParameters();
+  const tiersSql = parameters.add([...new Set(request.tiers)], 'tsquery[]');
+  const notInEarlierTiers = `not lexemes @@ any((${tiersSql})[:tier_number - 1])`;
+  const tierMatchesSql = buildTierMatchesSql(parameters, request, notInEarlierTiers, now);
   return queryRows<PlaceListRow>(
     database,
     `select ${PLACE_LIST_COLUMNS}, ${SORT_COLUMNS}
      from (
-       select matches.*
+       select ${SORT_COLUMNS}
        from unnest(${tiersSql}) with ordinality as tiers (tier, tier_number)
-       cross join lateral (${branches.join(' union all ')}) as matches (${SORT_COLUMNS})
+       cross join lateral (${tierMatchesSql}) as matches (${SORT_COLUMNS}, lexemes)
+       where ${notInEarlierTiers}
        order by tier_number
        limit ${PAGE_QUERY_LIMIT}
      ) as page

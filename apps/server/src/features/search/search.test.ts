@@ -148,6 +148,15 @@ it.each(['kafe', 'moda sahil kafe'])('pages %s across tiers and prominence score
   expect(await summarizePlacePages(guest, { q })).toEqual({ pageSizes: [20, 20, 5], distinctCount: 45 });
 });
 
+it.each(['saray t', 'saray topka', 'saray topkap', 'saray c', 'saray canku', 'saray cankur', 'saray 𠀀𠀁𠀂'])(
+  'matches the incomplete name or area in "%s"',
+  async (q) => {
+    await createTestPlace({ name: 'Topkapı Sarayı', aliases: ['𠀀𠀁𠀂𠀃𠀄𠀅'], areaNames: ['Cankurtaran'] });
+
+    expect(await listPlaceNames(guest, { q })).toEqual(['Topkapı Sarayı']);
+  },
+);
+
 it('finds a renamed place by its new name only', async () => {
   const place = await createTestPlace({ name: 'Fincan' });
   await savePlaces(pool, [{ ...place, name: 'Cezve' }]);
