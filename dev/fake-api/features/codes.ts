@@ -9,7 +9,7 @@ import { addHours } from 'date-fns/addHours';
 import { Router } from 'express';
 
 import type { FakeData } from '../fake-data';
-import { requireSession, selectPage } from '../requests';
+import { createIdempotentHandler, requireSession, selectPage } from '../requests';
 import { getCampaign, listActiveCampaigns } from './campaigns';
 import { addPointTransaction, expireCodes, getRewardsSummary, releaseCode } from './rewards';
 
@@ -56,19 +56,18 @@ function getCode(data: FakeData, codeId: string): Code {
 
 export function createCodesRouter(data: FakeData): Router {
   const router = Router();
-  const codesByKey = new Map<string, Code>();
 
   router.use('/codes', requireSession, (_request, _response, next) => {
     expireCodes(data);
     next();
   });
-  router.post('/codes', (request, response) => {
-    const { campaignId } = parseInput(createCodeBodySchema, request.body, 'body');
-    const idempotencyKey = request.get('Idempotency-Key') ?? randomUUID();
-    const code = codesByKey.get(idempotencyKey) ?? createCode(data, campaignId);
-    codesByKey.set(idempotencyKey, code);
-    response.status(201).json(code);
-  });
+  router.post(
+    '/codes',
+    createIdempotentHandler((request) => {
+      const { campaignId } = parseInput(createCodeBodySchema, request.body, 'body');
+      return createCode(data, campaignId);
+    }),
+  );
   router.get('/codes', (request, response) => {
     const { status } = parseInput(codeListQuerySchema, request.query, 'query');
     const codes = data.codes.filter((code) => !status || status.includes(code.status));

@@ -23,7 +23,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { Router } from 'express';
 
 import type { FakeData } from '../fake-data';
-import { requireSession, selectPage } from '../requests';
+import { createIdempotentHandler, requireSession, selectPage } from '../requests';
 import { getPlace } from './places';
 
 /** Adds the user's pending request for two people, unless `fields` says otherwise. */
@@ -94,20 +94,19 @@ function listReservations(data: FakeData, { period, status }: ReservationListQue
 
 export function createReservationsRouter(data: FakeData): Router {
   const router = Router();
-  const reservationsByKey = new Map<string, Reservation>();
 
   router.get('/places/:id/slots', (request, response) => {
     const { date } = parseInput(dateQuerySchema, request.query, 'query');
     response.json({ items: listSlots(getReservablePlace(data, request.params.id).hours, date, data.clock.now()) });
   });
   router.use('/reservations', requireSession);
-  router.post('/reservations', (request, response) => {
-    const body = parseInput(reservationRequestSchema, request.body, 'body');
-    const idempotencyKey = request.get('Idempotency-Key') ?? randomUUID();
-    const reservation = reservationsByKey.get(idempotencyKey) ?? createReservation(data, body);
-    reservationsByKey.set(idempotencyKey, reservation);
-    response.status(201).json(reservation);
-  });
+  router.post(
+    '/reservations',
+    createIdempotentHandler((request) => {
+      const body = parseInput(reservationRequestSchema, request.body, 'body');
+      return createReservation(data, body);
+    }),
+  );
   router.get('/reservations', (request, response) => {
     const query = parseInput(reservationListQuerySchema, request.query, 'query');
     response.json(selectPage(listReservations(data, query), request));

@@ -31,7 +31,7 @@ function updateRating(data: FakeData, place: Place): void {
   place.ratingAvg = reviews.reduce((sum, { stars }) => sum + stars, 0) / Math.max(reviews.length, 1);
 }
 
-/** Adds a stranger's visible 5-star review as the newest, unless `fields` says otherwise. It pays no points. */
+/** Adds another user's visible 5-star review as the newest, unless `fields` says otherwise. It awards no points. */
 export function addReview(data: FakeData, place: Place, fields: Partial<OwnReview> = {}): OwnReview {
   const review: OwnReview = {
     id: randomUUID(),

@@ -1,18 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
-import { createReviewBodySchema, locationReadingSchema, reportReviewBodySchema, type Review } from '@semt/domain';
+import { createReviewBodySchema, locationReadingSchema, reportReviewBodySchema } from '@semt/domain';
 import { requireRecord } from '@semt/server/http/api-error';
 import { parseInput } from '@semt/server/http/validation';
 import { Router } from 'express';
 
 import type { FakeData } from '../fake-data';
-import { isSignedIn, requireSession, selectPage } from '../requests';
+import { createIdempotentHandler, isSignedIn, requireSession, selectPage } from '../requests';
 import { getPlace } from './places';
 import { createReview, deleteReview, getReviewEligibility, listVisibleReviews, verifyLocation } from './review-records';
 
 export function createReviewsRouter(data: FakeData): Router {
   const router = Router();
-  const reviewsByKey = new Map<string, Review>();
 
   router.get('/places/:id/reviews', (request, response) => {
     const blockedUserIds = isSignedIn(request) ? data.blockedUsers.map(({ id }) => id) : [];
@@ -35,13 +32,13 @@ export function createReviewsRouter(data: FakeData): Router {
   router.get('/places/:id/review-eligibility', (request, response) => {
     response.json(getReviewEligibility(data, getPlace(data, request.params.id)));
   });
-  router.post('/places/:id/reviews', (request, response) => {
-    const body = parseInput(createReviewBodySchema, request.body, 'body');
-    const idempotencyKey = request.get('Idempotency-Key') ?? randomUUID();
-    const review = reviewsByKey.get(idempotencyKey) ?? createReview(data, getPlace(data, request.params.id), body);
-    reviewsByKey.set(idempotencyKey, review);
-    response.status(201).json(review);
-  });
+  router.post(
+    '/places/:id/reviews',
+    createIdempotentHandler<{ id: string }>((request) => {
+      const body = parseInput(createReviewBodySchema, request.body, 'body');
+      return createReview(data, getPlace(data, request.params.id), body);
+    }),
+  );
   router.post('/places/:id/verifications', (request, response) => {
     const reading = parseInput(locationReadingSchema, request.body, 'body');
     response.status(201).json(verifyLocation(data, getPlace(data, request.params.id), reading));

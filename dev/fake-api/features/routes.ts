@@ -7,7 +7,7 @@ import { parseInput } from '@semt/server/http/validation';
 import { Router } from 'express';
 
 import type { FakeData } from '../fake-data';
-import { requireSession, selectPage } from '../requests';
+import { createIdempotentHandler, requireSession, selectPage } from '../requests';
 import { getPlace } from './places';
 
 export function addRoute(data: FakeData, fields: PlannedRoute & Partial<SavedRoute>): SavedRoute {
@@ -38,19 +38,16 @@ function getRoute(data: FakeData, routeId: string): SavedRoute {
 
 export function createRoutesRouter(data: FakeData): Router {
   const router = Router();
-  const routesByKey = new Map<string, SavedRoute>();
   router.use('/routes', requireSession);
 
   router.get('/routes', (request, response) => {
     const routes = [...data.routes].sort((first, second) => second.date.localeCompare(first.date));
     response.json(selectPage(routes, request));
   });
-  router.post('/routes', (request, response) => {
-    const idempotencyKey = request.get('Idempotency-Key') ?? randomUUID();
-    const route = routesByKey.get(idempotencyKey) ?? addRoute(data, parseRoute(data, request.body));
-    routesByKey.set(idempotencyKey, route);
-    response.status(201).json(route);
-  });
+  router.post(
+    '/routes',
+    createIdempotentHandler((request) => addRoute(data, parseRoute(data, request.body))),
+  );
   router.get('/routes/:id', (request, response) => response.json(getRoute(data, request.params.id)));
   router.put('/routes/:id', (request, response) => {
     response.json(Object.assign(getRoute(data, request.params.id), parseRoute(data, request.body)));
