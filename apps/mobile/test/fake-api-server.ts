@@ -15,7 +15,23 @@ import { TEST_START_TIME } from '../../server/test/test-clock';
  * - `overrides` is an Express router without routes, which answers before the API.
  */
 export function serveFakeApi() {
-  const api = {};
+  const api = {
+    /** Returns the logged requests for `path`, whatever their query. */
+    listRequests(path) {
+      return api.requests.filter(({ originalUrl }) => originalUrl.split('?')[0] === path);
+    },
+    /** The next POST to `path` takes effect, and its connection closes before the response. */
+    dropNextResponse(path) {
+      let isDropped = false;
+      api.overrides.post(path, (request, response, next) => {
+        if (!isDropped) {
+          isDropped = true;
+          response.json = () => request.socket.destroy();
+        }
+        next();
+      });
+    },
+  };
   let app;
   const server = createServer((request, response) => app(request, response));
 

@@ -21,7 +21,7 @@ async function openChat(...scriptedAnswers) {
 }
 
 function getLastBody(path) {
-  return api.requests.findLast((request) => request.originalUrl === path).body;
+  return api.listRequests(path).at(-1).body;
 }
 
 it('sends a guest from an example to sign-in', async () => {

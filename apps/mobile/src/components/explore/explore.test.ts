@@ -27,7 +27,7 @@ async function renderExplore(device) {
 }
 
 function listPlaceQueries() {
-  return api.requests.filter(({ path }) => path === '/places').map(({ query }) => ({ ...query }));
+  return api.listRequests('/places').map(({ query }) => ({ ...query }));
 }
 
 function scrollToEnd() {

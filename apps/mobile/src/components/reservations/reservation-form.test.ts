@@ -135,12 +135,7 @@ it('opens the reservation that a request overlaps', async () => {
 });
 
 it('makes one reservation when a request is repeated after a lost response', async () => {
-  api.overrides.post('/reservations', (request, response, next) => {
-    if (api.data.reservations.length === 0) {
-      response.json = () => request.socket.destroy();
-    }
-    next();
-  });
+  api.dropNextResponse('/reservations');
   await fillForm();
 
   await press('Send request');

@@ -20,8 +20,6 @@ import {
 const api = serveFakeApi();
 
 const addPoints = (amount) => addPointTransaction(api.data, { type: 'reservation', amount });
-const listVisitRequests = () => api.requests.filter(({ path }) => path === '/me/daily-visits');
-
 describe('daily visit', () => {
   beforeEach(() => {
     api.data.streak = { current: 2, lastDay: '2027-01-06' };
@@ -30,7 +28,7 @@ describe('daily visit', () => {
   it('is reported at sign-in, and not for a guest', async () => {
     await renderScreen('/');
     await screen.findByText('Nothing to suggest yet');
-    expect(listVisitRequests()).toHaveLength(0);
+    expect(api.listRequests('/me/daily-visits')).toHaveLength(0);
 
     act(() => startSession(api.session));
 
@@ -63,7 +61,7 @@ describe('daily visit', () => {
 
     await renderScreen('/', { session: api.session });
 
-    await waitFor(() => expect(listVisitRequests()).toHaveLength(1));
+    await waitFor(() => expect(api.listRequests('/me/daily-visits')).toHaveLength(1));
     expect(await screen.findByLabelText('Available points: 0')).toBeOnTheScreen();
     expect((await screen.findAllByText('Mavna'))[0]).toBeOnTheScreen();
   });

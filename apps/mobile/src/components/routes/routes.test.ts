@@ -142,12 +142,7 @@ describe('the editor', () => {
   });
 
   it('creates one route when a save with a lost response is repeated after a restart', async () => {
-    api.overrides.post('/routes', (request, response, next) => {
-      if (api.data.routes.length === 0) {
-        response.json = () => request.socket.destroy();
-      }
-      next();
-    });
+    api.dropNextResponse('/routes');
     const device = await openWithDraft('/routes/draft', buildRoute());
     await press('Save route');
     await screen.findByText('No connection');

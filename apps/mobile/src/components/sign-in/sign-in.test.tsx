@@ -9,7 +9,7 @@ import { press, renderScreen, setAirplaneMode, typeText, waitUntilGone } from '.
 const api = serveFakeApi();
 
 function listBodies(path) {
-  return api.requests.filter((request) => request.path === path).map(({ body }) => body);
+  return api.listRequests(path).map(({ body }) => body);
 }
 
 function refuseRequests(path, status, code) {
