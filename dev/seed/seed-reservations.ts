@@ -12,7 +12,7 @@ import { answerReservation } from '@semt/server/features/reservations/staff-rese
 import { z } from 'zod';
 
 import { getCyclicItem } from './cyclic-item';
-import { rewindClock } from './past-clock';
+import { rewindClock, type SampleEvent } from './past-clock';
 import { getSamplePlaceId } from './sample-place-id';
 import type { SampleAccounts } from './seed-accounts';
 import { optionalCellSchema, readTable } from './table-reader';
@@ -29,6 +29,11 @@ const reservationRowSchema = z.object({
   note: z.string(),
   reason: optionalCellSchema,
 });
+
+/** Staff record the outcome on the day after the visit. */
+function getCompletionAgeDays(dayOffset: number): number {
+  return -dayOffset - 1;
+}
 
 async function seedReservation(
   dependencies: Dependencies,
@@ -52,16 +57,19 @@ async function seedReservation(
     await answerReservation(beforeVisit, operator, id, { status, reason });
   } else if (status === 'completed' || status === 'noShow') {
     await answerReservation(beforeVisit, operator, id, { status: 'confirmed' });
-    await answerReservation(rewindClock(dependencies, -dayOffset - 1), operator, id, { status });
+    await answerReservation(rewindClock(dependencies, getCompletionAgeDays(dayOffset)), operator, id, { status });
   }
 }
 
-export async function seedReservations(
+export function listReservationEvents(
   dependencies: Dependencies,
   { explorerId, operatorId, residentIds }: SampleAccounts,
-): Promise<void> {
-  for (const [index, row] of readTable('reservations.csv', reservationRowSchema).entries()) {
+): SampleEvent[] {
+  return readTable('reservations.csv', reservationRowSchema).map((row, index) => {
     const userId = row.guest === 'explorer' ? explorerId : getCyclicItem(residentIds, index);
-    await seedReservation(dependencies, { userId, operatorId }, row);
-  }
+    return {
+      ageDays: getCompletionAgeDays(row.dayOffset),
+      run: () => seedReservation(dependencies, { userId, operatorId }, row),
+    };
+  });
 }

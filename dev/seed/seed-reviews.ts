@@ -7,7 +7,7 @@ import { verifyLocation } from '@semt/server/features/verifications/verification
 import { z } from 'zod';
 
 import { getCyclicItem } from './cyclic-item';
-import { rewindClock } from './past-clock';
+import { rewindClock, runOldestFirst, type SampleEvent } from './past-clock';
 import { SAMPLE_VENUES, type SampleVenue } from './sample-venues';
 import type { SampleAccounts } from './seed-accounts';
 import { getRowByName, readTable } from './table-reader';
@@ -72,20 +72,18 @@ async function postReview(dependencies: Dependencies, review: SampleReview): Pro
   await createReview(pastDependencies, { userId, placeId: venue.id }, { stars, text, tags: [], photoIds: [] });
 }
 
-async function postOldestFirst(dependencies: Dependencies, reviews: SampleReview[]): Promise<void> {
-  for (const review of reviews.toSorted((first, second) => second.ageDays - first.ageDays)) {
-    await postReview(dependencies, review);
-  }
+function createReviewEvent(dependencies: Dependencies, review: SampleReview): SampleEvent {
+  return { ageDays: review.ageDays, run: () => postReview(dependencies, review) };
 }
 
-export async function seedReviews(
-  dependencies: Dependencies,
-  { explorerId, residentIds }: SampleAccounts,
-): Promise<void> {
-  const residentReviews = listResidentReviews(residentIds);
-  const reviewsByAuthor = [
-    listExplorerReviews(explorerId),
-    ...residentIds.map((residentId) => residentReviews.filter(({ userId }) => userId === residentId)),
-  ];
-  await Promise.all(reviewsByAuthor.map((reviews) => postOldestFirst(dependencies, reviews)));
+export function listExplorerReviewEvents(dependencies: Dependencies, { explorerId }: SampleAccounts): SampleEvent[] {
+  return listExplorerReviews(explorerId).map((review) => createReviewEvent(dependencies, review));
+}
+
+export async function seedResidentReviews(dependencies: Dependencies, { residentIds }: SampleAccounts): Promise<void> {
+  const reviews = listResidentReviews(residentIds);
+  const eventsByAuthor = residentIds.map((residentId) =>
+    reviews.filter(({ userId }) => userId === residentId).map((review) => createReviewEvent(dependencies, review)),
+  );
+  await Promise.all(eventsByAuthor.map(runOldestFirst));
 }

@@ -7,10 +7,15 @@ import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
 
-import { rewindClock } from './past-clock';
+import { rewindClock, type SampleEvent } from './past-clock';
 import { getSamplePlaceId } from './sample-place-id';
 import type { SampleAccounts } from './seed-accounts';
 import { getRowByName, readTable } from './table-reader';
+
+interface SampleCampaign {
+  id: string;
+  name: string;
+}
 
 const CAMPAIGN_AGE_DAYS = 14;
 const STREAK_DAYS = 9;
@@ -29,7 +34,7 @@ const CAMPAIGNS = readTable(
   }),
 );
 
-function seedCampaigns(dependencies: Dependencies, operatorId: string): Promise<{ id: string; name: string }[]> {
+export function seedCampaigns(dependencies: Dependencies, operatorId: string): Promise<SampleCampaign[]> {
   const now = dependencies.clock.now();
   return Promise.all(
     CAMPAIGNS.map(async ({ name, remainingDays, venueSlugs, ...fields }) => {
@@ -45,27 +50,35 @@ function seedCampaigns(dependencies: Dependencies, operatorId: string): Promise<
   );
 }
 
-async function seedStreak(dependencies: Dependencies, userId: string): Promise<void> {
-  for (let ageDays = STREAK_DAYS - 1; ageDays >= 0; ageDays--) {
-    await recordDailyVisit(rewindClock(dependencies, ageDays), userId);
-  }
-}
-
-/** Gives the explorer a streak, a redeemed code and an active code. The codes spend points from earlier reviews. */
-export async function seedRewards(
+async function seedRedeemedCode(
   dependencies: Dependencies,
   { explorerId, operatorId }: SampleAccounts,
+  campaignId: string,
 ): Promise<void> {
-  const campaigns = await seedCampaigns(dependencies, operatorId);
-  await seedStreak(dependencies, explorerId);
-
   const pastDependencies = rewindClock(dependencies, REDEMPTION_AGE_DAYS);
-  const { value } = await createCode(pastDependencies, explorerId, getRowByName(campaigns, 'Tatlı molası').id);
+  const { value } = await createCode(pastDependencies, explorerId, campaignId);
   await redeemCode(pastDependencies, {
     staffId: operatorId,
     placeId: getSamplePlaceId('uc-top-dondurma'),
     codeValue: value,
   });
+}
 
-  await createCode(dependencies, explorerId, getRowByName(campaigns, 'Kahven bizden').id);
+/** Gives the explorer a streak, a redeemed code and an active code. The codes spend points from earlier reviews. */
+export function listRewardEvents(
+  dependencies: Dependencies,
+  accounts: SampleAccounts,
+  campaigns: SampleCampaign[],
+): SampleEvent[] {
+  const dailyVisits = Array.from({ length: STREAK_DAYS }, (_, ageDays) => ({
+    ageDays,
+    run: () => recordDailyVisit(rewindClock(dependencies, ageDays), accounts.explorerId),
+  }));
+  const dessertCampaignId = getRowByName(campaigns, 'Tatlı molası').id;
+  const coffeeCampaignId = getRowByName(campaigns, 'Kahven bizden').id;
+  return [
+    ...dailyVisits,
+    { ageDays: REDEMPTION_AGE_DAYS, run: () => seedRedeemedCode(dependencies, accounts, dessertCampaignId) },
+    { ageDays: 0, run: () => createCode(dependencies, accounts.explorerId, coffeeCampaignId) },
+  ];
 }

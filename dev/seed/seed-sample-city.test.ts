@@ -1,17 +1,23 @@
 import { CATEGORIES } from '@semt/domain';
 import { createSession } from '@semt/server/features/sessions/sessions.service';
 import { findAccountByEmail } from '@semt/server/features/users/users.queries';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createTestClient } from '../../apps/server/test/test-client';
 import { startTestServer } from '../../apps/server/test/test-server';
 import { getSamplePlaceId } from './sample-place-id';
 import { SAMPLE_SIGHTS } from './sample-sights';
 import { SAMPLE_VENUES } from './sample-venues';
-import { seedSampleCity } from './seed-sample-city';
+import { isSampleCityIncomplete, seedSampleCity } from './seed-sample-city';
 
 const { dependencies, pool, clock, server, guest, createTestPlace } = await startTestServer();
 const places = [...SAMPLE_SIGHTS, ...SAMPLE_VENUES];
+
+async function getOccupancyAfterStart(instant) {
+  clock.setTime(new Date(instant));
+  await seedSampleCity(dependencies);
+  return (await guest.get(`/places/${getSamplePlaceId('limonluk-kahve-evi')}`)).body.occupancy;
+}
 
 describe('sample places', () => {
   it('has 162 distinct ids', () => {
@@ -56,6 +62,37 @@ describe('seedSampleCity', () => {
     const { body } = await explorer.get('/me/rewards');
 
     expect(body).toMatchObject({ availablePoints: 400, pendingPoints: 100, level: 'silver', streak: { current: 9 } });
+  });
+
+  it('writes the points history of each user in the order of its dates', async () => {
+    await seedSampleCity(dependencies);
+
+    const { rows } = await pool.query(
+      `select later.id
+       from point_transactions as later
+       join point_transactions as earlier using (user_id)
+       where earlier.id < later.id and earlier.created_at > later.created_at`,
+    );
+
+    expect(rows).toEqual([]);
+  });
+
+  it('renews the occupancy of a venue at a later start, only while it is open', async () => {
+    await seedSampleCity(dependencies);
+
+    const nightOccupancy = await getOccupancyAfterStart('2027-01-09T00:00:00Z');
+    const noonOccupancy = await getOccupancyAfterStart('2027-01-09T09:00:00Z');
+
+    expect([nightOccupancy, noonOccupancy]).toMatchObject([null, { level: 'moderate' }]);
+    expect(await isSampleCityIncomplete(pool)).toBe(false);
+  });
+
+  it('reports a seeding that did not finish', async () => {
+    const failingPool = { connect: vi.fn().mockRejectedValue(new Error('interrupted')), query: pool.query.bind(pool) };
+    failingPool.connect.mockImplementationOnce(() => pool.connect());
+    await expect(seedSampleCity({ ...dependencies, pool: failingPool })).rejects.toThrow('interrupted');
+
+    expect(await isSampleCityIncomplete(pool)).toBe(true);
   });
 
   it('leaves a database that has a place unchanged', async () => {

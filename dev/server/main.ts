@@ -10,8 +10,8 @@ import { startJobWorkers } from '@semt/server/jobs/job-workers';
 import { exitWithError } from '@semt/server/setup-error';
 import express from 'express';
 
-import { createDatabaseIfMissing, getDevDatabaseUrl } from '../database/dev-database';
-import { seedSampleCity } from '../seed/seed-sample-city';
+import { createDatabaseIfMissing, getDatabaseName, getDevDatabaseUrl } from '../database/dev-database';
+import { isSampleCityIncomplete, seedSampleCity } from '../seed/seed-sample-city';
 import { formatTestLogins } from '../seed/test-logins';
 import { allowBrowserPreview } from './browser-preview-cors';
 import { createDateHeader } from './date-header';
@@ -55,6 +55,12 @@ async function startDevServer(): Promise<void> {
   console.log(`Semt API: ${publicUrl}`);
   console.log(`Venue panel: ${publicUrl}/panel`);
   console.log(formatTestLogins());
+  if (await isSampleCityIncomplete(pool)) {
+    console.warn(
+      'The sample city is incomplete, because its first seeding did not finish. ' +
+        `To seed it again, drop the database ${getDatabaseName(databaseUrl)} and restart.`,
+    );
+  }
 }
 
 startDevServer().catch(exitWithError);
