@@ -62,7 +62,7 @@ it('raises the prominence of a place once, and a later import of places agrees',
   const [{ counts }] = await importOsm(pool, [placesPath], IMPORT_OPTIONS);
 
   expect(counts).toMatchObject({ updated: 0 });
-  expect((await pool.query('select prominence_score from places')).rows).toEqual([{ prominence_score: 32 }]);
+  expect((await pool.query('select prominence_score from places')).rows).toEqual([{ prominence_score: 80 }]);
 });
 
 it('skips the photo of an unknown place', async () => {

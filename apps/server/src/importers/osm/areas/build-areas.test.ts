@@ -34,6 +34,14 @@ it('takes the spelling and the centre of a neighbourhood from its square', () =>
   expect(mergedCount).toBe(1);
 });
 
+it('centres a neighbourhood without a square on its pier', () => {
+  const pier = { mode: 'ferry', name: 'Erguvan', lat: 41.005, lng: 29.1 };
+
+  const { records } = buildAreas([WEST_DISTRICT, createBoundary(3, 8, 'Erguvan Mahallesi', WEST_BOX)], [pier]);
+
+  expect(records[1]).toMatchObject({ lat: 41.005, lng: 29.1 });
+});
+
 it('gives a quarter without a boundary a radius of 500 m', () => {
   const { records } = buildAreas([WEST_DISTRICT, createNode(3, { place: 'quarter', name: 'Erguvan' })], []);
 

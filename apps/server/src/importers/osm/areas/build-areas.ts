@@ -47,12 +47,16 @@ function mergeParts(parts: [DistrictPart, ...DistrictPart[]], namesakeStops: Sto
   const kind = main.kind === 'district' || main.kind === 'neighbourhood' ? main.kind : 'quarter';
   const points = parts.filter((part) => !part.boundary);
   const square = points.find((part) => part.kind === 'square');
-  const { lat, lng } = square ?? points[0] ?? main;
+  const mappedCenter = square ?? points[0] ?? main;
+  const nearbyStops = namesakeStops.filter(
+    (stop) => calculateDistanceMeters(stop, mappedCenter) <= MAX_NAMESAKE_DISTANCE_METERS,
+  );
+  // Visitors to a waterside quarter go to the streets by its pier, while its point is often up the hill.
+  const pier = kind === 'district' ? undefined : nearbyStops.find(({ mode }) => mode === 'ferry');
+  const { lat, lng } = square ?? pier ?? mappedCenter;
   const circles = [
     ...points.map((part) => createCircle(part, getPartRadius(part, Boolean(boundary)))),
-    ...namesakeStops
-      .filter((stop) => calculateDistanceMeters(stop, { lat, lng }) <= MAX_NAMESAKE_DISTANCE_METERS)
-      .map((stop) => createCircle(stop, NAMESAKE_RADIUS_METERS)),
+    ...nearbyStops.map((stop) => createCircle(stop, NAMESAKE_RADIUS_METERS)),
   ];
   // A square has the everyday spelling: Sultanahmet, where the register has Sultan Ahmet.
   const { name } = kind === 'district' ? main : (square ?? main);

@@ -33,6 +33,7 @@ it.each([
   ['closed', { tourism: 'museum', opening_hours: 'closed' }],
   ['not open to the public', { historic: 'manor', access: 'private' }],
   ['not open to the public', { amenity: 'cafe', name: 'Fakülte Kantini' }],
+  ['not open to the public', { amenity: 'restaurant', name: 'Erguvan Polis Evi' }],
   ['military structure', { historic: 'yes', military: 'bunker' }],
   ['exhibit or minor memorial', { historic: 'aircraft' }],
   ['exhibit or minor memorial', { historic: 'memorial', name: 'Erguvan Büstü' }],

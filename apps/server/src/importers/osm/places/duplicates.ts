@@ -24,7 +24,8 @@ function listMatchKeys(candidate: Candidate): string[] {
   const nameKeys = names.map((text) =>
     createNameKey(text)
       .replace(/^tarihi/, '')
-      .replace(/cami(i|si)$/, 'cami'),
+      .replace(/cami(i|si)$/, 'cami')
+      .replace(/parki$/, 'park'),
   );
   const keys = tags.wikidata ? [...nameKeys, tags.wikidata] : nameKeys;
   return [...new Set(keys)].map((key) => `${getPlaceKind(category)} ${key}`);

@@ -9,7 +9,7 @@ const EXCLUSION_RULES: Record<string, Rule[]> = {
   closed: [{ tags: { disused: ['yes'] }, exceptTags: { historic: '*' } }, { name: /\b(kapandi|closed)$/ }],
   'not open to the public': [
     { tags: { access: ['private', 'no', 'permit', 'students'], 'garden:type': ['residential', 'school', 'private'] } },
-    { categories: VENUE_CATEGORIES, name: /\b(kantini?|yemekhane(si)?|catering)\b/ },
+    { categories: VENUE_CATEGORIES, name: /\b(kantini?|yemekhane(si)?|catering|(polis|ordu) ?evi)\b/ },
     { categories: ['viewpoint'], name: /\bh?otel\b/ },
     { categories: ['park'], name: /\b(sitesi|konaklari|anaokulu|kursu|(okul|hobi) bahce(si|leri))$/ },
   ],

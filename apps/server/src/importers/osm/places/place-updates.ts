@@ -4,9 +4,10 @@ import { describeLocation, type AreaLocator } from '../../../features/geography/
 import type { PlaceRecord } from '../../../features/places/place-records.queries';
 import { convertToTitleCase } from '../../source-text';
 import type { SourcePlace } from './build-places';
-import { PHOTO_POINTS } from './prominence';
 
 const UNKNOWN_DISTRICT = 'İstanbul';
+const PHOTO_POINTS = 20;
+const MIN_PHOTOGRAPHED_SIGHT_POINTS = 80;
 const NO_FEATURES = { menu: false, reservation: false, occupancy: false };
 
 function getEditedValues(stored: PlaceRecord): Partial<PlaceRecord> {
@@ -37,8 +38,10 @@ export function createPlaceRecord(
   };
 }
 
+/** A sight that someone chose a photo for is well known, even where the map data holds only its name. */
 export function addPhotoProminence(place: PlaceRecord): PlaceRecord {
-  return { ...place, prominenceScore: place.prominenceScore + PHOTO_POINTS };
+  const minPoints = getPlaceKind(place.category) === 'sight' ? MIN_PHOTOGRAPHED_SIGHT_POINTS : 0;
+  return { ...place, prominenceScore: Math.max(place.prominenceScore + PHOTO_POINTS, minPoints) };
 }
 
 /** A venue that takes reservations has guests who expect it, so only an operator archives it. */

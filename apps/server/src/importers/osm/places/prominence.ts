@@ -2,8 +2,6 @@ import { normalizeSearchText } from '@semt/domain';
 
 import { DOCUMENTED, matchesRule, type PlaceFacts, type Rule } from './rules';
 
-/** For a place that has a photo from `import-photos`. */
-export const PHOTO_POINTS = 20;
 /** Each doubling of the number of translated names adds this much. */
 const TRANSLATION_POINTS = 12;
 /** Turkish is the local name, and Arabic names were added in bulk to thousands of ordinary venues. */

@@ -28,6 +28,7 @@ const VIBE_TAG_RULES: Record<VibeTag, Rule[]> = {
         location: ['roof', 'rooftop'],
       },
     },
+    { categories: ['park'], name: /\bsahil/ },
     { name: /manzara|\bseyir\b|\bview\b/ },
     { categories: VENUE_CATEGORIES, name: /\broof|\bteras\b|\bterrace\b|panoram/ },
     { description: /manzara(li|si|ya)/ },
@@ -48,7 +49,7 @@ const VIBE_TAG_RULES: Record<VibeTag, Rule[]> = {
   ],
   historic_atmosphere: [
     { categories: ['historic'] },
-    { categories: ['bazaar'], tags: DOCUMENTED },
+    { categories: ['bazaar'], tags: DOCUMENTED, exceptTags: { shop: ['mall'] } },
     { tags: { historic: '*', heritage: '*', museum: ['history', 'archaeological'] } },
     { categories: ['museum'], name: /sarayi|kasri|kosku|sarnici|arkeoloji/ },
     { name: /^tarihi\b/ },
