@@ -1,10 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignedInOnly } from '@/components/navigation/signed-in-only';
-import { Button, ConfirmDialog, ListGroup, ListRow, ScrollScreen, SectionHeader } from '@/components/ui';
+import { Button, DestructiveAction, ListGroup, ListRow, ScrollScreen, SectionHeader } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/mutations/use-delete-account';
-import { checkConnection } from '@/lib/check-connection';
 import { navigateBack } from '@/lib/navigation';
 
 const LOSSES = [
@@ -17,9 +16,7 @@ const LOSSES = [
 
 export default function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useDeleteAccount();
-  const closeDialog = (): void => setIsConfirming(false);
 
   return (
     <SignedInOnly>
@@ -27,10 +24,15 @@ export default function DeleteAccountScreen(): ReactNode {
         title={t('profile.deletion.title')}
         footer={
           <>
-            <Button
-              variant="destructive"
+            <DestructiveAction
               label={t('profile.deletion.action')}
-              onPress={() => setIsConfirming(checkConnection())}
+              dialog={{
+                title: t('profile.deletion.confirmTitle'),
+                message: t('profile.deletion.confirmMessage'),
+                confirmLabel: t('profile.deletion.confirm'),
+              }}
+              isLoading={deletion.isPending}
+              onConfirm={(closeDialog) => deletion.mutate(undefined, { onSettled: closeDialog })}
             />
             <Button variant="secondary" label={t('profile.deletion.keep')} onPress={navigateBack} />
           </>
@@ -42,16 +44,6 @@ export default function DeleteAccountScreen(): ReactNode {
             <ListRow key={key} icon={icon} title={t(`profile.deletion.losses.${key}`)} />
           ))}
         </ListGroup>
-        <ConfirmDialog
-          isVisible={isConfirming}
-          isDestructive
-          isLoading={deletion.isPending}
-          title={t('profile.deletion.confirmTitle')}
-          message={t('profile.deletion.confirmMessage')}
-          confirmLabel={t('profile.deletion.confirm')}
-          onConfirm={() => deletion.mutate(undefined, { onError: closeDialog })}
-          onCancel={closeDialog}
-        />
       </ScrollScreen>
     </SignedInOnly>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import {
+  CardSkeletons,
   Column,
   EmptyState,
   PagedList,
@@ -60,9 +61,7 @@ function PastCodeList(): ReactNode {
     <PagedList
       query={usePastCodes()}
       renderItem={({ item }) => <CodeCard code={item} />}
-      skeleton={Array.from({ length: 4 }, (_, index) => (
-        <Skeleton key={index} height={84} radius="card" />
-      ))}
+      skeleton={<CardSkeletons heights={[84, 84, 84, 84]} />}
       errorTitle={t('codes.list.errorTitle')}
       empty={
         <EmptyState icon="time-outline" title={t('codes.list.noPast.title')} message={t('codes.list.noPast.message')} />

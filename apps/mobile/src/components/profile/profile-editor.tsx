@@ -2,7 +2,7 @@ import { displayNameSchema, MIN_TASTE_TAGS, TEXT_LIMITS, VIBE_TAGS, type User } 
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DiscardGuard, QueryFallback, ScrollScreen, Section, Skeleton, TextField } from '@/components/ui';
+import { Button, CardSkeletons, DiscardGuard, QueryFallback, ScrollScreen, Section, TextField } from '@/components/ui';
 import { useUpdateUser } from '@/hooks/mutations/use-update-user';
 import { useUser } from '@/hooks/queries/use-user';
 import { navigateBack } from '@/lib/navigation';
@@ -99,12 +99,7 @@ export function ProfileEditor(props: ProfileEditorProps): ReactNode {
   if (userQuery.data) {
     return <ProfileForm user={userQuery.data} {...props} />;
   }
-  const skeleton = (
-    <>
-      <Skeleton height={72} radius="card" />
-      <Skeleton height={480} radius="card" />
-    </>
-  );
+  const skeleton = <CardSkeletons heights={[72, 480]} />;
   return (
     <ScrollScreen title={props.title}>
       <QueryFallback query={userQuery} skeleton={skeleton} errorTitle={t('profile.errorTitle')} />

@@ -1,46 +1,38 @@
 import { getCancellationDeadline, isTooLateToCancel, type Reservation } from '@semt/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlaceText } from '@/components/places/use-place-text';
-import { Banner, Button, Column, ConfirmDialog, Text } from '@/components/ui';
+import { Banner, Button, Column, DestructiveAction, Text } from '@/components/ui';
 import { useCancelReservation } from '@/hooks/mutations/use-reservation-mutations';
 import { useFormatters } from '@/i18n/use-formatters';
-import { checkConnection } from '@/lib/check-connection';
 import { callPhone } from '@/lib/external-links';
 
 import { useReservationText } from './use-reservation-text';
 
 function CancelButton({ reservation }: { reservation: Reservation }): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { mutate: cancelReservation, isPending } = useCancelReservation();
   const place = usePlaceText().formatName(reservation.place);
   const summary = useReservationText().formatSummary(reservation, reservation.partySize);
   const deadline = useFormatters().formatDateTime(getCancellationDeadline(reservation.dateTime));
-  const closeDialog = (): void => setIsConfirming(false);
 
   return (
     <Column>
-      <Button
-        variant="destructive"
+      <DestructiveAction
         label={t('reservations.cancellation.action')}
-        onPress={() => setIsConfirming(checkConnection())}
+        dialog={{
+          title: t('reservations.cancellation.title'),
+          message: t('reservations.cancellation.message', { place, summary }),
+          confirmLabel: t('reservations.cancellation.confirm'),
+          cancelLabel: t('reservations.cancellation.keep'),
+        }}
+        isLoading={isPending}
+        onConfirm={(closeDialog) => cancelReservation(reservation.id, { onSettled: closeDialog })}
       />
       <Text variant="detail" color="textMuted" align="center">
         {t('reservations.cancellation.deadline', { deadline })}
       </Text>
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        isLoading={isPending}
-        title={t('reservations.cancellation.title')}
-        message={t('reservations.cancellation.message', { place, summary })}
-        confirmLabel={t('reservations.cancellation.confirm')}
-        cancelLabel={t('reservations.cancellation.keep')}
-        onConfirm={() => cancelReservation(reservation.id, { onSettled: closeDialog })}
-        onCancel={closeDialog}
-      />
     </Column>
   );
 }

@@ -4,7 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { PushPermissionNotice } from '@/components/notifications/push-permission-notice';
 import { ActionTile } from '@/components/place-detail/action-tile';
-import { Column, Icon, ListGroup, ListRow, QueryState, Row, ScrollScreen, Skeleton, Touchable } from '@/components/ui';
+import {
+  CardSkeletons,
+  Column,
+  Icon,
+  ListGroup,
+  ListRow,
+  QueryState,
+  Row,
+  ScrollScreen,
+  Touchable,
+} from '@/components/ui';
 import { useReservation } from '@/hooks/queries/use-reservations';
 import { useNow } from '@/hooks/use-now';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -86,9 +96,7 @@ export function ReservationDetail({ reservationId }: { reservationId: string }):
     <ScrollScreen title={t('reservations.detail.title')} onRefresh={query.refetch}>
       <QueryState
         query={query}
-        skeleton={[130, 64, 180].map((height) => (
-          <Skeleton key={height} height={height} radius="card" />
-        ))}
+        skeleton={<CardSkeletons heights={[130, 64, 180]} />}
         errorTitle={t('reservations.detail.errorTitle')}
       >
         {(reservation) => <ReservationContent reservation={reservation} />}

@@ -3,7 +3,7 @@ import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback, ScrollScreen, Skeleton } from '@/components/ui';
+import { CardSkeletons, QueryFallback, ScrollScreen } from '@/components/ui';
 import { usePlaceDetail } from '@/hooks/queries/use-places';
 import { getPlacePath } from '@/lib/navigation';
 import { isReservable } from '@/lib/reservation-slots';
@@ -27,9 +27,7 @@ export function ReservationFormLoader({ placeId }: { placeId: string }): ReactNo
     <ScrollScreen title={t('reservations.form.title')}>
       <QueryFallback
         query={placeQuery}
-        skeleton={[64, 80, 220].map((height) => (
-          <Skeleton key={height} height={height} radius="card" />
-        ))}
+        skeleton={<CardSkeletons heights={[64, 80, 220]} />}
         errorTitle={t('reservations.form.errorTitle')}
       />
     </ScrollScreen>

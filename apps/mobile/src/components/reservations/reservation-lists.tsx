@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  CardSkeletons,
   Chip,
   ChipStrip,
   Column,
@@ -11,7 +12,6 @@ import {
   Screen,
   SectionHeader,
   SegmentedTabs,
-  Skeleton,
 } from '@/components/ui';
 import { useReservations } from '@/hooks/queries/use-reservations';
 import { openExplore } from '@/store/explore-store';
@@ -20,10 +20,7 @@ import { ReservationCard } from './reservation-card';
 
 const PERIODS = ['upcoming', 'past'] as const;
 const PAST_STATUSES = ['completed', 'cancelled', 'declined', 'noShow'] as const;
-
-function ListSkeleton(): ReactNode {
-  return Array.from({ length: 4 }, (_, index) => <Skeleton key={index} height={104} radius="card" />);
-}
+const SKELETON = <CardSkeletons heights={[104, 104, 104, 104]} />;
 
 function groupByStatus(reservations: Reservation[]): Reservation[] {
   return ['confirmed', 'pending'].flatMap((groupStatus) => reservations.filter(({ status }) => status === groupStatus));
@@ -48,7 +45,7 @@ function UpcomingList(): ReactNode {
           <ReservationCard reservation={item} />
         </Column>
       )}
-      skeleton={<ListSkeleton />}
+      skeleton={SKELETON}
       errorTitle={t('reservations.list.errorTitle')}
       empty={
         <EmptyState
@@ -86,7 +83,7 @@ function PastList(): ReactNode {
         </ChipStrip>
       }
       renderItem={({ item }) => <ReservationCard reservation={item} />}
-      skeleton={<ListSkeleton />}
+      skeleton={SKELETON}
       errorTitle={t('reservations.list.errorTitle')}
       empty={
         <EmptyState

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Banner, Row, Section } from '@/components/ui';
+import type { PickPhotosMutation } from '@/hooks/mutations/use-pick-photos';
 import type { DraftPhoto } from '@/store/review-draft-store';
 
 import { DraftPhotoTile, PhotoSourceTile } from './photo-tiles';
-import type { PickPhotosMutation } from './use-pick-photos';
 
 const PHOTO_SOURCES = ['library', 'camera'] as const;
 

@@ -34,18 +34,8 @@ async function writeDraftWithPhotos(fileTypes) {
   return device;
 }
 
-function listPosts(pathSuffix) {
-  return api.requests.filter(({ method, originalUrl }) => method === 'POST' && originalUrl.endsWith(pathSuffix));
-}
-
-/** The server saves the next review, and the connection breaks before its response. */
-function dropNextReviewResponse() {
-  api.overrides.post('/places/:id/reviews', (request, response, next) => {
-    if (listPosts('/reviews').length === 1) {
-      response.json = () => request.socket.destroy();
-    }
-    next();
-  });
+function listReviewPosts() {
+  return api.listRequests(`/places/${place.id}/reviews`);
 }
 
 describe('posting', () => {
@@ -79,7 +69,7 @@ describe('posting', () => {
     await press('Post review');
 
     expect(screen.getByText(`${expectedLength}/1000 · Write 20 to 1000 characters.`)).toBeOnTheScreen();
-    expect(listPosts('/reviews')).toHaveLength(0);
+    expect(listReviewPosts()).toHaveLength(0);
   });
 
   it('asks for the stars', async () => {
@@ -101,7 +91,7 @@ describe('posting', () => {
   });
 
   it('retries a post whose response was lost with the same key, and uploads no photo twice', async () => {
-    dropNextReviewResponse();
+    api.dropNextResponse('/places/:id/reviews');
     await writeDraftWithPhotos(['png', 'png']);
 
     await press('Post review');
@@ -109,15 +99,15 @@ describe('posting', () => {
     await press('Post review');
 
     await screen.findByText(PUBLISHED);
-    const [firstKey, secondKey] = listPosts('/reviews').map((request) => request.get('Idempotency-Key'));
+    const [firstKey, secondKey] = listReviewPosts().map((request) => request.get('Idempotency-Key'));
     expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
-    expect(listPosts('/photos')).toHaveLength(2);
+    expect(api.listRequests('/photos')).toHaveLength(2);
     expect(api.data.reviews).toHaveLength(1);
   });
 
   it('uploads the photos again when the earlier uploads have expired', async () => {
     api.overrides.post('/places/:id/reviews', (_request, response, next) =>
-      listPosts('/reviews').length === 1 ? response.sendStatus(503) : next(),
+      listReviewPosts().length === 1 ? response.sendStatus(503) : next(),
     );
     await writeDraftWithPhotos(['png']);
     await press('Post review');
@@ -137,7 +127,7 @@ describe('the draft', () => {
     await press('Quiet');
     setAirplaneMode(true);
     await press('Post review');
-    await screen.findByText('No connection');
+    await screen.findByText('No connection Your draft is saved.');
     setAirplaneMode(false);
 
     await restartApp(`/place/${addPlace(api.data).id}/review`, device);
@@ -181,7 +171,7 @@ describe('photos', () => {
 
     await screen.findByText(PUBLISHED);
     expect(api.data.reviews).toMatchObject([{ text: TEXT, gallery: [{}] }]);
-    expect(listPosts('/photos')).toHaveLength(2);
+    expect(api.listRequests('/photos')).toHaveLength(2);
   });
 
   it.each([

@@ -2,16 +2,14 @@ import type { Place, ReviewEligibility } from '@semt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback, ScrollScreen, Skeleton } from '@/components/ui';
-import { useLocationCheck } from '@/components/verification/use-location-check';
+import { CardSkeletons, QueryFallback, ScrollScreen } from '@/components/ui';
 import { VerificationCard } from '@/components/verification/verification-card';
+import { useLocationCheck } from '@/hooks/mutations/use-location-check';
 import { usePlaceDetail } from '@/hooks/queries/use-places';
 import { useReviewEligibility } from '@/hooks/queries/use-reviews';
 
 import { ReviewForm } from './review-form';
 import { SavedReview } from './saved-review';
-
-const SKELETON = [64, 72, 140, 80].map((height) => <Skeleton key={height} height={height} radius="card" />);
 
 /** Owns the location check, so that one in progress continues when Post replaces the form. */
 function EditorContent({ place, eligibility }: { place: Place; eligibility: ReviewEligibility }): ReactNode {
@@ -44,7 +42,7 @@ export function ReviewEditor({ placeId }: { placeId: string }): ReactNode {
     <ScrollScreen title={t('reviews.write')}>
       <QueryFallback<unknown>
         query={placeQuery.data ? eligibilityQuery : placeQuery}
-        skeleton={SKELETON}
+        skeleton={<CardSkeletons heights={[64, 72, 140, 80]} />}
         errorTitle={t('reviewEditor.errorTitle')}
       />
     </ScrollScreen>

@@ -5,17 +5,16 @@ import { Keyboard } from 'react-native';
 
 import { VenueSummary } from '@/components/reservations/venue-summary';
 import { Chip, ChipGroup, Column, ScrollScreen, Section, TextField } from '@/components/ui';
+import { usePickPhotos } from '@/hooks/mutations/use-pick-photos';
 import { usePostReview } from '@/hooks/mutations/use-review-mutations';
 import { translateError } from '@/i18n/translate-error';
 import { useVocabulary } from '@/i18n/use-locale';
-import { checkConnection } from '@/lib/check-connection';
 import { toggleItem } from '@/lib/toggle-item';
 import { updateReviewDraft, useReviewDraft, type ReviewDraft } from '@/store/review-draft-store';
 
 import { PhotoField } from './photo-field';
 import { PostFooter } from './post-footer';
 import { StarInput } from './star-input';
-import { usePickPhotos } from './use-pick-photos';
 import { countCharacters, validateDraft } from './validate-draft';
 
 interface ReviewFormProps {
@@ -46,7 +45,7 @@ export function ReviewForm({ place, isVerified, verificationCard }: ReviewFormPr
   function submitForm(): void {
     Keyboard.dismiss();
     setHasFailedValidation(!isValid);
-    if (isValid && checkConnection()) {
+    if (isValid) {
       postReview(draft);
     }
   }

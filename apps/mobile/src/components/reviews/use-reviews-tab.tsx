@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlaceTab } from '@/components/place-detail/place-tab';
 import { EmptyState, loadNextPage, NextPageState, QueryFallback, StaleDataBanner } from '@/components/ui';
-import { useLocationCheck } from '@/components/verification/use-location-check';
 import { VerificationCard } from '@/components/verification/verification-card';
+import { useLocationCheck } from '@/hooks/mutations/use-location-check';
 import { usePlaceReviews, useReviewEligibility, useReviewSummary } from '@/hooks/queries/use-reviews';
 import { queryKeys } from '@/lib/query/query-keys';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PlaceCover } from '@/components/places/place-cover';
 import { usePlaceText } from '@/components/places/use-place-text';
-import { Card, EmptyState, Icon, IconButton, PagedList, Row, Screen, Skeleton, Text } from '@/components/ui';
+import { Card, CardSkeletons, EmptyState, Icon, IconButton, PagedList, Row, Screen, Text } from '@/components/ui';
 import { useSavedRoutes } from '@/hooks/queries/use-routes';
 import { getSavedRoutePath, openPlanner } from '@/lib/route-navigation';
 
@@ -47,9 +47,7 @@ export function SavedRouteList(): ReactNode {
         query={useSavedRoutes()}
         renderItem={({ item }) => <SavedRouteCard route={item} />}
         header={<DraftChip />}
-        skeleton={[0, 1, 2].map((index) => (
-          <Skeleton key={index} height={200} radius="card" />
-        ))}
+        skeleton={<CardSkeletons heights={[200, 200, 200]} />}
         errorTitle={t('routes.saved.errorTitle')}
         empty={
           <EmptyState

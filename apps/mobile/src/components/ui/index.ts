@@ -7,6 +7,7 @@ export * from './carousel';
 export * from './chip';
 export * from './confirm-dialog';
 export * from './date-strip';
+export * from './destructive-action';
 export * from './discard-guard';
 export * from './empty-state';
 export * from './filter-sheet';

@@ -18,6 +18,11 @@ export function Skeleton({ width = '100%', height, radius = 'small' }: SkeletonP
   );
 }
 
+/** One card-shaped block for each of `heights`. */
+export function CardSkeletons({ heights }: { heights: number[] }): ReactNode {
+  return heights.map((height, index) => <Skeleton key={index} height={height} radius="card" />);
+}
+
 /** Pulses its blocks together, and reads as one "Loading" element. */
 export function SkeletonGroup({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { EARNED_POINTS, isWithinVerificationWindow, LOCATION_LIMITS, type ReviewEligibility } from '@semt/domain';
 import { useTranslation } from 'react-i18next';
 
+import type { LocationCheck } from '@/hooks/mutations/use-location-check';
 import { useNow } from '@/hooks/use-now';
 import { translateError } from '@/i18n/translate-error';
 import { useFormatters } from '@/i18n/use-formatters';
 import { RequestError } from '@/lib/api/request-error';
-
-import type { LocationCheck } from './use-location-check';
 
 export type VerificationStage = 'offer' | 'explanation' | 'sampling' | 'failed' | 'verified';
 

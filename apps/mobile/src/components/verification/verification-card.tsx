@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { Button, ButtonRow, Card, Column, Icon, Row, Text, type IconName } from '@/components/ui';
+import type { LocationCheck } from '@/hooks/mutations/use-location-check';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { TONE_COLORS, type Tone } from '@/theme/colors';
 
 import { RING_SIZE, SamplingRing } from './sampling-ring';
-import type { LocationCheck } from './use-location-check';
 import { useVerificationText, type VerificationStage } from './use-verification-text';
 
 const STAGE_ICONS: Record<Exclude<VerificationStage, 'sampling'>, { icon: IconName; tone: Tone }> = {

@@ -3,12 +3,13 @@ import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-q
 import { useEffect, useRef, useState } from 'react';
 
 import { useDeviceServices } from '@/device/device-services';
-import { useRequestLocation } from '@/hooks/mutations/use-request-location';
 import { useGuardedAction } from '@/hooks/use-guarded-action';
 import { sampleLocation } from '@/lib/location-sampler';
 import { invalidateAffectedQueries } from '@/lib/query/invalidation';
 import { updateCachedEligibility } from '@/lib/query/update-cached-data';
 import { createVerification } from '@/services/reviews.service';
+
+import { useRequestLocation } from './use-request-location';
 
 /** How a check ended, unless its request failed. `explanation` waits for the user before the system's dialog. */
 type CheckOutcome = 'verified' | 'explanation' | 'denied' | 'approximate' | 'noReading';
