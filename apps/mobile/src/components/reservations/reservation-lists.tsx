@@ -14,7 +14,7 @@ import {
   SegmentedTabs,
 } from '@/components/ui';
 import { useReservations } from '@/hooks/queries/use-reservations';
-import { openExplore } from '@/store/explore-store';
+import { openReservableVenues } from '@/store/explore-store';
 
 import { ReservationCard } from './reservation-card';
 
@@ -54,7 +54,7 @@ function UpcomingList(): ReactNode {
           message={t('reservations.list.noUpcoming.message', { points: EARNED_POINTS.reservation })}
           action={{
             label: t('reservations.list.noUpcoming.action'),
-            onPress: () => openExplore({ categories: ['restaurant'] }),
+            onPress: openReservableVenues,
           }}
         />
       }
