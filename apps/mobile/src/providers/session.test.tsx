@@ -7,6 +7,7 @@ import { Button, Text } from '@/components/ui';
 import { useGuardedAction } from '@/hooks/use-guarded-action';
 import { apiClient } from '@/lib/api/api-client';
 import { useAllergenStore } from '@/store/allergen-store';
+import { clearChat } from '@/store/chat-store';
 import { endSession, startSession, useSessionStore } from '@/store/session-store';
 
 import { addPlace } from '../../../../dev/fake-api/features/places';
@@ -87,6 +88,16 @@ describe('end of a session', () => {
 
     await waitFor(async () => expect(await readStoredText()).not.toMatch(/Visited in private|peanut/));
     expect(await device.secureStorage.getItem('session.v1')).toBeNull();
+  });
+
+  it("withdraws an Undo that would restore the account's data", async () => {
+    await renderScreen('/profile', { session: api.session });
+    act(() => clearChat());
+    await screen.findByText('Undo');
+
+    act(() => endSession());
+
+    expect(screen.queryByText('Undo')).toBeNull();
   });
 
   it('keeps the selected tab', async () => {

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 
 import { playSuccessHaptic } from '@/lib/haptics';
 
+import { subscribeToSignOut } from './session-store';
+
 interface Toast {
   message: string;
   /** `success` also plays the success haptic. */
@@ -26,3 +28,6 @@ export function showToast(toast: Toast): void {
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+// An Undo would restore the account's chat or route draft for the next user.
+subscribeToSignOut(hideToast);
