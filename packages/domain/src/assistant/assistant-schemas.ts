@@ -35,6 +35,7 @@ export const criteriaSchema = z
     isOpenNow: z.boolean().default(false),
     excluded: dislikedTagsSchema.default([]),
     landmark: z.object({ id: idSchema, name: z.string() }).optional().describe('A named place to search around.'),
+    shore: z.enum(['Europe', 'Asia']).optional().describe('Narrows a request that has no other location.'),
     nameKeywords: z
       .array(z.string().regex(/^[a-z]{3,20}$/))
       .min(1)

@@ -9,7 +9,7 @@ import {
 
 import { buildReason } from '../personalisation/reasons';
 import { ASSISTANT_WORDING } from './assistant-wording';
-import { getUnconfirmedCriteria, listSufficientCuisines } from './criteria-match';
+import { getUnconfirmedCriteria, isSpecialityUnconfirmed, listSufficientCuisines } from './criteria-match';
 import type { Search, SearchScope } from './recommendations.queries';
 
 function listUnconfirmedLabels(place: PlaceSummary, criteria: Criteria, locale: Locale): string[] {
@@ -39,11 +39,15 @@ export function describeMatch(cards: AssistantCard[], criteria: Criteria, locale
     return criteria.pageIndex ? wording.noMorePlaces : noPlaces;
   }
   const labels = [...new Set(cards.flatMap((card) => card.unconfirmedLabels))].join(', ');
-  if (labels === '') {
-    return criteria.pageIndex ? wording.morePlaces : wording.allMatch;
+  if (labels !== '') {
+    const hasFullMatch = cards.some((card) => card.unconfirmedLabels.length === 0);
+    return hasFullMatch ? wording.describeSomeMatch(labels) : wording.describeNoneMatch(labels);
   }
-  const hasFullMatch = cards.some((card) => card.unconfirmedLabels.length === 0);
-  return hasFullMatch ? wording.describeSomeMatch(labels) : wording.describeNoneMatch(labels);
+  if (criteria.pageIndex) {
+    return wording.morePlaces;
+  }
+  const places = cards.map(({ place }) => place);
+  return isSpecialityUnconfirmed(places, criteria) ? wording.noSpeciality : wording.allMatch;
 }
 
 /** Says how the searched location differs from the requested one, if it does. */

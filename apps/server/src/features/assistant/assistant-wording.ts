@@ -2,6 +2,7 @@ import type { Locale } from '@semt/domain';
 
 interface AssistantWording {
   allMatch: string;
+  noSpeciality: string;
   morePlaces: string;
   noMorePlaces: string;
   noPlaces: string;
@@ -23,6 +24,7 @@ interface AssistantWording {
 export const ASSISTANT_WORDING: Record<Locale, AssistantWording> = {
   tr: {
     allMatch: 'İşte senin için seçtiklerim.',
+    noSpeciality: 'Tam aradığını bulamadım ama bunlar da işini görebilir.',
     morePlaces: 'Bunlara da göz at.',
     noMorePlaces: 'Bu istek için önerilerim bu kadar. Başka bir semt ya da tür deneyebilirsin.',
     noPlaces: 'Buna uyan bir yer bulamadım. Başka bir tür dene ya da koşullardan birini çıkar.',
@@ -43,6 +45,7 @@ export const ASSISTANT_WORDING: Record<Locale, AssistantWording> = {
   },
   en: {
     allMatch: 'Here is what I picked for you.',
+    noSpeciality: 'I couldn’t confirm a place for exactly that, so here are similar ones.',
     morePlaces: 'Have a look at these too.',
     noMorePlaces: 'That is all I have for this request. Try another area or kind of place.',
     noPlaces: 'I found no place like that. Try another kind of place, or drop a condition.',

@@ -1,5 +1,7 @@
 import type { Category, Criteria, Cuisine, PlaceSummary } from '@semt/domain';
 
+import { splitSearchWords } from '../search/search-lexemes';
+
 /** The requested criteria that a place's stored facts do not confirm. */
 type UnconfirmedCriteria = Pick<Criteria, 'cuisines' | 'tags' | 'amenities' | 'isOpenNow'>;
 
@@ -33,4 +35,10 @@ export function getUnconfirmedCriteria(place: PlaceSummary, criteria: Criteria):
     amenities: criteria.amenities.filter((amenity) => !place.amenities.includes(amenity)),
     isOpenNow: criteria.isOpenNow && place.hours.length === 0,
   };
+}
+
+/** Whether the request asks for a speciality, such as kumpir, that the name of none of `places` states. */
+export function isSpecialityUnconfirmed(places: PlaceSummary[], { nameKeywords }: Criteria): boolean {
+  const words = places.flatMap(({ name }) => splitSearchWords(name));
+  return nameKeywords?.every((keyword) => !words.some((word) => word.startsWith(keyword))) ?? false;
 }

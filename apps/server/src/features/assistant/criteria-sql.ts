@@ -21,6 +21,10 @@ export function buildReachableSql(parameters: SqlParameters, center: Location, r
     and places.landmass = ${parameters.add(center.landmass, 'text')}`;
 }
 
+export function buildShoreSql(parameters: SqlParameters, { shore }: Criteria): string {
+  return shore ? `places.landmass = ${parameters.add(shore, 'text')}` : 'true';
+}
+
 /** Returns the conditions on `places` that are never relaxed. */
 export function buildMandatorySql(parameters: SqlParameters, criteria: Criteria, profile: TasteProfile): string {
   const access = criteria.amenities.includes('wheelchair') ? `and places.amenities @> '{wheelchair}'` : '';

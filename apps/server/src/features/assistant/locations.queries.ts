@@ -1,7 +1,9 @@
 import type { PlaceSummary } from '@semt/domain';
 
 import { queryOptionalRow, type Database } from '../../database/query';
+import type { Area } from '../geography/areas.queries';
 import { matchFullName } from '../search/match-tiers';
+import { createLexeme } from '../search/search-lexemes';
 import type { NamedLandmark } from './parser/names';
 
 const GRID_CELL_METERS = 600;
@@ -38,5 +40,40 @@ export function findAreaHub(database: Database, areaKey: string): Promise<Locati
      order by sum(5 + prominence_score) desc, lat
      limit 1`,
     [areaKey],
+  );
+}
+
+/** Returns the most prominent place named after a quarter that the map data lacks, such as Çamlıca. */
+export function findNamesakeLocation(database: Database, areaKey: string): Promise<Location | undefined> {
+  return queryOptionalRow<Location>(
+    database,
+    `select lat, lng, landmass
+     from places
+     where id in (select place_id from search_documents where lexemes @@ $1::tsquery)
+     order by prominence_score desc, id
+     limit 1`,
+    [`'${createLexeme('nameWord', areaKey)}'`],
+  );
+}
+
+/** Returns the quarter of another district that has both the name of `district` and the ferry pier of that name. */
+export function findQuarterByPier(
+  database: Database,
+  district: Area,
+): Promise<(Location & { name: string }) | undefined> {
+  return queryOptionalRow<Location & { name: string }>(
+    database,
+    `select name, lat, lng, landmass
+     from areas
+     where $1 = any(lookup_keys)
+       and district <> $2
+       and exists(
+         select
+         from stops
+         where mode = 'ferry' and stops.name = $2 and point(stops.lng, stops.lat) <@ bounding_box
+       )
+     order by name
+     limit 1`,
+    [district.lookupKey, district.name],
   );
 }

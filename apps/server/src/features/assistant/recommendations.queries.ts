@@ -13,6 +13,7 @@ import {
   buildMatchedKindSql,
   buildMatchScoreSql,
   buildReachableSql,
+  buildShoreSql,
   PLACE_FACTS_SQL,
 } from './criteria-sql';
 import type { Location } from './locations.queries';
@@ -67,7 +68,8 @@ function buildAreaSql(parameters: SqlParameters, criteria: Criteria, areaKey: st
 function buildCitySql(parameters: SqlParameters, search: Search, origin = search.userLocation): string {
   const filterSql = buildFilterSql(parameters, search);
   const placesPerKind = countCandidatesPerKind(search.criteria);
-  return `places.id = any(array(${buildShortlistSql(parameters, { ...search, origin, filterSql, placesPerKind })}))`;
+  const shortlistSql = buildShortlistSql(parameters, { ...search, origin, filterSql, placesPerKind });
+  return `places.id = any(array(${shortlistSql})) and ${buildShoreSql(parameters, search.criteria)}`;
 }
 
 function buildScopeSql(parameters: SqlParameters, search: Search, scope: SearchScope): string {

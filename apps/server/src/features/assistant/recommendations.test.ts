@@ -6,6 +6,7 @@ import { buildPlaceRecord, createDailyHours } from '../../../test/test-records';
 import { createTestReview } from '../../../test/test-reviews';
 import { startTestServer } from '../../../test/test-server';
 import { replaceAreas } from '../geography/areas.queries';
+import { replaceStops } from '../geography/stops.queries';
 import { savePlaces } from '../places/place-records.queries';
 
 const { createTestPlace, createTestUser, pool } = await startTestServer();
@@ -87,6 +88,50 @@ it('prefers a place whose name states the speciality', async () => {
   await createTestPlace({ name: 'Antep Baklavacısı', category: 'dessert' });
 
   expect(await askAsNewUser('baklava')).toMatchObject({ names: ['Antep Baklavacısı', 'Ünlü Pastane'] });
+});
+
+it('says so when no name states the speciality', async () => {
+  await createTestPlace({ name: 'Ünlü Pastane', category: 'dessert' });
+
+  expect(await askAsNewUser('baklava')).toMatchObject({
+    message: 'I couldn’t confirm a place for exactly that, so here are similar ones.',
+  });
+});
+
+it('keeps to the requested shore', async () => {
+  await createTestPlace({ name: 'Asian' });
+  await createTestPlace({ name: 'European', landmass: 'Europe', prominenceScore: 50 });
+
+  expect(await askAsNewUser('cafe on the Asian side')).toMatchObject({ names: ['Asian'] });
+});
+
+it.each([
+  ['the quarter with the pier', {}, 'In the quarter'],
+  ['the district, for a user near it', getPositionAt(9000), 'In the district'],
+])('reads the name of both a district and a quarter as %s', async (_description, position, expectedName) => {
+  await createTestPlace({ name: 'In the quarter', neighbourhood: 'Arnavutköy (Kadıköy)' });
+  await createTestPlace({ name: 'In the district', district: 'Arnavutköy', ...getPositionAt(10_000) });
+  await replaceStops(pool, 'osm', [{ mode: 'ferry', name: 'Arnavutköy', ...getPositionAt(100) }]);
+  await replaceAreas(pool, [
+    { name: 'Arnavutköy', kind: 'district', district: 'Arnavutköy', ...getPositionAt(10_000) },
+    {
+      name: 'Arnavutköy (Kadıköy)',
+      aliases: ['Arnavutköy'],
+      kind: 'quarter',
+      district: 'Kadıköy',
+      ...getPositionAt(0),
+    },
+  ]);
+
+  expect(await askAsNewUser('cafe in Arnavutköy', position)).toMatchObject({ names: [expectedName] });
+});
+
+it('locates a well-known quarter that no import describes by the place named after it', async () => {
+  await createTestPlace({ name: 'Çamlıca Tepesi', category: 'viewpoint' });
+  await createTestPlace({ name: 'Near' });
+  await createTestPlace({ name: 'Far', ...getPositionAt(5000) });
+
+  expect(await askAsNewUser('cafe in Çamlıca')).toMatchObject({ names: ['Near'] });
 });
 
 it('leaves out closed places when asked for open ones, and puts unknown hours last', async () => {

@@ -30,7 +30,7 @@ async function listScopes(database: Database, { criteria, userLocation, now }: S
   if (landmarkLocation || criteria.area === null) {
     return listScopesAround(landmarkLocation ?? (criteria.isNearby ? userLocation : undefined));
   }
-  const { areaKey, hub } = await locateArea(database, criteria.area);
+  const { areaKey, hub } = await locateArea(database, criteria.area, userLocation);
   return [{ type: 'area', areaKey }, ...listScopesAround(hub)];
 }
 

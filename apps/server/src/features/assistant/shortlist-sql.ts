@@ -5,7 +5,7 @@ import { buildNotDislikedSql, buildRankScoreSql } from '../personalisation/rank-
 import type { TasteProfile } from '../personalisation/taste-profile.queries';
 import { buildPositionSql } from '../places/place-columns';
 import { listSufficientCategories, listSufficientCuisines, listSufficientKinds } from './criteria-match';
-import { buildNameMatchesSql, buildOverlapCountSql, PLACE_FACTS_SQL } from './criteria-sql';
+import { buildNameMatchesSql, buildOverlapCountSql, buildShoreSql, PLACE_FACTS_SQL } from './criteria-sql';
 import type { Location } from './locations.queries';
 
 const BEST_PROFILE_COUNT = 40;
@@ -65,7 +65,7 @@ function buildBestProfilesSql(parameters: SqlParameters, request: ShortlistReque
       select id
       from places
       where category = profiles.category and tags = profiles.tags
-        and not is_archived and ${buildNotDislikedSql(parameters, profile)}
+        and not is_archived and ${buildNotDislikedSql(parameters, profile)} and ${buildShoreSql(parameters, criteria)}
       order by prominence_score desc, id
       limit ${parameters.add(placesPerKind, 'integer')}
     ) as best`;
@@ -78,6 +78,7 @@ function buildBestRatedSql(parameters: SqlParameters, request: ShortlistRequest,
       select id
       from places
       where category = requested_category and not is_archived and ${buildNotDislikedSql(parameters, request.profile)}
+        and ${buildShoreSql(parameters, request.criteria)}
       order by rating_score desc, prominence_score desc, id desc
       limit ${parameters.add(request.placesPerKind, 'integer')}
     ) as best`;

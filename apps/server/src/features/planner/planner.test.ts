@@ -115,6 +115,19 @@ describe('a generated route', () => {
     expect(await listStopNames({ area: 'Moda' })).toContain('Dondurmacı');
   });
 
+  it('leaves out a famous sight that is a 50-minute walk away', async () => {
+    await createQuarter();
+    await createOpenPlace('Saray', 'gallery', 2900, { prominenceScore: 200 });
+
+    expect(await listStopNames()).not.toContain('Saray');
+  });
+
+  it('accepts another name of the area', async () => {
+    await createQuarter();
+
+    expect(await requestRoute({ area: 'Chalcedon' })).toMatchObject({ status: 200 });
+  });
+
   it("prefers the user's taste", async () => {
     await createQuarter();
     await createOpenPlace('Sessiz', 'cafe', 100, { tags: ['quiet'] });

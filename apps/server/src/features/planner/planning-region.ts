@@ -7,8 +7,12 @@ import type { Location } from '../assistant/locations.queries';
 import type { Search } from '../assistant/recommendations.queries';
 import { findProminentLocation, type PlanningRegion } from './planner.queries';
 
-async function getPlanningArea(database: Database, name: string): Promise<PlanningRegion['area']> {
-  const { areaKey, hub } = await locateArea(database, name);
+async function getPlanningArea(
+  database: Database,
+  name: string,
+  userLocation: Location | undefined,
+): Promise<PlanningRegion['area']> {
+  const { areaKey, hub } = await locateArea(database, name, userLocation);
   if (!hub) {
     throw new ApiError('route_area_unknown', `area=${name} is not a known district or quarter`, { area: name });
   }
@@ -21,8 +25,10 @@ function listSightCategories({ categories }: Criteria): readonly string[] {
 }
 
 async function getDefaultAnchor(database: Database, { criteria, profile, userLocation }: Search): Promise<Location> {
-  const anchor =
-    userLocation ?? (await findProminentLocation(database, listSightCategories(criteria), criteria, profile));
+  if (userLocation && (!criteria.shore || criteria.shore === userLocation.landmass)) {
+    return userLocation;
+  }
+  const anchor = await findProminentLocation(database, listSightCategories(criteria), criteria, profile);
   if (!anchor) {
     throw new ApiError('route_too_few_places', 'No sight matches criteria and the dislikes of the user');
   }
@@ -46,8 +52,8 @@ export async function getPlanningRegion(
   search: Search,
   requiredPlaces: PlaceSummary[],
 ): Promise<PlanningRegion> {
-  const { criteria, now } = search;
-  const area = criteria.area === null ? undefined : await getPlanningArea(database, criteria.area);
+  const { criteria, userLocation, now } = search;
+  const area = criteria.area === null ? undefined : await getPlanningArea(database, criteria.area, userLocation);
   const firstAnchor =
     (await locateLandmark(database, criteria, now)) ??
     area?.hub ??

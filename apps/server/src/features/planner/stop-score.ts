@@ -14,7 +14,7 @@ const POINTS = {
   consecutiveVenue: -1.25,
   consecutiveCategory: -6,
   walkingMinute: -0.06,
-  longWalkMinute: -0.1,
+  longWalkMinuteSquared: -0.025,
   waitingMinute: -0.06,
   backtrackMeter: -0.003,
 };
@@ -93,7 +93,7 @@ function scoreLeg(earlierPlaces: PlaceSummary[], place: PlaceSummary, leg: Route
   const nearestMeters = Math.min(...earlierPlaces.map((other) => calculateDistanceMeters(other, place)));
   return (
     leg.minutes * POINTS.walkingMinute +
-    Math.max(0, leg.minutes - LONG_WALK_MINUTES) * POINTS.longWalkMinute +
+    Math.max(0, leg.minutes - LONG_WALK_MINUTES) ** 2 * POINTS.longWalkMinuteSquared +
     (leg.distanceMeters - nearestMeters) * POINTS.backtrackMeter
   );
 }

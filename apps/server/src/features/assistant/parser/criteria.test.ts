@@ -55,3 +55,18 @@ it('keeps a speciality as keywords for the names of places', async () => {
 
   expect(criteria.nameKeywords).toEqual(['dondurma', 'gelat']);
 });
+
+it.each([
+  ['fazla para harcamak istemiyorum, pizza', 'pizza budget'],
+  ['uzağa gitmek istemiyorum, kafe', 'cafe nearby'],
+  ['no kebab no stairs', 'wheelchair -kebab'],
+])('does not negate a phrase that is already negative: %s', async (text, expected) => {
+  expect(await summarizeCriteria(text)).toBe(expected);
+});
+
+it.each([
+  ['anadolu yakasında müze', 'Asia'],
+  ['a bar, not the asian side', 'Europe'],
+])('reads the shore: %s', async (text, expected) => {
+  expect((await parseConversation(text)).criteria.shore).toBe(expected);
+});

@@ -3,7 +3,7 @@ import { AMENITIES, CATEGORIES, criteriaSchema, CUISINES, VIBE_TAGS, type Criter
 import { DISTRICT_NAMES } from '../vocabulary/areas';
 import type { Concept } from '../vocabulary/concepts';
 import { NAME_KEYWORD_GROUPS } from '../vocabulary/name-keywords';
-import { getLastWord, hasRequested, isTerm, KIND_SELECTORS, listRequested, type Term } from './terms';
+import { getAreaName, getLastWord, hasRequested, isTerm, KIND_SELECTORS, listRequested, type Term } from './terms';
 
 /** What a request asks for by negating something else. */
 const OPPOSITES: Partial<Record<Concept, Concept>> = {
@@ -12,6 +12,8 @@ const OPPOSITES: Partial<Record<Concept, Concept>> = {
   'drawback:expensive': 'tag:budget',
   'drawback:touristy': 'tag:local',
   'food:meat': 'cuisine:vegetarian',
+  'flag:asianShore': 'flag:europeanShore',
+  'flag:europeanShore': 'flag:asianShore',
 };
 
 const EXCLUSION_ALIASES: Partial<Record<Concept, Concept>> = {
@@ -60,8 +62,16 @@ function isStartingPoint(terms: Term[], index: number): boolean {
 /** Prefers a quarter to a district, then a destination to a starting point, then the first that the text names. */
 function selectArea(terms: Term[]): string | null {
   const destinations = terms.filter((_term, index) => !isStartingPoint(terms, index));
-  const names = listRequested([...destinations, ...terms], 'area').map(({ concept }) => concept.slice('area:'.length));
+  const names = listRequested([...destinations, ...terms], 'area').map(getAreaName);
   return names.find((name) => !DISTRICT_NAMES.includes(name)) ?? names[0] ?? null;
+}
+
+function selectShore(concepts: Set<Concept>): Pick<Criteria, 'shore'> {
+  const isAsian = concepts.has('flag:asianShore');
+  if (isAsian === concepts.has('flag:europeanShore')) {
+    return {};
+  }
+  return { shore: isAsian ? 'Asia' : 'Europe' };
 }
 
 function selectNameKeywords(terms: Term[]): Pick<Criteria, 'nameKeywords'> {
@@ -95,6 +105,7 @@ export function buildRequestCriteria(terms: Term[]): Criteria {
     isNearby: concepts.has('flag:nearby') || concepts.has('flag:closer'),
     isOpenNow: concepts.has('flag:openNow'),
     excluded,
+    ...selectShore(concepts),
     ...selectNameKeywords(terms),
   };
 }

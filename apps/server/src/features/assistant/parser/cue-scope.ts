@@ -1,4 +1,12 @@
-import { getCueDirection, isTerm, KIND_SELECTORS, listNeighbours, type ConceptSelector, type Term } from './terms';
+import {
+  getCueDirection,
+  getLastWord,
+  isTerm,
+  KIND_SELECTORS,
+  listNeighbours,
+  type ConceptSelector,
+  type Term,
+} from './terms';
 
 const DRAWBACK_SELECTORS: ConceptSelector[] = ['drawback', 'tag:lively'];
 const OTHER_WORD_SELECTORS: ConceptSelector[] = ['unknown', 'commonWord', 'offTopic', 'landmark', 'request:outing'];
@@ -23,13 +31,20 @@ interface Item {
 
 const GAP_SELECTORS: ConceptSelector[] = ['filler', 'placeNoun', 'preposition', 'link', 'time', 'followUp', 'near'];
 
+/** "No stairs" and "para harcamak istemiyorum" ask for their criterion, so a cue must not negate it again. */
+function isNegativePhrase(term: Term): boolean {
+  const isAvoidedAction =
+    isTerm(term, 'tag:budget', 'flag:nearby', 'amenity:parking') && /m[ae]k$/.test(getLastWord(term));
+  return isAvoidedAction || term.tokens[0]?.text === 'no';
+}
+
 /** Returns the items on the cue's side, nearest first, up to the end of the clause. */
 function listItems(neighbours: Term[]): Item[] {
   const items: Item[] = [];
   let gap: Term[] = [];
   for (const term of neighbours) {
     const group = (Object.keys(ITEM_GROUPS) as ItemGroup[]).find((name) => isTerm(term, ...ITEM_GROUPS[name]));
-    if (group) {
+    if (group && !isNegativePhrase(term)) {
       items.push({ term, group, gap });
       gap = [];
     } else if (isTerm(term, ...GAP_SELECTORS)) {

@@ -31,12 +31,14 @@ export function isFollowUp(terms: Term[], intentAlone: AssistantIntent): boolean
 }
 
 function selectLocation(previous: Criteria, current: Criteria, terms: Term[]): Partial<Criteria> {
-  const hasNewLocation = current.area !== null || current.landmark !== undefined || hasRequested(terms, 'flag:nearby');
-  const { area, landmark, isNearby } = hasNewLocation ? current : previous;
+  const hasNewLocation =
+    Boolean(current.area ?? current.landmark ?? current.shore) || hasRequested(terms, 'flag:nearby');
+  const { area, landmark, shore, isNearby } = hasNewLocation ? current : previous;
   return {
     area: current.excluded.includes(`area:${area}`) ? null : area,
     isNearby: isNearby || current.isNearby,
     ...(landmark && { landmark }),
+    ...(shore && { shore }),
   };
 }
 

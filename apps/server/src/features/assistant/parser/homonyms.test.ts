@@ -25,6 +25,9 @@ it.each([
   ['çocuklara uygun müze', 'museum family_friendly'],
   ['uygun bir meyhane', 'meyhane budget'],
   ['sakın pahalı olmasın', 'budget'],
+  ['kebabı geçelim, pizza olsun', 'pizza -kebab'],
+  ['bir bara geçelim', 'bar'],
+  ['bize uygun bir müze', 'museum'],
   ['a quite cafe', 'cafe quiet'],
 ])('reads a homonym by its context: %s', async (text, expected) => {
   expect(await summarizeCriteria(text)).toBe(expected);

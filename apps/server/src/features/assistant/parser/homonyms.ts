@@ -60,6 +60,7 @@ const RESOLVERS: Record<`homonym:${Homonym}`, Resolver> & Partial<Record<Concept
     isTerm(adjacent, ...KIND_SELECTORS, 'placeNoun', 'link', 'preposition') ? 'tag:quiet' : 'filler',
   'homonym:bored': ({ precedingWords }) =>
     precedingWords.some(hasAblativeEnding) ? 'dislike:previous' : 'request:outing',
+  'homonym:skipOrMoveOn': ({ previous }) => (hasDativeEnding(getLastWord(previous)) ? 'filler' : 'refuse:previous'),
   'homonym:pastaOrCake': ({ isTurkish, previous, next }) =>
     isTurkish && ![previous, next].some((term) => isTerm(term, 'cuisine', 'homonym:italian'))
       ? 'category:dessert'

@@ -12,6 +12,12 @@ it.each([
   'iki kişilik masa ayırtmak istiyorum',
   'plan a romantic dinner',
   'ne tür kafeler var',
+  'bütünlemelere çalışmalık mekan',
+  'vizelere hazırlanacak yer',
+  'manzarayı seyredebileceğim bir yamaç',
+  "Vefa'da leblebi",
+  'galeriler hakkında bilgi alabilir miyim',
+  'who makes the crispiest pizza',
   'tüm gün çalışabileceğim kafe',
   "I'm at my hotel in Sisli, somewhere quiet to work?",
 ])('recommends: %s', async (text) => {
@@ -22,6 +28,8 @@ it.each([
   'plan my Saturday in Kadikoy',
   "Kadıköy'de yarım günüm var",
   'dinner then drinks',
+  'a park in the morning, a gallery in the afternoon',
+  'kahveyle başlayıp sergiyle bitirelim',
   'sabah kahvaltı, öğlen müze, akşam balık',
   'a walking tour of historic mosques',
 ])('plans a route: %s', async (text) => {
@@ -31,6 +39,8 @@ it.each([
 it.each([
   'kalabalık sevmiyorum',
   'bana artık kebapçı önerme',
+  'gürültü başımı ağrıtıyor',
+  'crowds give me a headache',
   "I'm allergic to shellfish",
   "I'm vegan, stop suggesting kebab places",
   'müze gezmekten sıkıldım',
@@ -50,6 +60,8 @@ it.each([
   'my dog is sick',
   'I hate mondays',
   'why is tea brown',
+  'vize başvurusu için bir yer',
+  'which beer goes with pizza',
   'diyet planı hazırla',
 ])('declines: %s', async (text) => {
   expect(await parseConversation(text)).toMatchObject({ intent: 'out_of_scope' });

@@ -1,6 +1,15 @@
 import type { AssistantIntent } from '@semt/domain';
 
-import { hasRequested, isTerm, KIND_SELECTORS, listRequested, type ConceptSelector, type Term } from './terms';
+import { hasLocativeEnding } from './stems';
+import {
+  getLastWord,
+  hasRequested,
+  isTerm,
+  KIND_SELECTORS,
+  listRequested,
+  type ConceptSelector,
+  type Term,
+} from './terms';
 
 const DETAIL_SELECTORS: ConceptSelector[] = ['tag', 'amenity', 'area', 'flag', 'drawback', 'landmark'];
 
@@ -70,8 +79,15 @@ function hasStopSequence(terms: Term[]): boolean {
   return !steps.slice(steps.findIndex(isStop), steps.findLastIndex(isStop)).every(isStop);
 }
 
+/** "Museum in the morning, park in the afternoon": kinds and parts of the day alternate at least twice. */
+function hasTimetable(terms: Term[]): boolean {
+  const dayPartFlags = listRequested(terms, ...KIND_SELECTORS, 'time:dayPart').map((term) => isTerm(term, 'time'));
+  const runCount = dayPartFlags.filter((isDayPart, index) => isDayPart !== dayPartFlags[index - 1]).length;
+  return countKinds(terms) > 1 && runCount >= 4;
+}
+
 function isRouteRequest(terms: Term[]): boolean {
-  if (hasRequested(terms, 'route:explicit') || hasStopSequence(terms)) {
+  if (hasRequested(terms, 'route:explicit') || hasStopSequence(terms) || hasTimetable(terms)) {
     return true;
   }
   const kindCount = countKinds(terms);
@@ -79,14 +95,17 @@ function isRouteRequest(terms: Term[]): boolean {
     const isAboutOuting = countTerms(terms, ...DETAIL_SELECTORS, 'time') >= countTerms(terms, 'unknown');
     return hasRequested(terms, 'time:dayPart', 'route:dayOut') || kindCount > 1 || (kindCount === 0 && isAboutOuting);
   }
-  const hasTimetable = kindCount > 1 && listRequested(terms, 'time:dayPart').length > 2;
   const isSingleStop = kindCount === 1 || (kindCount === 0 && hasRequested(terms, 'placeNoun'));
-  return hasTimetable || (hasRequested(terms, 'route:dayOut') && !isSingleStop);
+  return hasRequested(terms, 'route:dayOut') && !isSingleStop;
 }
 
 /** A detail such as "dog" or "Kadıköy" asks for a place only with a wish, or when it is most of the text. */
 function isPlaceRequest(terms: Term[]): boolean {
   if (countTerms(terms, ...KIND_SELECTORS, 'placeNoun', 'request:outing') > 0) {
+    return true;
+  }
+  // "Kanlıca'da yoğurt": a local speciality outside the vocabulary.
+  if (terms.length === 2 && isTerm(terms[0], 'area') && hasLocativeEnding(getLastWord(terms[0]))) {
     return true;
   }
   const detailCount = countTerms(terms, ...DETAIL_SELECTORS, 'request:suggestion', 'request:booking');

@@ -1,8 +1,10 @@
 import type { Criteria } from '@semt/domain';
 
 import type { Area } from '../../geography/areas.queries';
+import { matchPhrases } from './phrase-matching';
 import { hasLocativeEnding, listTurkishStems } from './stems';
 import {
+  getAreaName,
   getCueDirection,
   getLastWord,
   isTerm,
@@ -11,6 +13,7 @@ import {
   type ConceptSelector,
   type Term,
 } from './terms';
+import { tokenizeText } from './tokens';
 
 const MAX_AREA_TERM_COUNT = 3;
 const MAX_LANDMARK_TERM_COUNT = 6;
@@ -66,6 +69,12 @@ function isAreaLike(terms: Term[], run: Term[], index: number): boolean {
     isTerm(terms[index - 1], 'preposition', 'near:next') ||
     isTerm(next, 'near:previous', 'homonym:close', 'category', 'cuisine', 'refuse:previous')
   );
+}
+
+/** Returns the vocabulary's name for an area that `text` names alone: Eyüp gives Eyüpsultan, and Pera gives Beyoğlu. */
+export function findListedAreaName(text: string): string | undefined {
+  const [term, ...otherTerms] = matchPhrases(tokenizeText(text));
+  return term && isTerm(term, 'area') && otherTerms.length === 0 ? getAreaName(term) : undefined;
 }
 
 export function listAreaSpans(terms: Term[]): NameSpan[] {

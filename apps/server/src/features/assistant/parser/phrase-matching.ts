@@ -10,7 +10,7 @@ import {
   type WordPattern,
 } from './lexicon';
 import { correctSpelling } from './spelling';
-import { findPrivativeStem, listEnglishStems, listPrefixes, listTurkishStems } from './stems';
+import { findPrivativeStem, hasPurposeEnding, listEnglishStems, listPrefixes, listTurkishStems } from './stems';
 import type { Term } from './terms';
 import type { Token } from './tokens';
 
@@ -91,6 +91,10 @@ function compareMatches(first: PhraseMatch, second: PhraseMatch): number {
   return second.tokenCount - first.tokenCount || second.letterCount - first.letterCount;
 }
 
+function classifyUnlistedToken(text: string): Concept {
+  return PUNCTUATION_CONCEPTS.get(text) ?? (hasPurposeEnding(text) ? 'request:wish' : 'unknown');
+}
+
 /** Groups tokens into terms from left to right. The phrase with the most words wins, then the one with the longest stems. */
 export function matchPhrases(tokens: Token[]): Term[] {
   const readings = tokens.map(readWord);
@@ -100,7 +104,7 @@ export function matchPhrases(tokens: Token[]): Term[] {
     const [match] = listMatches(PHRASE_TRIE, readings, index).sort(compareMatches);
     const endIndex = index + (match?.tokenCount ?? 1);
     terms.push({
-      concept: match?.concept ?? PUNCTUATION_CONCEPTS.get(tokens[index]?.text ?? '') ?? 'unknown',
+      concept: match?.concept ?? classifyUnlistedToken(tokens[index]?.text ?? ''),
       tokens: tokens.slice(index, endIndex),
       polarity: match && readings[endIndex - 1]?.isPrivative ? 'refused' : 'requested',
     });

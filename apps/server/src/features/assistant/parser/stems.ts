@@ -72,3 +72,8 @@ export function hasAblativeEnding(word: string): boolean {
 export function hasLocativeEnding(word: string): boolean {
   return /[dt][ae](ki|yi[mz])?$/.test(word);
 }
+
+/** A verb that says what a place is for: izleyebileceğim (where I can watch), kasmalık (for cramming). */
+export function hasPurposeEnding(word: string): boolean {
+  return /..([ae]bilece(k|gim|gimiz)|m[ae]lik)$/.test(word);
+}

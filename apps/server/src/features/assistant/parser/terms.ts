@@ -63,6 +63,10 @@ export function getCueDirection(cue: Term): Direction {
   return cue.concept.endsWith(':next') ? 1 : -1;
 }
 
+export function getAreaName(areaTerm: Term): string {
+  return areaTerm.concept.slice('area:'.length);
+}
+
 export function getLastWord(term: Term | undefined): string {
   return term?.tokens.at(-1)?.text ?? '';
 }

@@ -48,6 +48,8 @@ export const AMENITY_PHRASES: PhraseTable = {
       100|200|250|300|400|500|600|700|800 meter|metre, not too? far from here|me, few blocks`,
   },
   'flag:closer': { tr: `daha yakın, bunlar çok? uzak`, en: `closer, nearer, too far` },
+  'flag:asianShore': { tr: `anadolu|asya yaka*|taraf*`, en: `asian|anatolian side|shore` },
+  'flag:europeanShore': { tr: `avrupa yaka*|taraf*`, en: `european side|shore` },
   'flag:openNow': {
     tr: `şimdi|şuan|şuanda|hala|halen açık, şu an|anda açık, bu saatte açık, kapanmamış`,
     en: `open right? now, open rn|atm, still|currently open, open at the|this moment|hour|time, not closed`,

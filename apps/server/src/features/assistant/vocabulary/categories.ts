@@ -12,7 +12,7 @@ export const CATEGORY_PHRASES: PhraseTable = {
   },
   'category:restaurant': {
     tr: `restoran, restorant, restaurant, lokanta, aşevi, akşam|öğle|öğlen yemek, iş yemek, yemeğe çık*, açım, açız,
-      acıktım, acıktık, acıktı!, acıkm*, acıkıyor*, acıkınca, açlık, karnım*, karın doyur*, doyur*, doyabil*, ziyafet,
+      acıktım, acıktık, acıktı!, acıkm*, acıkıyor*, acıkınca, acıkır*, açlık, karnım*, karın doyur*, doyur*, doyabil*, ziyafet,
       iftar, sahur, yeme içme`,
     en: `restaurant, resto, resturant, restaraunt, restraunt, eatery, eateries, diner, bistro, brasserie, canteen,
       lunch, dinner, supper, dine, dining, hungry, hunger, hangry, starving, starved, famished, peckish, buffet,
@@ -75,7 +75,7 @@ export const CATEGORY_PHRASES: PhraseTable = {
   'category:bazaar': {
     tr: `çarşı, pazarı, pazara, pazarda, pazarlar!, pazarlara, pazar yer|kurul*|alışveriş|gez*, bitpazarı, bedesten,
       arasta, semt|bit|sokak|antika|halk|organik|sosyete|balık|köy|üretici|mahalle|yerel|baharat|çarşı pazar, sahaf,
-      antikacı, baharatçı, baharat|balık çarşı, pasaj, kapalıçarşı`,
+      antika, antikacı, baharatçı, baharat|balık çarşı, pasaj, kapalıçarşı`,
     en: `bazaar, bazar, souk, market!, markets!, marketplace, flea,
       flea|street|farmers|food|fish|spice|antique|vintage|book|night|local|outdoor market|bazaar, open air market`,
   },

@@ -13,6 +13,7 @@ export type Homonym =
   | 'close'
   | 'quite'
   | 'bored'
+  | 'skipOrMoveOn'
   | 'pastaOrCake'
   | 'suitable'
   | 'marketOrSunday'
@@ -31,7 +32,7 @@ export type Concept =
   | `tag:${VibeTag}`
   | `amenity:${Amenity}`
   | `area:${string}`
-  | `flag:${'nearby' | 'closer' | 'openNow'}`
+  | `flag:${'nearby' | 'closer' | 'openNow' | 'asianShore' | 'europeanShore'}`
   | `food:${'meat' | 'alcohol' | 'other'}`
   | `drawback:${'crowded' | 'expensive' | 'touristy'}`
   | `homonym:${Homonym}`

@@ -45,7 +45,7 @@ export const CUISINE_PHRASES: PhraseTable = {
   },
   'cuisine:vegan': {
     tr: `vegan, bitkisel, bitki bazlı|temelli, hayvansal ürün|gıda içermeyen|olmayan|olmasın|yemiyor*|tüketmiyor*`,
-    en: `vegan, plant based, plantbased, no|without animal product`,
+    en: `vegan, plant based, plantbased, no|without animal product, no dairy no|or|and eggs, no eggs no|or|and dairy`,
   },
   'food:meat': { tr: `et!, eti!, etli, etçi, etten, kırmızı et`, en: `meat, meaty, red meat` },
   'food:alcohol': { tr: `alkol, içkili`, en: `alcohol, alcoholic, liquor` },

@@ -27,11 +27,13 @@ export const TAG_PHRASES: PhraseTable = {
   },
   'tag:work_friendly': {
     tr: `çalışma, çalışmak, çalışabil*, çalışaca*, çalışıl*, çalışıca*, çalışca*, çalışayım, çalışalım, çalışsa*,
-      çalışırken, ders! çalış*?, uzaktan çalış*, laptop, leptop, dizüstü, bilgisayar, priz, ödev, tez yaz*, tezim,
-      kod yaz*, sınava hazırlan*, iş|işimi|işlerimi yap*|halle*`,
+      çalışırken, çalışmalık, ders! çalış*?, uzaktan çalış*, laptop, leptop, dizüstü, bilgisayar, priz, ödev, tez yaz*, tezim,
+      kod yaz*, sınava hazırlan*, iş|işimi|işlerimi yap*|halle*,
+      vize|final|sınav|tez|proje için? çalış*|kas*|hazırlan*|yetiştir*, vize|final|sınav hafta, şarj ed*`,
     en: `work!, working, work friendly, cowork, coworking, workspace, study, studying, laptop, macbook, computer,
       socket, outlets, power outlet|point, plug, homework, thesis, revise, freelancer, freelance, digital nomad, wfh,
-      zoom|video call|meeting, answer|answering some? emails`,
+      zoom|video call|meeting, answer|answering some? emails, through|on|do|send|check some|my? emails, cram, cramming,
+      get some? stuff|things done, charge my phone`,
   },
   'tag:romantic': {
     tr: `romantik, romantizm, yıl dönüm, yıldönümü, evlilik|evlenme teklif, mum ışık, baş başa, başbaşa,
@@ -43,7 +45,8 @@ export const TAG_PHRASES: PhraseTable = {
   'tag:family_friendly': {
     tr: `çocuk, çoluk çocuk, bebekle, bebekli, bebeğim, bebeğimiz, bebekler, puset, mama sandalye, oyun alan, ufaklık,
       minikler, bebek araba|sandalye|dostu|için|ile|bakım|var!, aylık|küçük bebek, aile, ailece, ailecek, oğlumla,
-      kızımla, torun, yeğen, oğlum|kızım için, yaşında|yaşındaki oğl*|kız*, oğlumu, kızımı, veletler`,
+      kızımla, torun, yeğen, oğlum|kızım için, yaşında|yaşındaki oğl*|kız*, oğlumu, kızımı, veletler, ikizlerle,
+      ikizlerim, yavrum, 1|2|3|4|5|6|7|8|iki|üç|dört|beş|altı yaşında`,
     en: `kid, kiddo, child, children, toddler, baby, babies, infant, newborn, pushchair, stroller, pram, buggy,
       family, families, little one, high chair, highchair, playground, play area, my|our son|daughter, grandkid,
       grandchildren, 1|2|3|4|5|6|7|8|9|10|two|three|four|five|six|seven|eight year|yr old`,
@@ -70,12 +73,13 @@ export const TAG_PHRASES: PhraseTable = {
       düşük fiyat|bütçe|ücret|maliyet, bütçe, öğrenci, ücretsiz, bedava, beleş, kelepir, daha uygun, cep|cüzdan dostu,
       cep|cebi|cebimi|cebimizi|el yakma*, bütçeyi|bütçemi|cebi|cüzdanı zorlama*|yorma*|sarsma*|üzme*,
       keseye|cebe uygun, param|paramız|para yok|az|kısıtlı|bitti|kalmadı, para harcama*|vermeden|ödemeden, parasız,
-      az para, meteliksiz, çulsuz, fiyat performans, ay sonu`,
+      az para, meteliksiz, çulsuz, fiyat performans, ay sonu, ücret|para olmayan|olmasın|ödemeden|almayan|istemeyen,
+      cüzdanı|cebi|bütçeyi boşaltma*|delme*|aşma*, para vermek|ödemek|bayılmak|dökmek`,
     en: `cheap, cheaper, cheapest, cheaply, affordable, inexpensive, budget, economical, student, broke, bargain,
       low cost|price|priced, good|great value, value for money, wallet|pocket friendly, shoestring, skint, free,
       free entry|entrance|admission, no entry|entrance|admission fee, wont|doesnt|not|without break* the bank,
       wont|doesnt|dont cost, without spending, dont want to spend, money is tight, short|tight|low on cash|money,
-      no|little money, dont have much? money, not much money, easy on the wallet|pocket`,
+      no|little money, dont have much? money, not much money, easy on the wallet|pocket, wont|doesnt|dont charge`,
   },
   'tag:local': {
     tr: `yerliler, yerlisi, yerel|yerli halk, mahalleli, müdavim, istanbullular, halkın git*|tercih, lokaller,
@@ -107,6 +111,6 @@ export const TAG_PHRASES: PhraseTable = {
   },
   'drawback:touristy': {
     tr: `turistik, turist, turist tuzak|kaynayan|dolu|kalabalık`,
-    en: `touristy, touristic, tourist, tourist trap|crowd`,
+    en: `touristy, touristic, tourist, tourist trap|crowd, tour group|bus`,
   },
 };
