@@ -1,3 +1,4 @@
+import { instantSchema } from '@semt/domain';
 import { createPhotoStore, photoStoreEnvironmentSchema } from '@semt/server/adapters/photo-store';
 import { createApp } from '@semt/server/app';
 import { migrateDatabase } from '@semt/server/database/migrate';
@@ -9,6 +10,7 @@ import { createJobQueue } from '@semt/server/jobs/job-queue';
 import { startJobWorkers } from '@semt/server/jobs/job-workers';
 import { exitWithError } from '@semt/server/setup-error';
 import express from 'express';
+import { z } from 'zod';
 
 import { createDatabaseIfMissing, getDatabaseName, getDevDatabaseUrl } from '../database/dev-database';
 import { isSampleCityIncomplete, seedSampleCity } from '../seed/seed-sample-city';
@@ -23,6 +25,9 @@ import { FakeMailer } from './fake-mailer';
 import { FakePushSender } from './fake-push-sender';
 import { getDevServerAddress } from './network-address';
 import { createPanelBuildHandler } from './panel-build';
+
+/** Tests fix the start time, so that the sample city is the same on any date. */
+const clockEnvironmentSchema = z.object({ CLOCK_START_TIME: instantSchema.optional() });
 
 async function startDevServer(): Promise<void> {
   const { port, publicUrl } = getDevServerAddress();
@@ -39,7 +44,7 @@ async function startDevServer(): Promise<void> {
     logger,
     jobQueue: createJobQueue(pool, logger),
     pushSenders: { ios: pushSender, android: pushSender },
-    clock: new FakeClock(),
+    clock: new FakeClock(loadEnvironment(clockEnvironmentSchema).CLOCK_START_TIME),
     photoStore: await createPhotoStore(loadEnvironment(photoStoreEnvironmentSchema)),
     mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`)),
   };

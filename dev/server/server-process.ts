@@ -29,7 +29,7 @@ export async function findFreePort(): Promise<number> {
 
 async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void> {
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
-  while (child.exitCode === null && Date.now() < deadlineMs) {
+  while (child.exitCode === null && child.signalCode === null && Date.now() < deadlineMs) {
     const response = await fetch(`${url}/health`).catch(() => undefined);
     if (response?.ok) {
       return;
@@ -71,18 +71,21 @@ export async function startServerProcess(
 export async function startTemporaryDevServer(environment: NodeJS.Dict<string> = {}): Promise<ServerProcess> {
   const databaseUrl = await createTemporaryDatabase();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'semt-photos-'));
-  const server = await startServerProcess(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
-    DATABASE_URL: databaseUrl,
-    PHOTO_DIRECTORY: photoDirectory,
-    ...environment,
-  });
 
-  return {
-    ...server,
-    async stop() {
-      await server.stop();
-      await dropDatabase(databaseUrl);
-      await rm(photoDirectory, { recursive: true });
-    },
-  };
+  async function removeStorage(): Promise<void> {
+    await dropDatabase(databaseUrl);
+    await rm(photoDirectory, { recursive: true });
+  }
+
+  try {
+    const server = await startServerProcess(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
+      DATABASE_URL: databaseUrl,
+      PHOTO_DIRECTORY: photoDirectory,
+      ...environment,
+    });
+    return { ...server, stop: () => server.stop().then(removeStorage) };
+  } catch (error) {
+    await removeStorage();
+    throw error;
+  }
 }

@@ -1,18 +1,19 @@
 import { randomBytes } from 'node:crypto';
 
-import { addDaysToDate } from '@semt/domain';
+import { addDaysToDate, getIstanbulDate } from '@semt/domain';
 import sharp from 'sharp';
 
+import { TEST_START_TIME } from '../../../apps/server/test/test-clock';
 import { createDevClient, signInByMail } from '../../../dev/server/dev-client';
 
 export const SERVER_URL = process.env.TEST_SERVER_URL ?? '';
 export const OPERATOR_TOKEN = process.env.TEST_OPERATOR_TOKEN ?? '';
-export const TODAY = process.env.TEST_DATE ?? '';
+export const TODAY = getIstanbulDate(new Date(TEST_START_TIME));
 
 export const operator = createDevClient(SERVER_URL, OPERATOR_TOKEN);
 
 /** Letters only, because moderation reads a run of digits as a phone number. */
-export function createUniqueWord() {
+function createUniqueWord() {
   return String.fromCharCode(...randomBytes(10).map((byte) => 97 + (byte % 26)));
 }
 

@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderScreen, typeText } from '../../apps/mobile/test/render-screen';
-import { serveDevServer } from './dev-server';
-
-serveDevServer();
+import { press, renderScreen, typeText } from '../../../apps/mobile/test/render-screen';
 
 it('leads a guest from Home through Explore to a menu', async () => {
   await renderScreen('/');

@@ -1,12 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { assistant as english } from '../../apps/mobile/src/i18n/en/assistant';
-import { assistant as turkish } from '../../apps/mobile/src/i18n/tr/assistant';
-import { measureChat, sendMessage } from '../../apps/mobile/test/chat';
-import { press, renderScreen, restartApp, waitUntilGone } from '../../apps/mobile/test/render-screen';
-import { serveDevServer } from './dev-server';
-
-const server = serveDevServer();
+import { assistant as english } from '../../../apps/mobile/src/i18n/en/assistant';
+import { assistant as turkish } from '../../../apps/mobile/src/i18n/tr/assistant';
+import { measureChat, sendMessage } from '../../../apps/mobile/test/chat';
+import { press, renderScreen, restartApp, waitUntilGone } from '../../../apps/mobile/test/render-screen';
+import { server } from '../dev-server';
 
 async function openChat() {
   const user = await server.signIn();

@@ -1,11 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { press, renderScreen, setAirplaneMode, typeText } from '../../apps/mobile/test/render-screen';
-import { getSamplePlaceId } from '../../dev/seed/sample-place-id';
-import { serveDevServer } from './dev-server';
-
-const server = serveDevServer();
+import { press, renderScreen, setAirplaneMode, typeText } from '../../../apps/mobile/test/render-screen';
+import { getSamplePlaceId } from '../../../dev/seed/sample-place-id';
+import { server } from '../dev-server';
 
 const PLACE_ID = getSamplePlaceId('mavna-meyhanesi');
 

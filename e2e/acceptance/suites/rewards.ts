@@ -1,19 +1,17 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { press, renderScreen, restartApp } from '../../apps/mobile/test/render-screen';
-import { getSamplePlaceId } from '../../dev/seed/sample-place-id';
-import { TEST_LOGINS } from '../../dev/seed/test-logins';
-import { serveDevServer } from './dev-server';
+import { press, renderScreen, restartApp } from '../../../apps/mobile/test/render-screen';
+import { getSamplePlaceId } from '../../../dev/seed/sample-place-id';
+import { TEST_LOGINS } from '../../../dev/seed/test-logins';
+import { server } from '../dev-server';
 
 const VENUE_ID = getSamplePlaceId('mavna-meyhanesi');
 const OTHER_VENUE_ID = getSamplePlaceId('limonluk-kahve-evi');
 
-const server = serveDevServer();
 let operator;
 
-beforeEach(async () => {
-  await server.setClock('2027-01-07T12:00:00+03:00');
-  operator ??= await server.signIn(TEST_LOGINS.operator.email);
+beforeAll(async () => {
+  operator = await server.signIn(TEST_LOGINS.operator.email);
 });
 
 async function createConfirmedReservation(user) {

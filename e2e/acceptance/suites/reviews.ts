@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderScreen, typeText } from '../../apps/mobile/test/render-screen';
-import { getSamplePlaceId } from '../../dev/seed/sample-place-id';
-import { TEST_LOGINS } from '../../dev/seed/test-logins';
-import { serveDevServer } from './dev-server';
+import { press, renderScreen, typeText } from '../../../apps/mobile/test/render-screen';
+import { getSamplePlaceId } from '../../../dev/seed/sample-place-id';
+import { TEST_LOGINS } from '../../../dev/seed/test-logins';
+import { server } from '../dev-server';
 
 const PLACE_ID = getSamplePlaceId(TEST_LOGINS.cafeStaff.placeSlug);
 const LATITUDE_OF_100_METERS = 0.000899;
-
-const server = serveDevServer();
 
 /** Opens the editor from Place Detail as a new user, and fills it in. */
 async function writeDraft(text: string, device = {}) {

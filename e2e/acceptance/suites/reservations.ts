@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderScreen, restartApp, setAirplaneMode, waitUntilGone } from '../../apps/mobile/test/render-screen';
-import { getSamplePlaceId } from '../../dev/seed/sample-place-id';
-import { TEST_LOGINS } from '../../dev/seed/test-logins';
-import { serveDevServer } from './dev-server';
+import {
+  press,
+  renderScreen,
+  restartApp,
+  setAirplaneMode,
+  waitUntilGone,
+} from '../../../apps/mobile/test/render-screen';
+import { getSamplePlaceId } from '../../../dev/seed/sample-place-id';
+import { TEST_LOGINS } from '../../../dev/seed/test-logins';
+import { server } from '../dev-server';
 
 const VENUE_PATH = `/place/${getSamplePlaceId(TEST_LOGINS.restaurantStaff.placeSlug)}`;
-
-const server = serveDevServer();
 
 /** The venue starts with all three features on. */
 async function openVenue(placeName: string, features) {
