@@ -6,6 +6,7 @@ import { useDailyVisit } from '@/hooks/use-daily-visit';
 import { useDraftPhotoCleanup } from '@/hooks/use-draft-photo-cleanup';
 import { useExpiredSessionRedirect } from '@/hooks/use-expired-session-redirect';
 import { useFavouritesSync } from '@/hooks/use-favourites-sync';
+import { useHeldPointsSync } from '@/hooks/use-held-points-sync';
 import { usePushMessages, usePushRegistration } from '@/hooks/use-push';
 
 /** Runs the hooks that belong to no screen. It is mounted afresh for each session, a guest's too. */
@@ -16,6 +17,7 @@ export function SessionEffects(): null {
   usePushRegistration();
   usePushMessages();
   useDailyVisit();
+  useHeldPointsSync();
   useDraftPhotoCleanup();
   // Keeps the offline copies current, whichever screen is open.
   useReservations({ period: 'upcoming' });

@@ -12,15 +12,18 @@ import { usePagedQuery, type PagedQuery } from './use-paged-query';
 import { useRefreshRewards } from './use-rewards';
 
 const REDEMPTION_POLL_INTERVAL_MS = 2500;
+const ACTIVE_CODES_POLL_INTERVAL_MS = 15_000;
 
 const activeCodesSchema = codeSchema.array();
 
+/** Polls in the foreground while there is a code, because no push reports its redemption or expiry. */
 export function useActiveCodes(): UseQueryResult<Code[]> {
   return useQuery({
     queryKey: queryKeys.rewards.activeCodes,
     queryFn: () => listActiveCodes(),
     enabled: useIsSignedIn(),
     staleTime: 0,
+    refetchInterval: ({ state }) => Boolean(state.data?.length) && ACTIVE_CODES_POLL_INTERVAL_MS,
     meta: { offline: { schema: activeCodesSchema } },
   });
 }

@@ -1,10 +1,14 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
 
 import { createStops } from '../../../../../dev/fake-api/features/assistant';
+import { addCampaign } from '../../../../../dev/fake-api/features/campaigns';
+import { addCode } from '../../../../../dev/fake-api/features/codes';
 import { addPlace } from '../../../../../dev/fake-api/features/places';
 import { addReview } from '../../../../../dev/fake-api/features/review-records';
+import { addPointTransaction } from '../../../../../dev/fake-api/features/rewards';
 import { addRoute } from '../../../../../dev/fake-api/features/routes';
 import { serveFakeApi } from '../../../test/fake-api-server';
 import { press, renderScreen, typeText, waitUntilGone } from '../../../test/render-screen';
@@ -78,4 +82,27 @@ it("shows in My reservations the answer that a reservation's page has read witho
   await press('Back');
 
   expect(await screen.findByText('Confirmed tables')).toBeOnTheScreen();
+});
+
+describe("Home's points card", () => {
+  let intervalSpy;
+  // Every poll runs twice a second.
+  beforeEach(() => {
+    intervalSpy = jest
+      .spyOn(timeoutManager, 'setInterval')
+      .mockImplementation((callback) => setInterval(callback, 500));
+  });
+  afterEach(() => intervalSpy.mockRestore());
+
+  it('shows the points of a code that expires while its screen is closed', async () => {
+    addPointTransaction(api.data, { type: 'reservation', amount: 300 });
+    const code = addCode(api.data, addCampaign(api.data, [addPlace(api.data)]));
+    await renderScreen('/', { session: api.session });
+    await screen.findByLabelText(/^Available.*: 100$/);
+    await waitFor(() => expect(api.listRequests('/me/daily-visits')).toHaveLength(1));
+
+    api.data.clock.setTime(new Date(code.expiresAt));
+
+    expect(await screen.findByLabelText(/^Available.*: 300$/)).toBeOnTheScreen();
+  });
 });
