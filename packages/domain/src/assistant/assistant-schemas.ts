@@ -36,6 +36,7 @@ export const criteriaSchema = z
     excluded: dislikedTagsSchema.default([]),
     landmark: z.object({ id: idSchema, name: z.string() }).optional().describe('A named place to search around.'),
     shore: z.enum(['Europe', 'Asia']).optional().describe('Narrows a request that has no other location.'),
+    isBooking: z.boolean().optional().describe('Prefers venues that take reservations.'),
     nameKeywords: z
       .array(z.string().regex(/^[a-z]{3,20}$/))
       .min(1)

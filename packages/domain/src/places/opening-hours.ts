@@ -12,6 +12,12 @@ export type OpeningStatus =
   | { state: 'alwaysOpen' }
   | { state: 'open' | 'closed'; nextChange: { day: number; time: string; minutesUntil: number } };
 
+export const LATE_CLOSING_TIME = '01:00';
+
+export function isOpenLate({ open, close }: OpeningPeriod): boolean {
+  return close === open || (close < open && close >= LATE_CLOSING_TIME);
+}
+
 function convertPeriodToRanges({ day, open, close }: OpeningPeriod): MinuteRange[] {
   const closingDay = close <= open ? day + 1 : day;
   const start = day * MINUTES_PER_DAY + parseTimeOfDay(open);

@@ -16,6 +16,7 @@ export function CriteriaChips({ criteria }: { criteria: Criteria }): ReactNode {
     ...criteria.amenities.map((amenity) => vocabulary.amenity[amenity]),
     criteria.area,
     criteria.landmark && t('assistant.criteria.landmark', { name: criteria.landmark.name }),
+    criteria.shore && t(`assistant.shores.${criteria.shore}`),
     criteria.isNearby && t('assistant.criteria.nearby'),
     criteria.isOpenNow && t('assistant.criteria.openNow'),
     ...criteria.excluded.map((tag) => t('assistant.criteria.excluded', { name: formatDislikedTag(tag, vocabulary) })),

@@ -18,6 +18,7 @@ export const assistant = {
   newChat: 'New chat',
   cleared: 'Chat cleared',
   criteria: { nearby: 'Near me', openNow: 'Open now', landmark: 'Near {{name}}', excluded: 'Not: {{name}}' },
+  shores: { Europe: 'European side', Asia: 'Asian side' },
   unconfirmed: 'Not confirmed: {{labels}}',
   dislikeUndone: 'Undone. I can suggest these again.',
   followUps: { closer: 'Closer', cheaper: 'Cheaper', more: 'More' },

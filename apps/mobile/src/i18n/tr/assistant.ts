@@ -20,6 +20,7 @@ export const assistant: Catalogue['assistant'] = {
   newChat: 'Yeni sohbet',
   cleared: 'Sohbet temizlendi',
   criteria: { nearby: 'Yakınımda', openNow: 'Şu an açık', landmark: '{{name}} yakını', excluded: '{{name}} hariç' },
+  shores: { Europe: 'Avrupa Yakası', Asia: 'Anadolu Yakası' },
   unconfirmed: 'Bilgi yok: {{labels}}',
   dislikeUndone: 'Geri aldım. Bunları yine önerebilirim.',
   followUps: { closer: 'Daha yakın', cheaper: 'Daha ucuz', more: 'Başka' },

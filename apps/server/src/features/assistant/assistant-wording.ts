@@ -41,13 +41,13 @@ export const ASSISTANT_WORDING: Record<Locale, AssistantWording> = {
     describeWiderCircle: (origin, kilometers) =>
       `${origin ? `${origin} tarafında` : 'Hemen yakınında'} bulamayınca aramayı ${kilometers} km’ye genişlettim.`,
     describeWholeCity: (origin) => `${origin ? `${origin} tarafında` : 'Yakınında'} bulamayınca tüm İstanbul’a baktım.`,
-    describeSavedDislike: (labels) => `Tamam, artık önermeyeceğim: ${labels}.`,
+    describeSavedDislike: (labels) => `Tamam, “${labels}” artık önerilerimde olmayacak.`,
   },
   en: {
-    allMatch: 'Here is what I picked for you.',
+    allMatch: 'Here’s what I picked for you.',
     noSpeciality: 'I couldn’t confirm a place for exactly that, so here are similar ones.',
     morePlaces: 'Have a look at these too.',
-    noMorePlaces: 'That is all I have for this request. Try another area or kind of place.',
+    noMorePlaces: 'That’s all I have for this request. Try another area or kind of place.',
     noPlaces: 'I found no place like that. Try another kind of place, or drop a condition.',
     noAccessiblePlaces: 'I found no place like that with confirmed wheelchair access. Try another kind of place.',
     locationOff: 'I can’t see your location, so these are not sorted by distance.',
@@ -62,6 +62,6 @@ export const ASSISTANT_WORDING: Record<Locale, AssistantWording> = {
     describeWiderCircle: (origin, kilometers) =>
       `I found none right around ${origin ?? 'you'}, so I widened the search to ${kilometers} km.`,
     describeWholeCity: (origin) => `I found none around ${origin ?? 'you'}, so I searched all of Istanbul.`,
-    describeSavedDislike: (labels) => `Got it. I’ll stop suggesting: ${labels}.`,
+    describeSavedDislike: (labels) => `Got it. I’ll leave “${labels}” out of my suggestions.`,
   },
 };

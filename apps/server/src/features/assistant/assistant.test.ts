@@ -24,7 +24,11 @@ it('saves a typed dislike and applies it, even to the only match', async () => {
 
   const answer = await askAssistant(user, 'kalabalık sevmiyorum');
 
-  expect(answer).toMatchObject({ intent: 'add_dislike', message: 'Got it. I’ll stop suggesting: Lively.', cards: [] });
+  expect(answer).toMatchObject({
+    intent: 'add_dislike',
+    message: 'Got it. I’ll leave “Lively” out of my suggestions.',
+    cards: [],
+  });
   expect(await askAssistant(user, 'cafe')).toMatchObject({ cards: [] });
 });
 

@@ -1,4 +1,4 @@
-import type { Category, Criteria, Cuisine, PlaceSummary } from '@semt/domain';
+import { isOpenLate, type Category, type Criteria, type Cuisine, type PlaceSummary, type VibeTag } from '@semt/domain';
 
 import { splitSearchWords } from '../search/search-lexemes';
 
@@ -11,7 +11,10 @@ export function listDietCuisines({ cuisines }: Criteria): Cuisine[] {
 }
 
 /** Returns the categories that qualify a place alone. "Italian restaurant" does not ask for any restaurant. */
-export function listSufficientCategories({ categories, cuisines }: Criteria): Category[] {
+export function listSufficientCategories({ categories, cuisines, isBooking }: Criteria): Category[] {
+  if (isBooking && categories.length + cuisines.length === 0) {
+    return ['restaurant', 'cafe'];
+  }
   return categories.filter((category) => category !== 'restaurant' || cuisines.length === 0);
 }
 
@@ -27,11 +30,15 @@ export function countKinds(criteria: Criteria): number {
   return listSufficientCategories(criteria).length + criteria.cuisines.length;
 }
 
+function isTagConfirmed({ tags, kind, hours }: PlaceSummary, tag: VibeTag): boolean {
+  return tags.includes(tag) || (tag === 'late_night' && kind === 'venue' && hours.some(isOpenLate));
+}
+
 export function getUnconfirmedCriteria(place: PlaceSummary, criteria: Criteria): UnconfirmedCriteria {
   const dietCuisines = place.kind === 'venue' ? listDietCuisines(criteria) : [];
   return {
     cuisines: dietCuisines.some((cuisine) => place.cuisines.includes(cuisine)) ? [] : dietCuisines.slice(0, 1),
-    tags: criteria.tags.filter((tag) => !place.tags.includes(tag)),
+    tags: criteria.tags.filter((tag) => !isTagConfirmed(place, tag)),
     amenities: criteria.amenities.filter((amenity) => !place.amenities.includes(amenity)),
     isOpenNow: criteria.isOpenNow && place.hours.length === 0,
   };

@@ -1,4 +1,4 @@
-import type { Criteria } from '@semt/domain';
+import { LATE_CLOSING_TIME, MINUTES_PER_DAY, parseTimeOfDay, VENUE_CATEGORIES, type Criteria } from '@semt/domain';
 
 import type { SqlParameters } from '../../database/sql-parameters';
 import { buildNotDislikedSql } from '../personalisation/rank-score';
@@ -11,6 +11,9 @@ import type { Location } from './locations.queries';
 
 // Every other criterion weighs 1.
 const DIET_WEIGHT = 5;
+
+/** The last minute before the late closing time, on each day of the week. */
+const LATE_MINUTES = [0, 1, 2, 3, 4, 5, 6].map((day) => day * MINUTES_PER_DAY + parseTimeOfDay(LATE_CLOSING_TIME) - 1);
 
 /** An indexed expression on `places`. */
 export const PLACE_FACTS_SQL = 'list_place_facts(category, cuisines, tags, amenities, open_minutes)';
@@ -53,6 +56,15 @@ export function buildKindSql(parameters: SqlParameters, categories: string[], cu
     or places.cuisines && ${parameters.add(cuisines, 'text[]')})`;
 }
 
+/** Without the tag late_night, a venue's late hours count as the tag, and other known hours count against the place. */
+function buildLateHoursScoreSql(parameters: SqlParameters): string {
+  return `case
+    when 'late_night' = any(places.tags) or isempty(places.open_minutes) then 0
+    when places.category = any(${parameters.add(VENUE_CATEGORIES, 'text[]')})
+      and places.open_minutes @> any(${parameters.add(LATE_MINUTES, 'integer[]')}) then 1
+    else -1 end`;
+}
+
 export function buildMatchScoreSql(parameters: SqlParameters, criteria: Criteria, now: Date): string {
   const diets = listDietCuisines(criteria);
   const otherCuisines = criteria.cuisines.filter((cuisine) => !diets.includes(cuisine));
@@ -61,6 +73,8 @@ export function buildMatchScoreSql(parameters: SqlParameters, criteria: Criteria
     `${buildKindSql(parameters, listSufficientCategories(criteria), otherCuisines)}::integer`,
     buildOverlapCountSql(parameters, 'tags', criteria.tags),
     buildOverlapCountSql(parameters, 'amenities', criteria.amenities),
+    criteria.tags.includes('late_night') ? buildLateHoursScoreSql(parameters) : 0,
+    criteria.isBooking ? 'places.is_reservation_enabled::integer' : 0,
     criteria.isOpenNow ? `(${buildIsOpenSql(parameters, now)})::integer` : 0,
     criteria.nameKeywords ? `(places.id in (${buildNameMatchesSql(parameters, criteria.nameKeywords)}))::integer` : 0,
   ].join(' + ');

@@ -134,6 +134,25 @@ it('locates a well-known quarter that no import describes by the place named aft
   expect(await askAsNewUser('cafe in Çamlıca')).toMatchObject({ names: ['Near'] });
 });
 
+it('ranks late hours first and early closing last when asked for a late night', async () => {
+  await createTestPlace({ name: 'Early', hours: createDailyHours('09:00', '22:00'), prominenceScore: 50 });
+  await createTestPlace({ name: 'Unknown', prominenceScore: 20 });
+  await createTestPlace({ name: 'Late', hours: createDailyHours('18:00', '01:00') });
+
+  expect(await askAsNewUser('late night cafe')).toMatchObject({
+    names: ['Late', 'Unknown', 'Early'],
+    cards: [{ unconfirmedLabels: [] }, { unconfirmedLabels: ['Open late'] }, { unconfirmedLabels: ['Open late'] }],
+  });
+});
+
+it('ranks a venue that takes reservations first when asked for a table', async () => {
+  await createTestPlace({ name: 'Walk-in', prominenceScore: 50 });
+  const features = { menu: false, reservation: true, occupancy: false };
+  await createTestPlace({ name: 'Bookable', features, hours: createDailyHours('09:00', '22:00') });
+
+  expect(await askAsNewUser('a table for four in Kadıköy')).toMatchObject({ names: ['Bookable', 'Walk-in'] });
+});
+
 it('leaves out closed places when asked for open ones, and puts unknown hours last', async () => {
   await createTestPlace({ name: 'Unknown', prominenceScore: 50 });
   await createTestPlace({ name: 'Open', hours: createDailyHours('09:00', '18:00') });
@@ -157,7 +176,7 @@ it('says how far it widened an area', async () => {
 
   expect(await askAsNewUser('museum in Moda')).toMatchObject({
     names: ['Oyuncak'],
-    message: 'I found none right around Moda, so I widened the search to 3 km. Here is what I picked for you.',
+    message: 'I found none right around Moda, so I widened the search to 3 km. Here’s what I picked for you.',
   });
 });
 

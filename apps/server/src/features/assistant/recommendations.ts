@@ -39,7 +39,7 @@ function demoteRepeatedNames(candidates: Candidate[]): Candidate[] {
   const nameKeys = candidates.map(({ summary }) => createNameKey(summary.name));
   const firstBranches = candidates.filter((_candidate, index) => nameKeys.indexOf(nameKeys[index] ?? '') === index);
   const furtherBranches = candidates.filter((candidate) => !firstBranches.includes(candidate));
-  return [...firstBranches, ...furtherBranches.map((candidate) => ({ ...candidate, matchScore: -1 }))];
+  return [...firstBranches, ...furtherBranches.map((candidate) => ({ ...candidate, matchScore: -Infinity }))];
 }
 
 /** Variety chooses only among equal matches, so that it never displaces a better one. */

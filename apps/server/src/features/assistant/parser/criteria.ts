@@ -105,6 +105,7 @@ export function buildRequestCriteria(terms: Term[]): Criteria {
     isNearby: concepts.has('flag:nearby') || concepts.has('flag:closer'),
     isOpenNow: concepts.has('flag:openNow'),
     excluded,
+    ...(concepts.has('request:booking') && { isBooking: true }),
     ...selectShore(concepts),
     ...selectNameKeywords(terms),
   };

@@ -54,6 +54,7 @@ export function mergeCriteria({ pageIndex = 0, ...previous }: Criteria, current:
     ...current,
     ...selectLocation(previous, current, terms),
     ...(nameKeywords && { nameKeywords }),
+    ...(previous.isBooking && { isBooking: true }),
     categories: mergeValues('category', categories),
     cuisines: mergeValues('cuisine', cuisines, current.cuisines),
     tags: mergeValues('tag', previous.tags, current.tags),

@@ -1,8 +1,7 @@
-import { getPlaceKind, VENUE_CATEGORIES, type OpeningPeriod, type VibeTag } from '@semt/domain';
+import { getPlaceKind, isOpenLate, VENUE_CATEGORIES, type OpeningPeriod, type VibeTag } from '@semt/domain';
 
 import { DOCUMENTED, listMatchingKeys, type PlaceFacts, type Rule } from './rules';
 
-const LATE_CLOSING_TIME = '01:00';
 const BOOK_CAFE: Rule = { categories: ['cafe'], name: /\bkita[bp]|\bbooks?\b|kutuphane|\bsahaf/ };
 
 const VIBE_TAG_RULES: Record<VibeTag, Rule[]> = {
@@ -73,10 +72,6 @@ const VIBE_TAG_RULES: Record<VibeTag, Rule[]> = {
   ],
   late_night: [{ tags: { amenity: ['nightclub'] } }],
 };
-
-function isOpenLate({ open, close }: OpeningPeriod): boolean {
-  return close === open || (close < open && close >= LATE_CLOSING_TIME);
-}
 
 export function listVibeTags(facts: Required<PlaceFacts>, hours: OpeningPeriod[]): VibeTag[] {
   const vibeTags = new Set(listMatchingKeys(facts, VIBE_TAG_RULES));
