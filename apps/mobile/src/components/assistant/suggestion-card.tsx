@@ -25,7 +25,7 @@ export function SuggestionCard({ card: { place, reason, unconfirmedLabels } }: {
 
   if (isDisliked) {
     return (
-      <Card style={[styles.card, styles.dislikedCard]}>
+      <Card style={[styles.card, styles.dislikedCard, isNarrow && styles.tallDislikedCard]}>
         <Icon name="eye-off-outline" size={28} color="textMuted" />
         <Text align="center" aria-live="polite">
           {t('profile.dislikes.added')}
@@ -74,4 +74,6 @@ export function SuggestionCard({ card: { place, reason, unconfirmedLabels } }: {
 const useStyles = makeStyles(() => ({
   card: { flexGrow: 1 },
   dislikedCard: { alignItems: 'center', justifyContent: 'center' },
+  // The card can be taller than the chat, and the pressed button was at its bottom.
+  tallDislikedCard: { justifyContent: 'flex-end' },
 }));

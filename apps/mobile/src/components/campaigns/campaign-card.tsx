@@ -7,13 +7,14 @@ import { PlaceCover } from '@/components/places/place-cover';
 import { usePlaceText } from '@/components/places/use-place-text';
 import { Column, Row, Text, Touchable } from '@/components/ui';
 import { useUserLocation } from '@/hooks/queries/use-user-location';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { openCampaign } from '@/lib/navigation';
 
 import { CostLabel } from './cost-label';
 
 interface CampaignCardProps {
   campaign: Campaign;
-  /** `row` has the cover beside the text, and `column` above it. */
+  /** `row` has the cover beside the text, and `column` above it. Large text is always in a column. */
   direction: 'row' | 'column';
 }
 
@@ -23,19 +24,22 @@ export const CampaignCard = memo(function CampaignCard({ campaign, direction }: 
   const { formatDistanceFrom } = usePlaceText();
   const { position } = useUserLocation();
   const [nearestVenue, ...otherVenues] = campaign.venues;
+  const isLargeText = useIsLargeText();
+  const flexDirection = isLargeText ? 'column' : direction;
+  const maxLineCount = isLargeText ? undefined : 2;
 
   return (
-    <Touchable style={[styles.card, { flexDirection: direction }]} onPress={() => openCampaign(campaign.id)}>
-      {nearestVenue && <PlaceCover place={nearestVenue} style={styles[`${direction}Cover`]} />}
+    <Touchable style={[styles.card, { flexDirection }]} onPress={() => openCampaign(campaign.id)}>
+      {nearestVenue && <PlaceCover place={nearestVenue} style={styles[`${flexDirection}Cover`]} />}
       <Column gap="xs" style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={maxLineCount}>
           {campaign.title}
         </Text>
-        <Text variant="detail" numberOfLines={2}>
+        <Text variant="detail" numberOfLines={maxLineCount}>
           {campaign.rewardText}
         </Text>
         {nearestVenue && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
             {otherVenues.length > 0
               ? t('campaigns.moreVenues', { name: nearestVenue.name, count: otherVenues.length })
               : nearestVenue.name}

@@ -10,6 +10,7 @@ import { useRewardsSummary } from '@/hooks/queries/use-rewards';
 import { useGuardedAction } from '@/hooks/use-guarded-action';
 import { useNow } from '@/hooks/use-now';
 import { openCode } from '@/lib/navigation';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/text-scale';
 
 import { GET_CODE_ACTION_ID, GetCodeButton } from './get-code-button';
 
@@ -23,7 +24,7 @@ function BalanceText({ availablePoints }: { availablePoints: number }): ReactNod
   const { t } = useTranslation();
   const { formatPoints } = usePointsText();
   return (
-    <Text variant="detail" color="textMuted" align="center">
+    <Text variant="detail" color="textMuted" align="center" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
       {t('campaigns.balance', { points: formatPoints(availablePoints) })}
     </Text>
   );
@@ -39,7 +40,9 @@ function MissingPoints({ availablePoints, costPoints }: { availablePoints: numbe
   return (
     <>
       <Row wrap justify="space-between">
-        <Text variant="label">{label}</Text>
+        <Text variant="label" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {label}
+        </Text>
         <BalanceText availablePoints={availablePoints} />
       </Row>
       <ProgressBar fraction={Math.max(availablePoints, 0) / costPoints} accessibilityLabel={label} />

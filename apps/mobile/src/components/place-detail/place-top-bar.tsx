@@ -12,7 +12,7 @@ import { usePlaceText } from '@/components/places/use-place-text';
 import { BackButton, IconButton, Row, Text } from '@/components/ui';
 import { getServerUrl } from '@/lib/api/server-url';
 import { getPlacePath } from '@/lib/navigation';
-import { MAX_HEADER_FONT_SCALE } from '@/theme/text-scale';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/text-scale';
 
 /** Floats over the photo, and becomes a header with the name once the photo has scrolled away. */
 export function PlaceTopBar({ place, isOpaque }: { place: Place; isOpaque: boolean }): ReactNode {
@@ -34,7 +34,7 @@ export function PlaceTopBar({ place, isOpaque }: { place: Place; isOpaque: boole
         <BackButton />
         <View style={styles.title}>
           {isOpaque && (
-            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               {name}
             </Text>
           )}

@@ -7,6 +7,7 @@ import { Banner, Button, Text } from '@/components/ui';
 import { translateError } from '@/i18n/translate-error';
 import { RequestError } from '@/lib/api/request-error';
 import { getReservationPath } from '@/lib/navigation';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/text-scale';
 
 import type { ReservationFormState } from './use-reservation-form';
 import { useReservationText } from './use-reservation-text';
@@ -51,7 +52,12 @@ export function ReservationFormFooter({ form }: { form: ReservationFormState }):
   return (
     <>
       <FormNotice form={form} />
-      <Text variant="label" color={selectedSlot ? 'text' : 'textMuted'} align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="label"
+        color={selectedSlot ? 'text' : 'textMuted'}
+        align="center"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      >
         {selectedSlot ? formatSummary(selectedSlot, values.partySize) : t('reservations.form.pickTime')}
       </Text>
       <Button

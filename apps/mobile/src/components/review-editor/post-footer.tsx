@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Column, Row, Text } from '@/components/ui';
 import type { DraftPhoto } from '@/store/review-draft-store';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/text-scale';
 
 import { TermsNotice } from './terms-notice';
 
@@ -39,10 +40,10 @@ export function PostFooter({
       )}
       <Row wrap gap="md">
         <Column gap="xxs" accessible>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {t('reviewEditor.earnings.label')}
           </Text>
-          <Text variant="heading" color="accent">
+          <Text variant="heading" color="accent" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {t('reviewEditor.earnings.points', { points: calculateReviewPoints(isVerified) })}
           </Text>
         </Column>

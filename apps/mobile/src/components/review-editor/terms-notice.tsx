@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { openLegalDocument } from '@/lib/legal-documents';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/text-scale';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 /** The footer's own spacing completes the touch target. */
@@ -13,7 +14,13 @@ export function TermsNotice(): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable role="link" hitSlop={HIT_SLOP} style={styles.link} onPress={() => openLegalDocument('terms')}>
-      <Text variant="caption" color="textMuted" align="center" style={styles.text}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.text}
+      >
         {t('reviewEditor.terms')}
       </Text>
     </Touchable>

@@ -4,6 +4,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+
 import { Button } from './button';
 import { Column } from './layout';
 import { Text } from './text';
@@ -24,6 +26,7 @@ interface ConfirmDialogProps extends PropsWithChildren {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { isVisible, title, message, confirmLabel, cancelLabel, isDestructive, isLoading, onConfirm, onCancel } = props;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   const isFocused = useIsFocused();
 
@@ -39,7 +42,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
       onBackdropPress={isLoading ? undefined : onCancel}
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isLargeText ? 'heading' : 'title'}>
           {title}
         </Text>
         <Text color="textMuted">{message}</Text>

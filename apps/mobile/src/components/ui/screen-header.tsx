@@ -4,7 +4,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/lib/navigation';
-import { MAX_HEADER_FONT_SCALE } from '@/theme/text-scale';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/text-scale';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { IconButton } from './icon-button';
@@ -27,7 +27,7 @@ export function ScreenHeader({ title, actions }: { title: string; actions?: Reac
         role="heading"
         variant={isTab ? 'display' : 'title'}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
 
         style={styles.title}
       >

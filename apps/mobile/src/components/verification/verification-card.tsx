@@ -7,6 +7,7 @@ import { Linking, View } from 'react-native';
 import { Button, ButtonRow, Card, Column, Icon, Row, Text, type IconName } from '@/components/ui';
 import type { LocationCheck } from '@/hooks/mutations/use-location-check';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { TONE_COLORS, type Tone } from '@/theme/colors';
 
 import { RING_SIZE, SamplingRing } from './sampling-ring';
@@ -37,6 +38,7 @@ export function VerificationCard({ check, eligibility }: VerificationCardProps):
   const { t } = useTranslation();
   const { colors } = useTheme().theme;
   const { stage, title, message } = useVerificationText(check, eligibility);
+  const isLargeText = useIsLargeText();
   const needsSettings = check.outcome === 'denied' || check.outcome === 'approximate';
   useAnnouncement(Boolean(check.hasSamplingStarted || check.outcome || check.error) && `${title}. ${message}`);
 
@@ -44,7 +46,7 @@ export function VerificationCard({ check, eligibility }: VerificationCardProps):
     <Card style={stage === 'verified' && { backgroundColor: colors.successSurface }}>
       <Column gap="md">
         <Row gap="md">
-          {stage === 'sampling' ? <SamplingRing /> : <StageIcon {...STAGE_ICONS[stage]} />}
+          {stage === 'sampling' ? <SamplingRing /> : !isLargeText && <StageIcon {...STAGE_ICONS[stage]} />}
           <Column gap="xxs" flex={1}>
             <Text variant="heading">{title}</Text>
             <Text variant="detail" color="textMuted" role={stage === 'failed' ? 'alert' : undefined}>

@@ -22,7 +22,7 @@ export const rewards = {
     verifiedBonus: { title: 'Verify that you’re there', detail: 'On top of the review’s points' },
     reservation: { title: 'Complete a reservation', detail: 'When the venue marks it completed' },
     streak: { title: 'Drop by every day', detail: 'Every {{days}}th day in a row adds {{bonus}} more' },
-    note: 'Your level follows all the points you have earned. Spending never lowers it.',
+    note: 'Your level is based on all the points you’ve earned. Spending never lowers it.',
   },
   history: {
     title: 'Points history',

@@ -61,7 +61,7 @@ export const reviews: Catalogue['reviews'] = {
     title: 'Engellediklerim',
     errorTitle: 'Engellediğin kişiler yüklenemedi',
     emptyTitle: 'Kimseyi engellemedin',
-    emptyMessage: 'Yorumlarını görmek istemediğin birini, yorumunun yanındaki menüden engelleyebilirsin.',
+    emptyMessage: 'Birini engellemek için yorumunun yanındaki menüye dokun.',
     since: '{{date}} tarihinde engelledin',
     unblock: 'Engeli kaldır',
     unblocked: 'Engel kaldırıldı',
