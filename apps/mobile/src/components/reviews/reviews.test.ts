@@ -93,6 +93,15 @@ describe('the Reviews tab', () => {
     expect(await screen.findByRole('button', { name: 'Been here', selected: true })).toBeOnTheScreen();
   });
 
+  it('offers no verification to a user who is far from the place', async () => {
+    place.lat = 41.1;
+
+    await openReviewsTab();
+
+    await screen.findByText('13 km');
+    expect(screen.queryByText('Verify I’m here')).toBeNull();
+  });
+
   it('sends a guest to sign-in before the editor', async () => {
     await openReviewsTab({});
 

@@ -1,4 +1,4 @@
-import { EARNED_POINTS, type Place, type Review } from '@semt/domain';
+import { calculateDistanceMeters, EARNED_POINTS, type Place, type Review } from '@semt/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { EmptyState, loadNextPage, NextPageState, QueryFallback, StaleDataBanner
 import { VerificationCard } from '@/components/verification/verification-card';
 import { useLocationCheck } from '@/hooks/mutations/use-location-check';
 import { usePlaceReviews, useReviewEligibility, useReviewSummary } from '@/hooks/queries/use-reviews';
+import { useUserLocation } from '@/hooks/queries/use-user-location';
 import { queryKeys } from '@/lib/query/query-keys';
 
 import { NextReviewBanner } from './next-review-banner';
@@ -19,6 +20,8 @@ import { useReviewActions } from './use-review-actions';
 import { WriteReviewButton } from './write-review-controls';
 
 const TAB_KEY = 'reviews';
+/** Covers a large park and an approximate position. Further away, only the editor offers verification. */
+const MAX_VERIFICATION_OFFER_METERS = 4000;
 
 /** The tab loads once it is selected. Its state lives here, because the list unmounts rows that scroll out of view. */
 export function useReviewsTab(place: Place, selectedTabKey: string | undefined): PlaceTab {
@@ -29,6 +32,8 @@ export function useReviewsTab(place: Place, selectedTabKey: string | undefined):
   const { data: summary } = useReviewSummary(place.id, queryOptions);
   const { data: eligibility } = useReviewEligibility(place.id, queryOptions);
   const locationCheck = useLocationCheck(place);
+  const { position } = useUserLocation();
+  const mayBeOnSite = !position || calculateDistanceMeters(position, place) <= MAX_VERIFICATION_OFFER_METERS;
   const openEditor = useOpenReviewEditor('review-button', place.id);
   const { openAction, overlay } = useReviewActions();
 
@@ -36,14 +41,14 @@ export function useReviewsTab(place: Place, selectedTabKey: string | undefined):
     return <ReviewCard key={review.id} review={review} onOpenAction={openAction} />;
   }
 
-  function renderContributionRows(): ReactElement[] {
+  function renderContributionRows(): (ReactElement | false)[] {
     return [
       eligibility?.nextReviewAt ? (
         <NextReviewBanner key="next-review" nextReviewAt={eligibility.nextReviewAt} />
       ) : (
         <WriteReviewButton key="write" placeId={place.id} onPress={openEditor} />
       ),
-      <VerificationCard key="verification" check={locationCheck} eligibility={eligibility} />,
+      mayBeOnSite && <VerificationCard key="verification" check={locationCheck} eligibility={eligibility} />,
     ];
   }
 
