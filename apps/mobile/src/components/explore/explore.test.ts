@@ -122,6 +122,17 @@ describe('filters', () => {
     expect(screen.queryByText('Moda Kahvesi')).toBeNull();
   });
 
+  it('opens on the venues that take reservations from Home', async () => {
+    addPlace(api.data, { name: 'Mavna', features: { menu: false, reservation: true, occupancy: false } });
+    await renderScreen('/');
+
+    await press('Reserve a table');
+
+    await screen.findByRole('button', { name: 'Filters (1)' });
+    expect(await screen.findByText('Mavna')).toBeOnTheScreen();
+    expect(screen.queryByText('Balat Sofrası')).toBeNull();
+  });
+
   it('sends and counts each chosen filter', async () => {
     await renderExplore();
 

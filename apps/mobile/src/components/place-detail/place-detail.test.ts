@@ -54,6 +54,13 @@ describe('overview', () => {
     expect(weekdays).toEqual(['Monday', 'Tuesday', 'Wednesday', 'Thursday (today)', 'Friday', 'Saturday', 'Sunday']);
   });
 
+  it('shows a week of equal days as one row', async () => {
+    await renderPlace({ hours: [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '09:00', close: '22:00' })) });
+
+    expect(screen.getByText('Every day')).toBeOnTheScreen();
+    expect(screen.getAllByText('09:00–22:00')).toHaveLength(1);
+  });
+
   it('shows amenities and stops in Turkish', async () => {
     const transit = [{ mode: 'ferry', stopName: 'Kadıköy İskelesi', meters: 1240 }];
 
