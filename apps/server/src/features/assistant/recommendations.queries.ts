@@ -65,6 +65,12 @@ function buildAreaSql(parameters: SqlParameters, criteria: Criteria, areaKey: st
   return `places.area_keys @> ${parameters.add([areaKey], 'text[]')} and ${isRequestedKind}`;
 }
 
+/** Lets the spatial index skip other categories. A place of any category can serve a cuisine. */
+function buildCategorySql(parameters: SqlParameters, { categories, cuisines }: Criteria): string {
+  const isOnlyCategories = categories.length > 0 && cuisines.length === 0;
+  return isOnlyCategories ? `places.category = any(${parameters.add(categories, 'text[]')})` : 'true';
+}
+
 function buildCitySql(parameters: SqlParameters, search: Search, origin = search.userLocation): string {
   const filterSql = buildFilterSql(parameters, search);
   const placesPerKind = countCandidatesPerKind(search.criteria);
@@ -77,7 +83,8 @@ function buildScopeSql(parameters: SqlParameters, search: Search, scope: SearchS
     case 'area':
       return buildAreaSql(parameters, search.criteria, scope.areaKey);
     case 'circle':
-      return buildReachableSql(parameters, scope.center, scope.radiusMeters);
+      return `${buildReachableSql(parameters, scope.center, scope.radiusMeters)}
+        and ${buildCategorySql(parameters, search.criteria)}`;
     case 'city':
       return buildCitySql(parameters, search, scope.center);
   }

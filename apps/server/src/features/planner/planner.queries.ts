@@ -53,7 +53,18 @@ function buildAppealSql(parameters: SqlParameters, criteria: Criteria, profile: 
       ))::integer`;
 }
 
-/** Returns the best places of each category whose hours are known or, in the open air, assumed. */
+/** Selects the places whose hours are known or, in the open air, assumed. Each branch has its own spatial index. */
+function buildVisitablePlacesSql(parameters: SqlParameters): string {
+  const conditions = [
+    'not isempty(open_minutes)',
+    ...OPEN_AIR_CATEGORIES.map(
+      (category) => `isempty(open_minutes) and category = ${parameters.add(category, 'text')}`,
+    ),
+  ];
+  return conditions.map((condition) => `select * from places where ${condition}`).join(' union all ');
+}
+
+/** Returns the best places of each category. */
 export function listStopCandidates(
   database: Database,
   region: PlanningRegion,
@@ -68,14 +79,13 @@ export function listStopCandidates(
     `with scored as materialized (
        select id, category, ${buildAppealSql(parameters, criteria, profile)} as appeal_score,
               ${DISTANCE_PENALTY_SQL} as distance_penalty, is_in_area
-       from places,
+       from (${buildVisitablePlacesSql(parameters)}) as places,
          lateral (
            select least(${distances.join(', ')}) / 1000 as kilometers,
                   area_keys && ${parameters.add(region.area ? [region.area.key] : [], 'text[]')} as is_in_area
          ) as location
        where not is_archived
          and (${circles.join(' or ')})
-         and (not isempty(open_minutes) or category = any(${parameters.add(OPEN_AIR_CATEGORIES, 'text[]')}))
          and ${buildMandatorySql(parameters, criteria, profile)}
      )
      select (select summary from places where id = ranked.id), is_in_area as "isInArea",
