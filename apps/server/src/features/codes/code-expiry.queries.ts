@@ -33,12 +33,14 @@ export function markOverdueCodesExpired(client: PoolClient, userId: string, now:
   );
 }
 
+/** A user can repeat: with `distinct`, the planner reads every active code in user order. */
 export function listUsersWithOverdueCodes(database: Database, now: Date): Promise<{ userId: string }[]> {
   return queryRows<{ userId: string }>(
     database,
-    `select distinct user_id as "userId"
+    `select user_id as "userId"
      from codes
      where status = 'active' and expires_at <= $1
+     order by expires_at
      limit ${MAINTENANCE_BATCH_SIZE}`,
     [now],
   );
