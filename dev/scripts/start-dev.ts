@@ -22,7 +22,6 @@ const expo = spawn('expo', ['start', '--go', '--offline'], {
   cwd: path.join(ROOT_DIRECTORY, 'dev/mobile'),
   env: { ...process.env, EXPO_PUBLIC_API_URL: publicUrl },
   stdio: 'inherit',
-  shell: process.platform === 'win32',
 });
 
 await Promise.race([
