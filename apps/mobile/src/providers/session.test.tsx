@@ -191,7 +191,7 @@ describe('guarded action', () => {
 
   it('does not run for another place when its own screen failed to load after sign-in', async () => {
     const place = addPlace(api.data);
-    const otherPlace = addPlace(api.data, { name: 'Other place' });
+    addPlace(api.data, { name: 'Other place' });
     await renderScreen(`/place/${place.id}`, { extraRoutes });
     await press('Add to route');
     api.overrides.get(`/places/${place.id}`, (_request, response) => response.sendStatus(503));
