@@ -15,7 +15,7 @@ function PromptCard({ title, message, path }: { title: string; message: string; 
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
-    <Card style={styles.card} onPress={() => router.navigate(path)}>
+    <Card style={[styles.card, isLargeText && styles.textOnlyCard]} onPress={() => router.navigate(path)}>
       {!isLargeText && (
         <View style={styles.picture}>
           <TasteScene tag="historic_atmosphere" />
@@ -56,5 +56,6 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     padding: spacing.sm,
     backgroundColor: colors.accentSurface,
   },
+  textOnlyCard: { padding: spacing.md },
   picture: { width: spacing.xxl, height: spacing.xxl, overflow: 'hidden', borderRadius: radius.small },
 }));

@@ -11,7 +11,7 @@ const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 function HoursRow({ label, value, isToday }: { label: string; value: string; isToday: boolean }): ReactNode {
   const textProps = isToday ? ({ variant: 'bodyStrong' } as const) : ({ color: 'textMuted' } as const);
   return (
-    <Row accessible wrap align="flex-start" justify="space-between">
+    <Row accessible wrap gap="xxs" align="flex-start" justify="space-between">
       <Text {...textProps}>{label}</Text>
       <Text {...textProps}>{value}</Text>
     </Row>

@@ -32,7 +32,7 @@ export const PlaceRow = memo(function PlaceRow({ place, position, action }: Plac
 
   return (
     <Row gap="xxs">
-      <Touchable style={styles.row} onPress={() => openPlace(place.id)}>
+      <Touchable style={[styles.row, isLargeText && styles.textOnlyRow]} onPress={() => openPlace(place.id)}>
         {!isLargeText && <PlaceCover place={place} style={styles.cover} />}
         <Column gap="xxs" flex={1} justify="center">
           <Text variant="heading" numberOfLines={maxLineCount}>
@@ -62,6 +62,7 @@ export const PlaceRow = memo(function PlaceRow({ place, position, action }: Plac
 
 const useStyles = makeStyles(({ spacing }) => ({
   row: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  textOnlyRow: { paddingVertical: spacing.sm },
   cover: { width: ROW_COVER_SIZE, height: ROW_COVER_SIZE },
   facts: { rowGap: 0 },
 }));

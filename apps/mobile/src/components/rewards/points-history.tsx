@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyState, Icon, PagedList, Row, Screen, Skeleton, Text } from '@/components/ui';
 import { usePointTransactions } from '@/hooks/queries/use-rewards';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { openExplore } from '@/store/explore-store';
 
@@ -19,12 +20,15 @@ function TransactionRow({ transaction }: { transaction: PointTransaction }): Rea
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { formatChange } = usePointsText();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row accessible role="listitem" gap="md">
-      <Column align="center" justify="center" style={styles.iconFrame}>
-        <Icon name={TRANSACTION_ICONS[type]} color="accent" />
-      </Column>
+      {!isLargeText && (
+        <Column align="center" justify="center" style={styles.iconFrame}>
+          <Icon name={TRANSACTION_ICONS[type]} color="accent" />
+        </Column>
+      )}
       <Column gap="xxs" flex={1}>
         <Text variant="bodyStrong">{t(`rewards.history.types.${type}`)}</Text>
         <Text variant="detail" color="textMuted">
@@ -72,7 +76,7 @@ export function PointsHistory(): ReactNode {
             icon="receipt-outline"
             title={t('rewards.history.empty.title')}
             message={t('rewards.history.empty.message')}
-            action={{ label: t('rewards.history.empty.action'), onPress: () => openExplore({}) }}
+            action={{ label: t('rewards.history.empty.action'), onPress: openExplore }}
           />
         }
       />

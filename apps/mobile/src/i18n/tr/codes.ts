@@ -23,7 +23,7 @@ export const codes: Catalogue['codes'] = {
   list: {
     title: 'Kodlarım',
     link: 'Aktif kodlarım',
-    tabs: { active: 'Aktif kodlar', past: 'Geçmiş kodlar' },
+    tabs: { active: 'Aktif', past: 'Geçmiş' },
     errorTitle: 'Kodların yüklenemedi',
     otherVenues_one: 've {{count}} mekân daha',
     otherVenues_other: 've {{count}} mekân daha',
