@@ -6,7 +6,7 @@ export interface MapRegion extends Position {
   lngDelta: number;
 }
 
-export interface MapMarker extends Position {
+interface MapMarker extends Position {
   id: string;
   /** Read by screen readers. */
   title: string;
