@@ -14,6 +14,10 @@ create table search_documents (
 create index on search_documents using gin (lexemes) with (fastupdate = off);
 -- About a tenth of the city. A broad search reads these places first.
 create index on search_documents using gin (lexemes) with (fastupdate = off) where prominence_score >= 10;
+-- For open now, since few places have known hours.
+create index on search_documents using gin (lexemes) with (fastupdate = off) where not isempty(open_minutes);
+create index on search_documents using gin (lexemes) with (fastupdate = off)
+where not isempty(open_minutes) and prominence_score >= 10;
 
 -- The spelling dictionary. Each word of a name is stored under itself and under every deletion of one letter, so two
 -- words that are one typo apart share a variant.
