@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './dev/chromium';
 
+const APP_TESTS = '**/app.test.ts';
 const CLOCK_TESTS = '**/*.clock.test.ts';
 
 export default defineConfig({
@@ -25,8 +26,10 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
-    { name: 'panel', testIgnore: CLOCK_TESTS },
+    // First, so that one worker bundles the app while the other tests the panel.
+    { name: 'app', testMatch: APP_TESTS },
+    { name: 'panel', testIgnore: [APP_TESTS, CLOCK_TESTS] },
     // These move the server's clock, so they run last and one at a time.
-    { name: 'clock', testMatch: CLOCK_TESTS, dependencies: ['panel'], workers: 1 },
+    { name: 'clock', testMatch: CLOCK_TESTS, dependencies: ['app', 'panel'], workers: 1 },
   ],
 });
