@@ -33,3 +33,7 @@ export interface Scene {
   /** Leads from the opened route to the state to capture. It runs once for each language. */
   interact?: (context: SceneContext) => Promise<unknown>;
 }
+
+export function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}

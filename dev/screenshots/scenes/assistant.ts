@@ -1,12 +1,8 @@
 import { getSamplePlaceId } from '../../seed/sample-place-id';
 import { TEST_LOGINS } from '../../seed/test-logins';
-import type { Scene, SceneContext, SceneServer } from '../scene';
+import { pressButton, type Scene, type SceneContext, type SceneServer } from '../scene';
 
 const { email } = TEST_LOGINS.explorer;
-
-async function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
-}
 
 async function sendRequest(context: SceneContext, requestTexts: { en: string; tr: string }): Promise<void> {
   const { page, texts, locale } = context;

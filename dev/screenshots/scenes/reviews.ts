@@ -7,7 +7,7 @@ import type { LocationScript } from '../../fake-device/fake-location-service';
 import { getSamplePlaceId } from '../../seed/sample-place-id';
 import { TEST_LOGINS } from '../../seed/test-logins';
 import type { SignedInClient } from '../../server/dev-client';
-import type { Scene, SceneContext, SceneServer } from '../scene';
+import { pressButton, type Scene, type SceneContext, type SceneServer } from '../scene';
 
 const PLACE_ID = getSamplePlaceId(TEST_LOGINS.cafeStaff.placeSlug);
 const TAB_PATH = `/place/${PLACE_ID}?tab=reviews`;
@@ -53,10 +53,6 @@ async function blockAuthors(server: SceneServer): Promise<string> {
   const { data } = await user.get<Page<Review>>(`/places/${PLACE_ID}/reviews`);
   await Promise.all(data.items.map(({ userId }) => user.put(`/me/blocked-users/${userId}`)));
   return '/profile/blocked-users';
-}
-
-function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
 }
 
 async function fillForm(context: SceneContext): Promise<void> {
