@@ -23,7 +23,7 @@ it('ranks by the request before taste, and labels what is unconfirmed', async ()
   const answer = await askAsNewUser('quiet cafe with wifi', { tasteTags: ['view', 'artsy', 'local'] });
 
   expect(assistantAnswerSchema.parse(answer)).toMatchObject({
-    message: 'Full matches come first. For the others I couldn’t confirm: Quiet, Wi-Fi.',
+    message: 'The best matches come first. For the rest, I couldn’t confirm “Quiet, Wi-Fi”.',
     criteria: { categories: ['cafe'], tags: ['quiet'], amenities: ['wifi'] },
     cards: [
       { place: { name: 'Sessiz' }, reason: 'Quiet, has Wi-Fi', unconfirmedLabels: [] },
