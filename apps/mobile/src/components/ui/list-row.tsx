@@ -28,7 +28,7 @@ export function ListRow({ title, subtitle, icon, trailing, isDestructive, onPres
   const content = (
     <>
       {icon && !isLargeText && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'accent'} />}
-      <Column gap="xxs" style={styles.texts}>
+      <Column gap="xxs" style={isLargeText ? styles.wrappingTexts : styles.texts}>
         <Text color={isDestructive ? 'error' : 'text'}>{title}</Text>
         {subtitle !== undefined && (
           <Text variant="detail" color="textMuted">
@@ -69,7 +69,9 @@ export function ListGroup({ children }: PropsWithChildren): ReactNode {
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   group: { borderRadius: radius.card, backgroundColor: colors.surface },
   divider: { marginHorizontal: spacing.md },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // A basis of 0: with the texts' own width, a phone would also shrink a trailing value and break "+20" in two.
+  texts: { flex: 1 },
+  wrappingTexts: { flexGrow: 1, flexShrink: 1 },
   wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
   row: {
     flexDirection: 'row',
