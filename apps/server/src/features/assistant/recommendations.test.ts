@@ -37,7 +37,7 @@ it('says in Turkish that nothing matches fully', async () => {
 
   const { message } = await askAssistant(await createTestUser({ locale: 'tr' }), 'otoparklı kafe');
 
-  expect(message).toBe('Tam uyan bir yer bulamadım; en çok uyanlar bunlar. Doğrulayamadıklarım: Otopark.');
+  expect(message).toBe('Tam uyan bir yer bulamadım; en çok uyanlar bunlar ama “Otopark” bilgisi eksik.');
 });
 
 it('never relaxes wheelchair access', async () => {
