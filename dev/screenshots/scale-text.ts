@@ -2,7 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { MAX_SCALED_FONT_SIZE } from '../../apps/mobile/src/theme/text-scale';
 
-/** A browser has no text size setting. Icons and the tab bar keep their size, as they do on a phone. */
+/**
+ * A browser has no text size setting. Icons and the tab bar keep their size, as they do on a phone. Unlike on a phone,
+ * `fontScale` stays 1 and `maxFontSizeMultiplier` is ignored, so the layouts for large text do not apply.
+ */
 export async function scaleText(page: Page, textScale: number): Promise<void> {
   await page.evaluate(
     ({ requestedScale, maxFontSize }) => {
