@@ -12,8 +12,13 @@ import type { Location } from './locations.queries';
 // Every other criterion weighs 1.
 const DIET_WEIGHT = 5;
 
+function listMinutesOfWeek(minuteOfDay: number): number[] {
+  return [0, 1, 2, 3, 4, 5, 6].map((day) => day * MINUTES_PER_DAY + minuteOfDay);
+}
+
 /** The last minute before the late closing time, on each day of the week. */
-const LATE_MINUTES = [0, 1, 2, 3, 4, 5, 6].map((day) => day * MINUTES_PER_DAY + parseTimeOfDay(LATE_CLOSING_TIME) - 1);
+const LATE_MINUTES = listMinutesOfWeek(parseTimeOfDay(LATE_CLOSING_TIME) - 1);
+const DINNER_MINUTES = listMinutesOfWeek(parseTimeOfDay('20:00'));
 
 /** An indexed expression on `places`. */
 export const PLACE_FACTS_SQL = 'list_place_facts(category, cuisines, tags, amenities, open_minutes)';
@@ -65,6 +70,12 @@ function buildLateHoursScoreSql(parameters: SqlParameters): string {
     else -1 end`;
 }
 
+function buildDinnerHoursScoreSql(parameters: SqlParameters): string {
+  return `case
+    when isempty(places.open_minutes) or places.open_minutes @> any(${parameters.add(DINNER_MINUTES, 'integer[]')}) then 0
+    else -1 end`;
+}
+
 export function buildMatchScoreSql(parameters: SqlParameters, criteria: Criteria, now: Date): string {
   const diets = listDietCuisines(criteria);
   const otherCuisines = criteria.cuisines.filter((cuisine) => !diets.includes(cuisine));
@@ -74,6 +85,7 @@ export function buildMatchScoreSql(parameters: SqlParameters, criteria: Criteria
     buildOverlapCountSql(parameters, 'tags', criteria.tags),
     buildOverlapCountSql(parameters, 'amenities', criteria.amenities),
     criteria.tags.includes('late_night') ? buildLateHoursScoreSql(parameters) : 0,
+    criteria.isDinner ? buildDinnerHoursScoreSql(parameters) : 0,
     criteria.isBooking ? 'places.is_reservation_enabled::integer' : 0,
     criteria.isOpenNow ? `(${buildIsOpenSql(parameters, now)})::integer` : 0,
     criteria.nameKeywords ? `(places.id in (${buildNameMatchesSql(parameters, criteria.nameKeywords)}))::integer` : 0,

@@ -145,6 +145,16 @@ it('ranks late hours first and early closing last when asked for a late night', 
   });
 });
 
+it.each(['dinner', 'akşam yemeği'])('ranks a restaurant that closes in the afternoon last for "%s"', async (text) => {
+  const hours = createDailyHours('08:00', '15:00');
+  await createTestPlace({ name: 'Closes early', category: 'restaurant', hours, prominenceScore: 50 });
+  await createTestPlace({ name: 'Hours unknown', category: 'restaurant' });
+
+  const { cards } = await askAssistant(await createTestUser(), text);
+
+  expect(cards.map(({ place }) => place.name)).toEqual(['Hours unknown', 'Closes early']);
+});
+
 it('ranks a venue that takes reservations first when asked for a table', async () => {
   await createTestPlace({ name: 'Walk-in', prominenceScore: 50 });
   const features = { menu: false, reservation: true, occupancy: false };

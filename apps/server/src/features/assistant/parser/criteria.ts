@@ -22,6 +22,7 @@ const EXCLUSION_ALIASES: Partial<Record<Concept, Concept>> = {
 };
 
 const STARTING_POINT_WORDS = ['im', 'am', 'were', 'staying', 'live', 'based', 'from'];
+const DINNER_WORDS = ['dinner', 'supper', 'aksam'];
 
 export const EMPTY_CRITERIA = criteriaSchema.parse({});
 
@@ -85,6 +86,11 @@ function selectNameKeywords(terms: Term[]): Pick<Criteria, 'nameKeywords'> {
   return isOneKind && nameKeywords.length > 0 ? { nameKeywords } : {};
 }
 
+function isDinnerRequest(terms: Term[]): boolean {
+  const tokens = listRequested(terms, 'category:restaurant').flatMap((term) => term.tokens);
+  return tokens.some(({ text }) => DINNER_WORDS.includes(text));
+}
+
 export function buildRequestCriteria(terms: Term[]): Criteria {
   const requestedConcepts = terms.filter(({ polarity }) => polarity === 'requested').map(({ concept }) => concept);
   // "Tea instead of coffee" refuses a word, not the café.
@@ -106,6 +112,7 @@ export function buildRequestCriteria(terms: Term[]): Criteria {
     isOpenNow: concepts.has('flag:openNow'),
     excluded,
     ...(concepts.has('request:booking') && { isBooking: true }),
+    ...(isDinnerRequest(terms) && { isDinner: true }),
     ...selectShore(concepts),
     ...selectNameKeywords(terms),
   };

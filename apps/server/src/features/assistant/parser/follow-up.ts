@@ -46,7 +46,7 @@ function selectLocation(previous: Criteria, current: Criteria, terms: Term[]): P
 export function mergeCriteria({ pageIndex = 0, ...previous }: Criteria, current: Criteria, terms: Term[]): Criteria {
   const requestedTags = listRequestedTags(current);
   const droppedTags = [...current.excluded, ...requestedTags.flatMap((tag) => CONFLICTING_TAGS[tag] ?? [])];
-  const { categories, cuisines, nameKeywords } = hasRequested(terms, ...KIND_SELECTORS) ? current : previous;
+  const { categories, cuisines, nameKeywords, isDinner } = hasRequested(terms, ...KIND_SELECTORS) ? current : previous;
   const mergeValues = <Value extends string>(kind: string, ...lists: Value[][]): Value[] =>
     [...new Set(lists.flat())].filter((value) => !droppedTags.includes(`${kind}:${value}`));
 
@@ -54,6 +54,7 @@ export function mergeCriteria({ pageIndex = 0, ...previous }: Criteria, current:
     ...current,
     ...selectLocation(previous, current, terms),
     ...(nameKeywords && { nameKeywords }),
+    ...(isDinner && { isDinner }),
     ...(previous.isBooking && { isBooking: true }),
     categories: mergeValues('category', categories),
     cuisines: mergeValues('cuisine', cuisines, current.cuisines),
