@@ -37,7 +37,7 @@ export const criteriaSchema = z
     landmark: z.object({ id: idSchema, name: z.string() }).optional().describe('A named place to search around.'),
     shore: z.enum(['Europe', 'Asia']).optional().describe('Narrows a request that has no other location.'),
     isBooking: z.boolean().optional().describe('Prefers venues that take reservations.'),
-    isDinner: z.boolean().optional().describe('Ranks places lower that are known to be closed every evening.'),
+    isDinner: z.boolean().optional().describe('Ranks restaurants lower that are known to be closed every evening.'),
     nameKeywords: z
       .array(z.string().regex(/^[a-z]{3,20}$/))
       .min(1)

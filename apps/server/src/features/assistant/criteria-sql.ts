@@ -72,7 +72,8 @@ function buildLateHoursScoreSql(parameters: SqlParameters): string {
 
 function buildDinnerHoursScoreSql(parameters: SqlParameters): string {
   return `case
-    when isempty(places.open_minutes) or places.open_minutes @> any(${parameters.add(DINNER_MINUTES, 'integer[]')}) then 0
+    when places.category <> 'restaurant' or isempty(places.open_minutes) then 0
+    when places.open_minutes @> any(${parameters.add(DINNER_MINUTES, 'integer[]')}) then 0
     else -1 end`;
 }
 

@@ -150,9 +150,7 @@ it.each(['dinner', 'akşam yemeği'])('ranks a restaurant that closes in the aft
   await createTestPlace({ name: 'Closes early', category: 'restaurant', hours, prominenceScore: 50 });
   await createTestPlace({ name: 'Hours unknown', category: 'restaurant' });
 
-  const { cards } = await askAssistant(await createTestUser(), text);
-
-  expect(cards.map(({ place }) => place.name)).toEqual(['Hours unknown', 'Closes early']);
+  expect(await askAsNewUser(text)).toMatchObject({ names: ['Hours unknown', 'Closes early'] });
 });
 
 it('ranks a venue that takes reservations first when asked for a table', async () => {
