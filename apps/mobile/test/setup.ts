@@ -2,6 +2,7 @@ import { format } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 
 import { resetStores } from './store-registry';
 
@@ -17,6 +18,12 @@ jest.mock('zustand', () => {
     create: (initializer) => (initializer ? createRegisteredStore(initializer) : createRegisteredStore),
   };
 });
+
+// Babel would inline this variable, but Expo Router's files skip Babel.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
+
+// React captures a stack trace for each element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 // A cache's garbage collection timer must not keep Jest running.
 timeoutManager.setTimeoutProvider({
