@@ -6,11 +6,11 @@ import { getSamplePlaceId } from './sample-place-id';
 
 /** No stop is closed at its time on any weekday, so the route is valid whatever the date. */
 const KADIKOY_STOPS = [
-  { placeId: getSamplePlaceId('limonluk-kahve-evi'), start: '10:00', minutes: 60 },
-  { placeId: getSamplePlaceId('moda-iskelesi'), start: '11:15', minutes: 45 },
-  { placeId: getSamplePlaceId('carsi-kazani'), start: '12:30', minutes: 75 },
-  { placeId: getSamplePlaceId('moda-sahil-parki'), start: '14:15', minutes: 60 },
-  { placeId: getSamplePlaceId('uc-top-dondurma'), start: '15:30', minutes: 30 },
+  { placeId: getSamplePlaceId('carsi-kazani'), start: '12:00', minutes: 75 },
+  { placeId: getSamplePlaceId('limonluk-kahve-evi'), start: '13:30', minutes: 60 },
+  { placeId: getSamplePlaceId('moda-sahil-parki'), start: '14:40', minutes: 60 },
+  { placeId: getSamplePlaceId('moda-iskelesi'), start: '15:50', minutes: 45 },
+  { placeId: getSamplePlaceId('uc-top-dondurma'), start: '16:45', minutes: 30 },
 ];
 
 export async function seedRoutes(dependencies: Dependencies, explorerId: string): Promise<void> {
