@@ -4,6 +4,7 @@ import { defineConfig } from 'vitest/config';
 
 // A test file holds up to 20 of PostgreSQL's default 100 connections.
 const MAX_WORKER_COUNT = 4;
+const ISOLATED_TESTS = 'apps/server/src/**/*.isolated.test.ts';
 
 export default defineConfig({
   test: {
@@ -25,11 +26,14 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/src/**/*.test.ts', 'dev/**/*.test.ts'],
+          exclude: [ISOLATED_TESTS, '**/node_modules/**'],
           globalSetup: 'apps/server/test/global-setup.ts',
           setupFiles: 'apps/server/test/matchers.ts',
           env: { TZ: 'UTC' },
         },
       },
+      // A module mock needs a worker that has not loaded the module yet.
+      { extends: true, test: { name: 'isolated', include: [ISOLATED_TESTS], isolate: true } },
     ],
   },
 });

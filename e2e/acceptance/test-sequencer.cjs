@@ -1,6 +1,6 @@
 const Sequencer = require('@jest/test-sequencer').default;
 
-const isAcceptanceTest = (test) => test.path.startsWith(__dirname);
+const isAcceptanceTest = (test) => test.path.endsWith('acceptance.test.ts');
 
 /** Starts with the acceptance file, the longest, so that two workers compile the app for one preset each. */
 module.exports = class AcceptanceFirstSequencer extends Sequencer {
