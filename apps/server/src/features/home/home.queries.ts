@@ -14,14 +14,18 @@ const RANKED_PLACE_COUNT = 40;
 /** Taste reorders nearby places only within a band of distance. */
 const DISTANCE_BAND_METERS = 1000;
 
-type HomeCandidates = Record<'popular' | 'recommended' | 'nearby', StoredPlaceSummary[]>;
-
-/** Places without any signal follow by prominence; PostgreSQL reads them only when the first branch runs short. */
+/**
+ * Places without any signal follow by prominence; PostgreSQL reads them only when the first branch returns too few.
+ * `limit 1` keeps the join a nested loop, which stops after CANDIDATE_COUNT places.
+ */
 function buildPopularSql(notDisliked: string): string {
   return `(
-    select (select summary from places where id = place_id)
+    select summary
     from place_popularity
-    where signal_count > 0 and (select not is_archived and ${notDisliked} from places where id = place_id)
+    cross join lateral (
+      select summary from places where id = place_id and not is_archived and ${notDisliked} limit 1
+    ) as places
+    where signal_count > 0
     order by signal_count desc, prominence_score desc, place_id
     limit ${CANDIDATE_COUNT}
   ) union all (
@@ -37,7 +41,7 @@ function buildPopularSql(notDisliked: string): string {
 
 /**
  * Reads the profiles in score order, and stops once they have supplied RANKED_PLACE_COUNT places. Without `offset 0`
- * the planner computes each score twice.
+ * the planner computes each score twice, and with the score's condition outside the subquery it adds a useless Memoize.
  */
 function buildRecommendedSql(notDisliked: string, rankScore: string): string {
   return `with profiles as (
@@ -51,11 +55,11 @@ function buildRecommendedSql(notDisliked: string, rankScore: string): string {
       cross join lateral (
         select id, prominence_score
         from places
-        where category = profiles.category and tags = profiles.tags and not is_archived and ${notDisliked}
+        where profiles.score > 0 and category = profiles.category and tags = profiles.tags
+          and not is_archived and ${notDisliked}
         order by prominence_score desc, id
         limit ${MAX_CANDIDATES_PER_CATEGORY}
       ) as places
-      where score > 0
       order by score desc, prominence_score desc, id
       limit ${RANKED_PLACE_COUNT}
     )
@@ -83,30 +87,44 @@ function buildNearbySql(conditions: string, rankScore: string, position: string)
     limit ${CANDIDATE_COUNT}`;
 }
 
-export function getHomeCandidates(
+export async function listRecommendedCandidates(
+  database: Database,
+  profile: TasteProfile,
+): Promise<StoredPlaceSummary[]> {
+  if (profile.tasteTags.length === 0 && Object.keys(profile.categoryAffinities).length === 0) {
+    return [];
+  }
+  const parameters = new SqlParameters();
+  const recommended = buildRecommendedSql(
+    buildNotDislikedSql(parameters, profile),
+    buildRankScoreSql(parameters, profile),
+  );
+  const { summaries } = await queryRow<{ summaries: StoredPlaceSummary[] }>(
+    database,
+    `select to_json(array(${recommended})) as summaries`,
+    parameters.values,
+  );
+  return summaries;
+}
+
+export function getPopularAndNearbyCandidates(
   database: Database,
   profile: TasteProfile,
   position: Position | null,
   now: Date,
-): Promise<HomeCandidates> {
+): Promise<Record<'popular' | 'nearby', StoredPlaceSummary[]>> {
   const parameters = new SqlParameters();
   const notDisliked = buildNotDislikedSql(parameters, profile);
-  const hasTaste = profile.tasteTags.length > 0 || Object.keys(profile.categoryAffinities).length > 0;
-  const noRows = 'select null::json where false';
-
-  const recommended = hasTaste ? buildRecommendedSql(notDisliked, buildRankScoreSql(parameters, profile)) : noRows;
   const nearby = position
     ? buildNearbySql(
         `${notDisliked} and (isempty(open_minutes) or ${buildIsOpenSql(parameters, now)})`,
         buildRankScoreSql(parameters, profile),
         buildPositionSql(parameters, position),
       )
-    : noRows;
-  return queryRow<HomeCandidates>(
+    : 'select null::json where false';
+  return queryRow(
     database,
-    `select to_json(array(${buildPopularSql(notDisliked)})) as popular,
-            to_json(array(${recommended})) as recommended,
-            to_json(array(${nearby})) as nearby`,
+    `select to_json(array(${buildPopularSql(notDisliked)})) as popular, to_json(array(${nearby})) as nearby`,
     parameters.values,
   );
 }

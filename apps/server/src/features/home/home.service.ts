@@ -6,7 +6,7 @@ import { buildReason } from '../personalisation/reasons';
 import { getTasteProfile, GUEST_TASTE_PROFILE } from '../personalisation/taste-profile.queries';
 import { selectVariedPlaces } from '../personalisation/variety';
 import { createPlaceSummary, type StoredPlaceSummary } from '../places/place-columns';
-import { getHomeCandidates } from './home.queries';
+import { getPopularAndNearbyCandidates, listRecommendedCandidates } from './home.queries';
 
 const CAROUSEL_SIZE = 10;
 
@@ -19,23 +19,24 @@ interface HomeRequest {
 export async function getHome({ pool, clock }: Dependencies, { userId, position, locale }: HomeRequest): Promise<Home> {
   const now = clock.now();
   const profile = userId ? await getTasteProfile(pool, userId) : GUEST_TASTE_PROFILE;
-  const [candidates, nearbyCampaigns] = await Promise.all([
-    getHomeCandidates(pool, profile, position, now),
+  const [recommended, { popular, nearby }, nearbyCampaigns] = await Promise.all([
+    listRecommendedCandidates(pool, profile),
+    getPopularAndNearbyCandidates(pool, profile, position, now),
     listNearbyCampaigns(pool, position, now),
   ]);
 
   const selectCarousel = (summaries: StoredPlaceSummary[], maxPerCategory?: number): PlaceSummary[] =>
     selectVariedPlaces(summaries, CAROUSEL_SIZE, maxPerCategory).map((summary) => createPlaceSummary(summary, now));
   const addReason = (place: PlaceSummary): RecommendedPlace => ({
-    ...place,
     reason: buildReason(place, profile, locale),
+    ...place,
   });
 
   return {
     // A limit per category would displace places that are more popular.
-    popularPlaces: selectCarousel(candidates.popular, CAROUSEL_SIZE),
-    recommendedPlaces: selectCarousel(candidates.recommended).map(addReason),
-    nearbyPlaces: selectCarousel(candidates.nearby).map(addReason),
+    popularPlaces: selectCarousel(popular, CAROUSEL_SIZE),
+    recommendedPlaces: selectCarousel(recommended).map(addReason),
+    nearbyPlaces: selectCarousel(nearby).map(addReason),
     nearbyCampaigns,
   };
 }

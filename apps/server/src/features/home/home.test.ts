@@ -140,4 +140,16 @@ describe('exclusions', () => {
 
     expect(await getHome(await createTestUser({ tasteTags: ['view'] }), POSITION)).toMatchObject(EMPTY_HOME);
   });
+
+  it("hides a disliked place and an archived place that are another user's favourites", async () => {
+    const [user, otherUser] = await Promise.all([createTestUser(), createTestUser()]);
+    const dislikedPlace = await createTestPlace();
+    const archivedPlace = await createTestPlace({ isArchived: true });
+    await otherUser.put(`/me/favourites/${dislikedPlace.id}`).expect(204);
+    await otherUser.put(`/me/favourites/${archivedPlace.id}`).expect(204);
+
+    await user.put(`/me/disliked-places/${dislikedPlace.id}`).expect(204);
+
+    expect(await listCarouselNames(user, 'popularPlaces')).toEqual([]);
+  });
 });

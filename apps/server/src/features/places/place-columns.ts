@@ -6,7 +6,8 @@ import type { SqlParameters } from '../../database/sql-parameters';
 export type StoredPlaceSummary = Omit<PlaceSummary, 'kind'>;
 
 export function createPlaceSummary(summary: StoredPlaceSummary, now: Date): PlaceSummary {
-  return { ...summary, kind: getPlaceKind(summary.category), occupancy: getCurrentOccupancy(summary.occupancy, now) };
+  // In Node 20, a literal that starts with a spread and then adds a key is several times slower.
+  return { kind: getPlaceKind(summary.category), ...summary, occupancy: getCurrentOccupancy(summary.occupancy, now) };
 }
 
 /** Returns the SQL for `position` in the plane of `places.projected_position`, where `<->` gives metres. */

@@ -18,7 +18,7 @@ export async function getPlace(database: Database, placeId: string, now: Date): 
     [placeId],
   );
   const { summary, ...details } = requireRecord(row, 'placeId', placeId);
-  return { ...createPlaceSummary(summary, now), ...details, photos: details.gallery.map(({ url }) => url) };
+  return { photos: details.gallery.map(({ url }) => url), ...createPlaceSummary(summary, now), ...details };
 }
 
 /** Returns the places in the order of `placeIds`, archived ones included. An unknown id is left out. */
