@@ -9,7 +9,8 @@ const IDLE_CONNECTION_CHECK_MS = 100;
 
 /**
  * Express sets the prototype of each request to `app.request`, and of each response to `app.response`. Changing an
- * object's prototype defeats V8's inline caches, so these classes create both with their final prototypes.
+ * object's prototype defeats V8's inline caches, so these classes create both with their final prototypes. Those
+ * inherit from Express's own, so the behaviour is the same without this function.
  */
 function installMessageClasses(app: Express): ServerOptions {
   class AppRequest extends IncomingMessage {}

@@ -11,7 +11,7 @@ const MAX_FACT_COUNT = 3;
 type RequestedFacts = Pick<PlaceSummary, 'tags' | 'amenities' | 'cuisines'>;
 const NO_REQUESTED_FACTS: RequestedFacts = { tags: [], amenities: [], cuisines: [] };
 
-/** Words those of `facts` that `place` has. A cuisine keeps its capital, because several are proper adjectives. */
+/** Returns a phrase for each of `facts` that `place` has. A cuisine stays capitalised: several are proper adjectives. */
 function describeFacts(place: PlaceSummary, facts: Partial<RequestedFacts>, locale: Locale): string[] {
   const labels = VOCABULARY_LABELS[locale];
   return [

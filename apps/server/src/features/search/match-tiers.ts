@@ -84,7 +84,7 @@ export function matchFullName(words: string[]): string {
   return matchAny([matchLexeme('fullName', words.join('')), matchLexeme('sortedName', words.toSorted().join(''))]);
 }
 
-/** The query as typed, and last a whole name with one typo. */
+/** The query as typed, and last a whole name with one typo: a typo can match other places, as "dian" does Diana. */
 export function buildDirectTiers(words: string[], corrections: Corrections): string[] {
   const correctedQueries = corrections.flatMap((candidates, index) =>
     candidates.map((word) => words.with(index, word)),

@@ -39,6 +39,7 @@ function buildTierMatchesSql(
     conditions.push(notInEarlierTiers);
     conditions.push(`(${sortKeySql}) > ${parameters.addRow(cursor, ['integer', 'integer', 'float8', 'uuid'])}`);
   }
+  // The sort key's first column is constant within a tier.
   const branches = (isBroad ? PROMINENCE_RANGES : ['true']).map(
     (prominenceRange) => `(
       select ${sortKeySql}, lexemes

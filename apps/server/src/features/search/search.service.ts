@@ -9,6 +9,7 @@ import { splitSearchWords } from './search-lexemes';
 import { listMatches, searchCursorSchema } from './search.queries';
 import { findVocabularyByWord } from './vocabulary-words';
 
+/** More than a stage has tiers, so a cursor's match rank also identifies its stage. */
 const RANKS_PER_STAGE = 100;
 /** With one letter changed, a shorter prefix would match much of the city. */
 const MIN_CORRECTABLE_PREFIX_LENGTH = 5;
@@ -21,7 +22,7 @@ function isBroadQuery(words: string[]): boolean {
   return words.join('').length <= 3 || (words.length <= 2 && namesCategory);
 }
 
-/** Yields the tiers of each stage, from the text as typed to its loosest reading. */
+/** Yields the tiers of each stage, from the text as typed to the most typo-tolerant. */
 async function* generateStages(database: Database, words: string[]): AsyncGenerator<string[]> {
   const lastWord = words.at(-1);
   if (!lastWord) {
@@ -38,7 +39,7 @@ async function* generateStages(database: Database, words: string[]): AsyncGenera
   }
 }
 
-/** Returns the matches of the first stage that has any, so that looser spellings never dilute good results. */
+/** Returns the matches of the first stage that has any, so that a later stage never adds weak matches to them. */
 export async function searchPlaces(database: Database, query: PlaceListQuery, now: Date): Promise<PlaceListRow[]> {
   const cursor = decodeCursor(searchCursorSchema, query.cursor);
   const words = splitSearchWords(query.q ?? '');
