@@ -142,7 +142,7 @@ export function createRouteExamples(testServer, appleServer) {
 
     'GET /auth/link': () => ({ query: { token: 'token', lang: 'tr' } }),
     'GET /photos/:fileName': ({ venue }) => ({ params: { fileName: `${venue.id}.jpg` } }),
-    'GET /panel/:fileName': () => ({ params: { fileName: 'index.html' } }),
+    'GET /panel/assets/:fileName': () => ({ params: { fileName: 'index.js' } }),
     'POST /delete-account': ({ explorer }) => ({ form: { email: explorer.email, verificationCode: undefined } }),
   };
 }

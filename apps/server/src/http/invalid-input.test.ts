@@ -12,7 +12,7 @@ const ROUTES = [
   { method: 'get', path: '/auth/link' },
   { method: 'get', path: '/place/:id' },
   { method: 'get', path: '/photos/:fileName' },
-  { method: 'get', path: '/panel/:fileName' },
+  { method: 'get', path: '/panel/assets/:fileName' },
   { method: 'get', path: '/terms' },
   { method: 'get', path: '/privacy' },
   { method: 'get', path: '/support' },
