@@ -71,8 +71,14 @@ export function returnToForeground() {
 
 /** Waits until the control is there and enabled, then presses it. Of several matches it takes the last, as in a dialog. */
 export async function press(name: string | RegExp, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name, disabled: false, busy: false });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  const filter = { name, disabled: false, busy: false };
+  let control;
+  while (!control) {
+    await screen.findAllByRole(role, filter);
+    // A list can remount the row before the wait resolves, and a press on an unmounted element is ignored.
+    control = screen.queryAllByRole(role, filter).at(-1);
+  }
+  await act(async () => fireEvent.press(control));
 }
 
 export async function typeText(label: string | RegExp, text: string) {
