@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { PushEvent } from '@/device/push-service';
 import { i18n } from '@/i18n/i18n';
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 import { showToast } from '@/store/toast-store';
 
 import { FakePushService, type PushScript } from './fake-push-service';
@@ -44,7 +44,7 @@ export class DevServerPushService extends FakePushService {
       return;
     }
     const params = { token: this.script.token };
-    const { data } = await apiClient.get<{ items: PushMessage[] }>('/dev/push', { params, signal });
+    const { data } = await httpClient.get<{ items: PushMessage[] }>('/dev/push', { params, signal });
     const newMessages = data.items.reverse().slice(this.emittedCount);
     this.emittedCount = data.items.length;
     newMessages.forEach((message) => this.presentPush(message));

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 const sendOverHttp = axios.getAdapter('http');
 const listeners = new Set();
@@ -18,8 +18,8 @@ NetInfo.addEventListener.mockImplementation((listener) => {
   return () => listeners.delete(listener);
 });
 
-apiClient.defaults.proxy = false;
-apiClient.defaults.adapter = (config) =>
+httpClient.defaults.proxy = false;
+httpClient.defaults.adapter = (config) =>
   isConnected ? sendOverHttp(config) : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
 
 beforeEach(() => {

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { assistant as english } from '../../../apps/mobile/src/i18n/en/assistant';
 import { assistant as turkish } from '../../../apps/mobile/src/i18n/tr/assistant';
-import { apiClient } from '../../../apps/mobile/src/lib/api/api-client';
+import { httpClient } from '../../../apps/mobile/src/lib/api/http-client';
 import { measureChat, sendMessage } from '../../../apps/mobile/test/chat';
 import { press, renderScreen, restartApp, waitUntilGone } from '../../../apps/mobile/test/render-screen';
 import { server } from '../dev-server';
@@ -16,7 +16,7 @@ async function openChat() {
   });
   await measureChat();
   // The app uses the phone's clock until its first response, and this screen renders without one.
-  await apiClient.get('/health');
+  await httpClient.get('/health');
   return { user, device };
 }
 

@@ -6,7 +6,7 @@ import { CrashScreen, RootCrashScreen } from '@/components/navigation/crash-scre
 import { CelebrationHost } from '@/components/rewards/celebration-host';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useAppStartup } from '@/hooks/use-app-startup';
-import { AppProviders } from '@/providers/app-providers';
+import { RootProviders } from '@/providers/root-providers';
 import { renderScreenLayout, SessionBoundary } from '@/providers/session-boundary';
 import { SessionEffects } from '@/providers/session-effects';
 
@@ -30,13 +30,13 @@ export default function RootLayout(): ReactNode {
     return null;
   }
   return (
-    <AppProviders>
+    <RootProviders>
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
       <SessionBoundary>
         <SessionEffects />
         <CelebrationHost />
       </SessionBoundary>
       <ToastHost />
-    </AppProviders>
+    </RootProviders>
   );
 }

@@ -5,9 +5,9 @@ import { useState } from 'react';
 
 import { Button, Text } from '@/components/ui';
 import { useGuardedAction } from '@/hooks/use-guarded-action';
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 import { useAllergenStore } from '@/store/allergen-store';
-import { clearChat } from '@/store/chat-store';
+import { clearChat } from '@/store/conversation-store';
 import { endSession, startSession, useSessionStore } from '@/store/session-store';
 
 import { addPlace } from '../../../../dev/fake-api/features/places';
@@ -123,7 +123,7 @@ describe('end of a session', () => {
     api.overrides.get('/delayed', (_request, response) => response.status(status).json(UNAUTHENTICATED_BODY));
     startSession(api.session);
 
-    const request = apiClient.get('/delayed');
+    const request = httpClient.get('/delayed');
     startSession(OTHER_SESSION);
 
     await expect(request).rejects.toMatchObject({ code: 'session_changed' });

@@ -7,14 +7,14 @@ import {
   type PlanRouteBody,
 } from '@semt/domain';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 export async function askAssistant(body: AssistantBody): Promise<AssistantAnswer> {
-  const { data } = await apiClient.post('/assistant', body);
+  const { data } = await httpClient.post('/assistant', body);
   return assistantAnswerSchema.parse(data);
 }
 
 export async function planRoute(body: PlanRouteBody): Promise<PlannedRoute> {
-  const { data } = await apiClient.post('/assistant/route', body);
+  const { data } = await httpClient.post('/assistant/route', body);
   return plannedRouteSchema.parse(data);
 }

@@ -8,32 +8,32 @@ import {
   type VerifySignInBody,
 } from '@semt/domain';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 export async function getAuthOptions(): Promise<AuthOptions> {
-  const { data } = await apiClient.get('/auth/options');
+  const { data } = await httpClient.get('/auth/options');
   return authOptionsSchema.parse(data);
 }
 
 export async function requestSignInMail(email: string): Promise<void> {
-  await apiClient.post('/auth/magic-link', { email });
+  await httpClient.post('/auth/magic-link', { email });
 }
 
 export async function verifySignIn(body: VerifySignInBody): Promise<SignInResult> {
-  const { data } = await apiClient.post('/auth/verify', body);
+  const { data } = await httpClient.post('/auth/verify', body);
   return signInResultSchema.parse(data);
 }
 
 export async function createAppleNonce(): Promise<string> {
-  const { data } = await apiClient.post('/auth/apple/nonce');
+  const { data } = await httpClient.post('/auth/apple/nonce');
   return appleNonceSchema.parse(data).nonce;
 }
 
 export async function exchangeAppleCredential(body: AppleSignInBody): Promise<SignInResult> {
-  const { data } = await apiClient.post('/auth/apple', body);
+  const { data } = await httpClient.post('/auth/apple', body);
   return signInResultSchema.parse(data);
 }
 
 export async function deleteSession(): Promise<void> {
-  await apiClient.delete('/auth/session');
+  await httpClient.delete('/auth/session');
 }

@@ -1,16 +1,16 @@
 import { codeSchema, createPageSchema, type Code, type CodeListQuery, type Page } from '@semt/domain';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 const codePageSchema = createPageSchema(codeSchema);
 
 export async function createCode(campaignId: string, idempotencyKey: string): Promise<Code> {
-  const { data } = await apiClient.post('/codes', { campaignId }, { headers: { 'Idempotency-Key': idempotencyKey } });
+  const { data } = await httpClient.post('/codes', { campaignId }, { headers: { 'Idempotency-Key': idempotencyKey } });
   return codeSchema.parse(data);
 }
 
 export async function listCodes(query: CodeListQuery): Promise<Page<Code>> {
-  const { data } = await apiClient.get('/codes', { params: query });
+  const { data } = await httpClient.get('/codes', { params: query });
   return codePageSchema.parse(data);
 }
 
@@ -21,11 +21,11 @@ export async function listActiveCodes(cursor?: string): Promise<Code[]> {
 }
 
 export async function getCode(codeId: string): Promise<Code> {
-  const { data } = await apiClient.get(`/codes/${encodeURIComponent(codeId)}`);
+  const { data } = await httpClient.get(`/codes/${encodeURIComponent(codeId)}`);
   return codeSchema.parse(data);
 }
 
 export async function cancelCode(codeId: string): Promise<Code> {
-  const { data } = await apiClient.post(`/codes/${codeId}/cancel`);
+  const { data } = await httpClient.post(`/codes/${codeId}/cancel`);
   return codeSchema.parse(data);
 }

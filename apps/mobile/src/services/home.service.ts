@@ -1,8 +1,8 @@
 import { homeSchema, type Home, type Position } from '@semt/domain';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 export async function getHome(position: Position | null): Promise<Home> {
-  const { data } = await apiClient.get('/home', { params: position });
+  const { data } = await httpClient.get('/home', { params: position });
   return homeSchema.parse(data);
 }

@@ -10,22 +10,22 @@ import {
   type PlaceSummary,
 } from '@semt/domain';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 export const placePageSchema = createPageSchema(placeSummarySchema);
 
 export async function listPlaces(query: PlaceListQuery): Promise<Page<PlaceSummary>> {
-  const { data } = await apiClient.get('/places', { params: query });
+  const { data } = await httpClient.get('/places', { params: query });
   return placePageSchema.parse(data);
 }
 
 export async function getPlace(placeId: string): Promise<Place> {
   // `placeId` can come from a link.
-  const { data } = await apiClient.get(`/places/${encodeURIComponent(placeId)}`);
+  const { data } = await httpClient.get(`/places/${encodeURIComponent(placeId)}`);
   return placeSchema.parse(data);
 }
 
 export async function getMenu(placeId: string): Promise<Menu> {
-  const { data } = await apiClient.get(`/places/${placeId}/menu`);
+  const { data } = await httpClient.get(`/places/${placeId}/menu`);
   return menuSchema.parse(data);
 }

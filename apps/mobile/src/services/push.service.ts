@@ -1,6 +1,6 @@
 import type { PushRegistration } from '@/device/push-service';
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 export async function savePushToken({ token, platform }: PushRegistration): Promise<void> {
-  await apiClient.put(`/me/push-tokens/${encodeURIComponent(token)}`, { platform });
+  await httpClient.put(`/me/push-tokens/${encodeURIComponent(token)}`, { platform });
 }

@@ -9,31 +9,31 @@ import {
   type Slot,
 } from '@semt/domain';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 const reservationPageSchema = createPageSchema(reservationSchema);
 
 export async function listPlaceSlots(placeId: string, date: string): Promise<Slot[]> {
-  const { data } = await apiClient.get(`/places/${placeId}/slots`, { params: { date } });
+  const { data } = await httpClient.get(`/places/${placeId}/slots`, { params: { date } });
   return slotListSchema.parse(data).items;
 }
 
 export async function createReservation(request: ReservationRequest, idempotencyKey: string): Promise<Reservation> {
-  const { data } = await apiClient.post('/reservations', request, { headers: { 'Idempotency-Key': idempotencyKey } });
+  const { data } = await httpClient.post('/reservations', request, { headers: { 'Idempotency-Key': idempotencyKey } });
   return reservationSchema.parse(data);
 }
 
 export async function listReservations(query: ReservationListQuery): Promise<Page<Reservation>> {
-  const { data } = await apiClient.get('/reservations', { params: query });
+  const { data } = await httpClient.get('/reservations', { params: query });
   return reservationPageSchema.parse(data);
 }
 
 export async function getReservation(reservationId: string): Promise<Reservation> {
-  const { data } = await apiClient.get(`/reservations/${encodeURIComponent(reservationId)}`);
+  const { data } = await httpClient.get(`/reservations/${encodeURIComponent(reservationId)}`);
   return reservationSchema.parse(data);
 }
 
 export async function cancelReservation(reservationId: string): Promise<Reservation> {
-  const { data } = await apiClient.post(`/reservations/${reservationId}/cancel`);
+  const { data } = await httpClient.post(`/reservations/${reservationId}/cancel`);
   return reservationSchema.parse(data);
 }

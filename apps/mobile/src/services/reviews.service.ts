@@ -15,7 +15,7 @@ import {
   type Verification,
 } from '@semt/domain';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 export type ReviewRequest = CreateReviewBody & { placeId: string };
 
@@ -23,40 +23,40 @@ const reviewPageSchema = createPageSchema(reviewSchema);
 const ownReviewPageSchema = createPageSchema(ownReviewSchema);
 
 export async function listPlaceReviews(placeId: string, cursor: string | undefined): Promise<Page<Review>> {
-  const { data } = await apiClient.get(`/places/${placeId}/reviews`, { params: { cursor } });
+  const { data } = await httpClient.get(`/places/${placeId}/reviews`, { params: { cursor } });
   return reviewPageSchema.parse(data);
 }
 
 export async function listOwnReviews(cursor: string | undefined): Promise<Page<OwnReview>> {
-  const { data } = await apiClient.get('/me/reviews', { params: { cursor } });
+  const { data } = await httpClient.get('/me/reviews', { params: { cursor } });
   return ownReviewPageSchema.parse(data);
 }
 
 export async function getReviewSummary(placeId: string): Promise<ReviewSummary> {
-  const { data } = await apiClient.get(`/places/${placeId}/review-summary`);
+  const { data } = await httpClient.get(`/places/${placeId}/review-summary`);
   return reviewSummarySchema.parse(data);
 }
 
 export async function getReviewEligibility(placeId: string): Promise<ReviewEligibility> {
-  const { data } = await apiClient.get(`/places/${placeId}/review-eligibility`);
+  const { data } = await httpClient.get(`/places/${placeId}/review-eligibility`);
   return reviewEligibilitySchema.parse(data);
 }
 
 export async function createReview({ placeId, ...body }: ReviewRequest, idempotencyKey: string): Promise<Review> {
   const headers = { 'Idempotency-Key': idempotencyKey };
-  const { data } = await apiClient.post(`/places/${placeId}/reviews`, body, { headers });
+  const { data } = await httpClient.post(`/places/${placeId}/reviews`, body, { headers });
   return reviewSchema.parse(data);
 }
 
 export async function deleteReview(reviewId: string): Promise<void> {
-  await apiClient.delete(`/reviews/${reviewId}`);
+  await httpClient.delete(`/reviews/${reviewId}`);
 }
 
 export async function reportReview(reviewId: string, reason: string): Promise<void> {
-  await apiClient.post(`/reviews/${reviewId}/reports`, { reason });
+  await httpClient.post(`/reviews/${reviewId}/reports`, { reason });
 }
 
 export async function createVerification(placeId: string, reading: LocationReading): Promise<Verification> {
-  const { data } = await apiClient.post(`/places/${placeId}/verifications`, reading);
+  const { data } = await httpClient.post(`/places/${placeId}/verifications`, reading);
   return verificationSchema.parse(data);
 }

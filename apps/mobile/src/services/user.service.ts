@@ -1,27 +1,27 @@
 import { userSchema, type Page, type PlaceSummary, type UpdateUserBody, type User } from '@semt/domain';
 
-import { apiClient } from '@/lib/api/api-client';
+import { httpClient } from '@/lib/api/http-client';
 
 import { placePageSchema } from './places.service';
 
 export type PlaceListName = 'favourites' | 'visited' | 'disliked-places';
 
 export async function getUser(): Promise<User> {
-  const { data } = await apiClient.get('/me');
+  const { data } = await httpClient.get('/me');
   return userSchema.parse(data);
 }
 
 export async function updateUser(body: UpdateUserBody): Promise<User> {
-  const { data } = await apiClient.patch('/me', body);
+  const { data } = await httpClient.patch('/me', body);
   return userSchema.parse(data);
 }
 
 export async function deleteUser(): Promise<void> {
-  await apiClient.delete('/me');
+  await httpClient.delete('/me');
 }
 
 export async function listUserPlaces(listName: PlaceListName, cursor: string | undefined): Promise<Page<PlaceSummary>> {
-  const { data } = await apiClient.get(`/me/${listName}`, { params: { cursor } });
+  const { data } = await httpClient.get(`/me/${listName}`, { params: { cursor } });
   return placePageSchema.parse(data);
 }
 
@@ -31,5 +31,8 @@ export async function setListEntry(
   entry: string,
   isListed: boolean,
 ): Promise<void> {
-  await apiClient.request({ method: isListed ? 'put' : 'delete', url: `/me/${listName}/${encodeURIComponent(entry)}` });
+  await httpClient.request({
+    method: isListed ? 'put' : 'delete',
+    url: `/me/${listName}/${encodeURIComponent(entry)}`,
+  });
 }

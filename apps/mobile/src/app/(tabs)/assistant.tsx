@@ -6,13 +6,13 @@ import { Conversation } from '@/components/assistant/conversation';
 import { useChat } from '@/components/assistant/use-chat';
 import { Welcome } from '@/components/assistant/welcome';
 import { Button, IconButton, Screen, ScrollScreen } from '@/components/ui';
-import { clearChat, useChatStore } from '@/store/chat-store';
+import { clearChat, useConversationStore } from '@/store/conversation-store';
 import { useIsSignedIn } from '@/store/session-store';
 
 export default function AssistantScreen(): ReactNode {
   const { t } = useTranslation();
   const chat = useChat();
-  const hasHistory = useChatStore(({ exchanges }) => exchanges.length > 0);
+  const hasHistory = useConversationStore(({ exchanges }) => exchanges.length > 0);
 
   if (!useIsSignedIn()) {
     return (

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { SignedInOnly } from '@/components/navigation/signed-in-only';
 import { PlanForm } from '@/components/routes/plan-form';
 import type { PlannerParams } from '@/lib/route-navigation';
-import { useChatStore } from '@/store/chat-store';
+import { useConversationStore } from '@/store/conversation-store';
 
 export default function PlanScreen(): ReactNode {
   const { exchangeId, submission } = useLocalSearchParams<PlannerParams>();
-  const exchange = useChatStore(({ exchanges }) => exchanges.find(({ id }) => id === exchangeId));
+  const exchange = useConversationStore(({ exchanges }) => exchanges.find(({ id }) => id === exchangeId));
 
   return (
     <SignedInOnly>

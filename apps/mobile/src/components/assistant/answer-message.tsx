@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Carousel, Column, Text } from '@/components/ui';
 import { openPlanner } from '@/lib/route-navigation';
-import type { ChatExchange } from '@/store/chat-store';
+import type { ChatExchange } from '@/store/conversation-store';
 
 import { AssistantBubble } from './chat-bubble';
 import { CriteriaChips } from './criteria-chips';

@@ -1,7 +1,7 @@
 import { criteriaSchema } from '@semt/domain';
 import { act, screen } from '@testing-library/react-native';
 
-import { addExchange, useChatStore } from '@/store/chat-store';
+import { addExchange, useConversationStore } from '@/store/conversation-store';
 import { endSession } from '@/store/session-store';
 
 import { addPlace } from '../../../../../dev/fake-api/features/places';
@@ -113,7 +113,7 @@ it('deletes the history at sign-out', async () => {
 
   await act(async () => endSession());
 
-  expect(useChatStore.getState().exchanges).toEqual([]);
+  expect(useConversationStore.getState().exchanges).toEqual([]);
 });
 
 it('keeps only the newest 20 exchanges', () => {
@@ -121,7 +121,7 @@ it('keeps only the newest 20 exchanges', () => {
     addExchange({ id: String(index) });
   }
 
-  const ids = useChatStore.getState().exchanges.map(({ id }) => id);
+  const ids = useConversationStore.getState().exchanges.map(({ id }) => id);
   expect([ids.length, ids[0], ids.at(-1)]).toEqual([20, '25', '6']);
 });
 

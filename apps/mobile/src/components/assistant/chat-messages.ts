@@ -1,6 +1,6 @@
 import type { IMessage } from 'react-native-gifted-chat';
 
-import type { ChatExchange } from '@/store/chat-store';
+import type { ChatExchange } from '@/store/conversation-store';
 
 export const CHAT_USER = { _id: 'user' };
 const ASSISTANT_USER = { _id: 'assistant' };

@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useChatStore } from '@/store/chat-store';
+import { useConversationStore } from '@/store/conversation-store';
 
 import { AnswerMessage } from './answer-message';
 import { RequestBubble } from './chat-bubble';
@@ -27,7 +27,7 @@ export function Conversation({ chat }: { chat: Chat }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const tabBarHeight = useBottomInset();
-  const exchanges = useChatStore((state) => state.exchanges);
+  const exchanges = useConversationStore((state) => state.exchanges);
   const listRef = useRef(null) as unknown as MessageListRef;
   // The library measures itself within its parent, so it needs its distance from the window's top to meet the keyboard.
   const [topOffset, setTopOffset] = useState(0);

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { useAskAssistant } from '@/hooks/mutations/use-ask-assistant';
 import { useGuardedAction } from '@/hooks/use-guarded-action';
 import { openPlanner } from '@/lib/route-navigation';
-import type { ChatExchange } from '@/store/chat-store';
+import type { ChatExchange } from '@/store/conversation-store';
 import { subscribeToSignOut } from '@/store/session-store';
 
 /** Outside the screen's state, so that a keystroke renders only the toolbar. */

@@ -22,7 +22,7 @@ export * from './permission-primer';
 export * from './progress-bar';
 export * from './query-state';
 export * from './screen';
-export { BackButton } from './screen-header';
+export { BackButton } from './title-bar';
 export * from './section';
 export * from './segmented-tabs';
 export * from './skeleton';

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
-import { ScreenHeader } from './screen-header';
+import { TitleBar } from './title-bar';
 
 interface ScreenProps extends PropsWithChildren {
   /** Without a title the screen has no header. */
@@ -26,7 +26,7 @@ export function Screen({ title, headerActions, children }: ScreenProps): ReactNo
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {title !== undefined && <ScreenHeader title={title} actions={headerActions} />}
+      {title !== undefined && <TitleBar title={title} actions={headerActions} />}
       {children}
     </View>
   );

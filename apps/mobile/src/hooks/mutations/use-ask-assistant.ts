@@ -5,7 +5,7 @@ import { useFetchUserPosition } from '@/hooks/queries/use-user-location';
 import { queryKeys } from '@/lib/query/query-keys';
 import { updateCachedUser } from '@/lib/query/update-cached-data';
 import { askAssistant } from '@/services/assistant.service';
-import { addExchange, getPreviousCriteria, type ChatExchange } from '@/store/chat-store';
+import { addExchange, getPreviousCriteria, type ChatExchange } from '@/store/conversation-store';
 
 export function useAskAssistant(): UseMutationResult<ChatExchange, Error, string> {
   const queryClient = useQueryClient();

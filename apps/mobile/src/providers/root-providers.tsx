@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { QueryProvider } from './query-provider';
 import { ThemeProvider } from './theme-provider';
 
-export function AppProviders({ children }: PropsWithChildren): ReactNode {
+export function RootProviders({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

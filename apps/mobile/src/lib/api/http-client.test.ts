@@ -5,12 +5,12 @@ import { startSession, useSessionStore } from '@/store/session-store';
 
 import { serveFakeApi } from '../../../test/fake-api-server';
 import '../../../test/network';
-import { apiClient } from './api-client';
+import { httpClient } from './http-client';
 
 const api = serveFakeApi();
 
 it('has a timeout of 15 seconds', async () => {
-  const { config } = await apiClient.get('/health');
+  const { config } = await httpClient.get('/health');
 
   expect(config.timeout).toBe(15_000);
 });
@@ -18,7 +18,7 @@ it('has a timeout of 15 seconds', async () => {
 it('reports a timeout as "No connection"', async () => {
   api.overrides.get('/health', () => undefined);
 
-  expect(await apiClient.get('/health', { timeout: 10 }).catch(translateError)).toBe('No connection');
+  expect(await httpClient.get('/health', { timeout: 10 }).catch(translateError)).toBe('No connection');
 });
 
 describe('on a network without internet access', () => {
@@ -26,13 +26,13 @@ describe('on a network without internet access', () => {
   afterEach(() => onlineManager.setOnline(true));
 
   it.each(['post', 'put', 'patch', 'delete'])('rejects a %s request without sending it', async (method) => {
-    await expect(apiClient.request({ method, url: '/me' })).rejects.toMatchObject({ code: 'no_connection' });
+    await expect(httpClient.request({ method, url: '/me' })).rejects.toMatchObject({ code: 'no_connection' });
 
     expect(api.requests).toEqual([]);
   });
 
   it('still attempts a read', async () => {
-    expect((await apiClient.get('/health')).status).toBe(200);
+    expect((await httpClient.get('/health')).status).toBe(200);
   });
 });
 
@@ -42,14 +42,14 @@ it.each([
 ])('translates the error code %s', async (code, expectedText) => {
   api.overrides.get('/health', (_request, response) => response.status(409).json({ error: { code, message: 'id=7' } }));
 
-  expect(await apiClient.get('/health').catch(translateError)).toBe(expectedText);
+  expect(await httpClient.get('/health').catch(translateError)).toBe(expectedText);
 });
 
 it('keeps the session after a 401 that did not come from the API', async () => {
   api.overrides.get('/health', (_request, response) => response.status(401).send('<h1>Hotel Wi-Fi</h1>'));
   startSession(api.session);
 
-  await expect(apiClient.get('/health')).rejects.toMatchObject({ code: 'service_unavailable' });
+  await expect(httpClient.get('/health')).rejects.toMatchObject({ code: 'service_unavailable' });
 
   expect(useSessionStore.getState().session).toEqual(api.session);
 });

@@ -17,7 +17,7 @@ export function BackButton(): ReactNode {
 }
 
 /** A large title on a tab; a back button and a smaller title on any other screen. */
-export function ScreenHeader({ title, actions }: { title: string; actions?: ReactNode }): ReactNode {
+export function TitleBar({ title, actions }: { title: string; actions?: ReactNode }): ReactNode {
   const styles = useStyles();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   return (

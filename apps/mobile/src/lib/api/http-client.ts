@@ -55,8 +55,8 @@ function handleFailure(failure: AxiosError): never {
 }
 
 /** Rejects with a RequestError. */
-export const apiClient = axios.create({ timeout: REQUEST_TIMEOUT_MS, paramsSerializer: serializeParams });
+export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS, paramsSerializer: serializeParams });
 
 // Synchronous, so that a request carries the session of the moment when it was made.
-apiClient.interceptors.request.use(prepareRequest, null, { synchronous: true });
-apiClient.interceptors.response.use(handleResponse, handleFailure);
+httpClient.interceptors.request.use(prepareRequest, null, { synchronous: true });
+httpClient.interceptors.response.use(handleResponse, handleFailure);

@@ -12,7 +12,7 @@ const exchangeSchema = z.object({ id: z.string(), requestText: z.string(), answe
 export type ChatExchange = z.infer<typeof exchangeSchema>;
 
 /** `exchanges` is ordered newest first. */
-export const useChatStore = createPersistedStore({
+export const useConversationStore = createPersistedStore({
   name: 'chat',
   version: 1,
   scope: 'account',
@@ -21,7 +21,7 @@ export const useChatStore = createPersistedStore({
 });
 
 function updateExchanges(update: (exchanges: ChatExchange[]) => ChatExchange[]): void {
-  useChatStore.setState(({ exchanges }) => ({ exchanges: update(exchanges).slice(0, MAX_EXCHANGE_COUNT) }));
+  useConversationStore.setState(({ exchanges }) => ({ exchanges: update(exchanges).slice(0, MAX_EXCHANGE_COUNT) }));
 }
 
 export function addExchange(exchange: ChatExchange): void {
@@ -29,7 +29,7 @@ export function addExchange(exchange: ChatExchange): void {
 }
 
 export function clearChat(): void {
-  const clearedExchanges = useChatStore.getState().exchanges;
+  const clearedExchanges = useConversationStore.getState().exchanges;
   const restoreChat = (): void => updateExchanges((exchanges) => [...exchanges, ...clearedExchanges]);
   updateExchanges(() => []);
   showToast({ message: i18n.t('assistant.cleared'), action: { label: i18n.t('common.undo'), onPress: restoreChat } });
@@ -37,6 +37,6 @@ export function clearChat(): void {
 
 /** Returns the criteria that a follow-up adjusts. A dislike or an out-of-scope text in between leaves them as they are. */
 export function getPreviousCriteria(): Criteria | undefined {
-  const { exchanges } = useChatStore.getState();
+  const { exchanges } = useConversationStore.getState();
   return exchanges.find(({ answer }) => ['recommend', 'plan_route'].includes(answer.intent))?.answer.criteria;
 }
