@@ -40,6 +40,7 @@ export function createAssistantRouter(data: FakeData): Router {
     response.json({
       intent: 'recommend',
       criteria: previousCriteria ?? criteriaSchema.parse({}),
+      schedule: null,
       message: 'Here is what I found.',
       cards: places.map((place) => ({ place, reason: `In ${place.district}`, unconfirmedLabels: [] })),
       addedDislikedTags: [],

@@ -9,6 +9,7 @@ import {
   STAY_MINUTES,
   type PlaceSummary,
   type PlannedRoute,
+  type RequestedSchedule,
   type RouteStop,
 } from '@semt/domain';
 
@@ -21,11 +22,18 @@ export interface RouteSchedule {
   start: string;
 }
 
+function getNextStartMinute(now: Date): number {
+  return (Math.floor(parseTimeOfDay(getIstanbulTime(now)) / START_STEP_MINUTES) + 1) * START_STEP_MINUTES;
+}
+
+function isFutureSchedule({ date, start }: RouteSchedule, now: Date): boolean {
+  return createIstanbulInstant(date, parseTimeOfDay(start)) > now;
+}
+
 /** Returns today from the next half hour, or tomorrow morning once the sights are closing. */
 export function getDefaultSchedule(now: Date): RouteSchedule {
   const today = getIstanbulDate(now);
-  const stepCount = Math.floor(parseTimeOfDay(getIstanbulTime(now)) / START_STEP_MINUTES) + 1;
-  const startMinute = Math.max(stepCount * START_STEP_MINUTES, parseTimeOfDay(DEFAULT_START));
+  const startMinute = Math.max(getNextStartMinute(now), parseTimeOfDay(DEFAULT_START));
   return startMinute > parseTimeOfDay(LATEST_DEFAULT_START)
     ? { date: addDaysToDate(today, 1), start: DEFAULT_START }
     : { date: today, start: formatTimeOfDay(startMinute) };
@@ -38,9 +46,19 @@ export function getRouteStart(stops: RouteStop[]): string {
 /** Returns the date and start of `draft` while they lie ahead, and the default otherwise. */
 export function getPlanningSchedule(draft: PlannedRoute | undefined, now: Date): RouteSchedule {
   const start = getRouteStart(draft?.stops ?? []);
-  return draft && createIstanbulInstant(draft.date, parseTimeOfDay(start)) > now
+  return draft && isFutureSchedule({ date: draft.date, start }, now)
     ? { date: draft.date, start }
     : getDefaultSchedule(now);
+}
+
+/** Replaces a missing `date` and a missing or past `start`. Returns undefined when `date` has no start after `now`. */
+export function resolveRequestedSchedule(requested: RequestedSchedule, now: Date): RouteSchedule | undefined {
+  const today = getIstanbulDate(now);
+  const dates = requested.date ? [requested.date] : [today, addDaysToDate(today, 1)];
+  const starts = [requested.start ?? DEFAULT_START, DEFAULT_START, formatTimeOfDay(getNextStartMinute(now))];
+  return starts
+    .flatMap((start) => dates.map((date) => ({ date, start })))
+    .find((schedule) => isFutureSchedule(schedule, now));
 }
 
 /** The stops before `changedIndex` keep their times, which may include a planned wait for a place to open. */

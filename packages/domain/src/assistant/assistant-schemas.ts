@@ -73,9 +73,16 @@ const assistantCardSchema = z.object({
 });
 export type AssistantCard = z.infer<typeof assistantCardSchema>;
 
+const requestedScheduleSchema = z.object({ date: dateSchema.nullable(), start: timeOfDaySchema.nullable() });
+export type RequestedSchedule = z.infer<typeof requestedScheduleSchema>;
+
 export const assistantAnswerSchema = z.object({
   intent: intentSchema,
   criteria: criteriaSchema,
+  schedule: requestedScheduleSchema
+    .nullable()
+    .default(null)
+    .describe('The date and start, in Istanbul time, that a plan_route text names.'),
   message: z.string(),
   cards: z.array(assistantCardSchema),
   addedDislikedTags: z.array(z.string()).describe('The dislikes that this request saved; deleting them undoes it.'),

@@ -12,7 +12,11 @@ export default function PlanScreen(): ReactNode {
 
   return (
     <SignedInOnly>
-      <PlanForm criteria={exchange?.answer.criteria} isSubmittedImmediately={submission === 'immediate'} />
+      <PlanForm
+        criteria={exchange?.answer.criteria}
+        requestedSchedule={exchange?.answer.schedule}
+        isSubmittedImmediately={submission === 'immediate'}
+      />
     </SignedInOnly>
   );
 }

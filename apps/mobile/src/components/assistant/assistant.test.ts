@@ -140,6 +140,31 @@ it('opens a planned route for a request to plan a day', async () => {
   });
 });
 
+it.each([
+  [
+    { date: '2027-01-09', start: '14:00' },
+    { date: '2027-01-09', start: '14:00' },
+  ],
+  [
+    { date: '2027-01-09', start: null },
+    { date: '2027-01-09', start: '10:00' },
+  ],
+  [
+    { date: null, start: '06:00' },
+    { date: '2027-01-08', start: '06:00' },
+  ],
+  [{ date: '2027-01-05', start: '14:00' }, { date: '2027-01-07' }],
+])('plans the requested schedule %j as %j', async (schedule, expected) => {
+  addPlace(api.data);
+  addPlace(api.data);
+  await openChat({ intent: 'plan_route', schedule });
+
+  await sendMessage('plan my day');
+
+  expect(await screen.findByRole('button', { name: 'Save route' })).toBeOnTheScreen();
+  expect(getLastBody('/assistant/route')).toMatchObject(expected);
+});
+
 it('stops at the form when a plan from the chat would replace a draft', async () => {
   await openChat({}, { intent: 'plan_route' });
   await sendMessage('café');

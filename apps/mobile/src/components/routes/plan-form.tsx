@@ -1,4 +1,4 @@
-import type { Criteria, PlannedRoute } from '@semt/domain';
+import type { Criteria, PlannedRoute, RequestedSchedule } from '@semt/domain';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { Banner, Button, Chip, ChipGroup, ScrollScreen, Section } from '@/compon
 import { usePlanRoute } from '@/hooks/mutations/use-route-mutations';
 import { useNow } from '@/hooks/use-now';
 import { hasErrorCode } from '@/lib/api/request-error';
-import { getPlanningSchedule } from '@/lib/route-editing';
+import { getPlanningSchedule, resolveRequestedSchedule } from '@/lib/route-editing';
 import { ROUTE_DRAFT_PATH } from '@/lib/route-navigation';
 import { toggleItem } from '@/lib/toggle-item';
 import { NEW_DRAFT_ID, setRouteDraft, setRouteDraftWithUndo, useRouteDraft } from '@/store/route-draft-store';
@@ -21,18 +21,21 @@ import { useRouteText } from './use-route-text';
 interface PlanFormProps {
   /** What the chat asked for. */
   criteria: Criteria | undefined;
+  requestedSchedule: RequestedSchedule | null | undefined;
   isSubmittedImmediately: boolean;
 }
 
-export function PlanForm({ criteria, isSubmittedImmediately }: PlanFormProps): ReactNode {
+export function PlanForm({ criteria, requestedSchedule, isSubmittedImmediately }: PlanFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatName } = usePlaceText();
   const { formatError } = useRouteText();
   const { mutate: planRoute, reset: resetError, error, isPending } = usePlanRoute();
   const draft = useRouteDraft(NEW_DRAFT_ID);
   const draftStops = draft?.stops ?? [];
+  const now = useNow();
   const [values, setValues] = useState({
-    schedule: getPlanningSchedule(draft, useNow()),
+    schedule:
+      (requestedSchedule && resolveRequestedSchedule(requestedSchedule, now)) ?? getPlanningSchedule(draft, now),
     area: criteria?.area ?? '',
     omittedPlaceIds: [] as string[],
   });

@@ -11,6 +11,7 @@ import { ASSISTANT_WORDING } from './assistant-wording';
 import { locateUser } from './locations';
 import { findLandmark } from './locations.queries';
 import { parseRequest, type Gazetteer, type ParsedRequest } from './parser/parse-request';
+import { parseSchedule } from './parser/schedule';
 import { recommendPlaces } from './recommendations';
 import type { Search } from './recommendations.queries';
 import { createRequestProfile } from './request-profile';
@@ -23,7 +24,7 @@ function createGazetteer(database: Database): Gazetteer {
 }
 
 function createAnswer(request: ParsedRequest, message: string): AssistantAnswer {
-  return { ...request, message, cards: [], addedDislikedTags: [], exampleRequests: [] };
+  return { ...request, schedule: null, message, cards: [], addedDislikedTags: [], exampleRequests: [] };
 }
 
 async function answerWithCards(
@@ -69,5 +70,11 @@ export async function answerRequest(
     return { ...createAnswer(request, describeDislikes(criteria.excluded, locale)), addedDislikedTags };
   }
   const profile = createRequestProfile(storedProfile, criteria, body);
-  return answerWithCards(pool, request, { criteria, profile, userLocation: locateUser(body), now }, locale);
+  const answer = await answerWithCards(
+    pool,
+    request,
+    { criteria, profile, userLocation: locateUser(body), now },
+    locale,
+  );
+  return intent === 'plan_route' ? { ...answer, schedule: parseSchedule(body.text, now) } : answer;
 }

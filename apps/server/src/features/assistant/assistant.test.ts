@@ -32,6 +32,15 @@ it('saves a typed dislike and applies it, even to the only match', async () => {
   expect(await askAssistant(user, 'cafe')).toMatchObject({ cards: [] });
 });
 
+it.each([
+  ['öğleden sonra Balat rotası', { date: null, start: '14:00' }],
+  ['a café for tomorrow', null],
+])('returns a schedule only for a route request: %s', async (text, expected) => {
+  const { schedule } = await askAssistant(await createTestUser(), text);
+
+  expect(schedule).toEqual(expected);
+});
+
 it('reports only the dislikes that are new, for Undo', async () => {
   const user = await createTestUser();
   await user.put('/me/disliked-tags/category:bar');
