@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { NEW_PLACE_DEFAULTS } from '../src/features/places/place-defaults';
 import { savePlaces } from '../src/features/places/place-records.queries';
 import { createSession } from '../src/features/sessions/sessions.service';
 import { createTestClient } from './test-client';
@@ -12,31 +13,17 @@ export function createDailyHours(open: string, close: string) {
 export function buildPlaceRecord({ features = {}, ...overrides } = {}) {
   const { district = 'Kadıköy', neighbourhood = null } = overrides;
   return {
+    ...NEW_PLACE_DEFAULTS,
     id: randomUUID(),
     category: 'cafe',
     name: 'Test Place',
-    englishName: null,
-    aliases: [],
-    description: null,
-    englishDescription: null,
-    address: null,
-    phone: null,
-    website: null,
     lat: 40.9868,
     lng: 29.0262,
-    radiusMeters: 0,
     district,
     neighbourhood,
     areaNames: [district, neighbourhood].filter(Boolean),
     landmass: 'Asia',
-    cuisines: [],
-    amenities: [],
-    tags: [],
-    hours: [],
-    features: { menu: false, reservation: false, occupancy: false, ...features },
-    prominenceScore: 0,
-    editedFields: [],
-    isArchived: false,
+    features: { ...NEW_PLACE_DEFAULTS.features, ...features },
     ...overrides,
   };
 }

@@ -20,30 +20,12 @@ import { createPage, decodeCursor } from '../../http/paging';
 import { recordAuditEntry } from '../audit/audit.queries';
 import { refreshTransit } from '../geography/stops.queries';
 import { createRecordOnce } from '../idempotency/idempotency.service';
+import { NEW_PLACE_DEFAULTS } from '../places/place-defaults';
 import { lockPlaceRecords, savePlaces } from '../places/place-records.queries';
 import { getPlace } from '../places/places.queries';
 import { cancelArchivedPlaceReservations } from '../reservations/archived-place-reservations';
 import { applyPlaceEdit, hasLocationChanged, locatePlace, type PlaceEdit } from './place-edits';
 import { getStaffOnlyFields, listArchivedPlaceLabels, updateOccupancy } from './venues.queries';
-
-const NEW_PLACE_DEFAULTS = {
-  englishName: null,
-  aliases: [],
-  description: null,
-  englishDescription: null,
-  address: null,
-  phone: null,
-  website: null,
-  radiusMeters: 0,
-  cuisines: [],
-  amenities: [],
-  tags: [],
-  hours: [],
-  features: { menu: false, reservation: false, occupancy: false },
-  prominenceScore: 0,
-  editedFields: [],
-  isArchived: false,
-};
 
 export async function getStaffPlace(database: Database, placeId: string, now: Date): Promise<StaffPlace> {
   return { ...(await getPlace(database, placeId, now)), ...(await getStaffOnlyFields(database, placeId)) };
